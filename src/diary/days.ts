@@ -1,0 +1,35 @@
+import type { Entry } from "./entry";
+import { dayOf, type LocalDay, localTimeOf } from "./localTime";
+import type { NightWindow } from "./night";
+import type { DayRange } from "./ranges";
+import { type Totals, totalsOf } from "./totals";
+
+export type DiaryDay = { day: LocalDay; entries: Entry[]; totals: Totals };
+
+export function entryDay(entry: Entry): LocalDay {
+  return dayOf(localTimeOf(entry));
+}
+
+/** The local dates that have entries, earliest first. Each keeps its entries in the given order. */
+export function groupByDay(entries: readonly Entry[], night: NightWindow): DiaryDay[] {
+  const entriesByDay = new Map<LocalDay, Entry[]>();
+  for (const entry of entries) {
+    const day = entryDay(entry);
+    const sameDay = entriesByDay.get(day);
+    if (sameDay) sameDay.push(entry);
+    else entriesByDay.set(day, [entry]);
+  }
+  return [...entriesByDay]
+    .map(([day, sameDay]) => ({ day, entries: sameDay, totals: totalsOf(sameDay, night) }))
+    .sort((a, b) => a.day - b.day);
+}
+
+/** From the earliest entry's local date to the latest one's. */
+export function spanOf(entries: readonly Entry[]): DayRange | null {
+  if (entries.length === 0) return null;
+  const days = entries.map(entryDay);
+  return {
+    first: days.reduce((a, b) => Math.min(a, b)),
+    last: days.reduce((a, b) => Math.max(a, b)),
+  };
+}

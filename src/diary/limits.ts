@@ -1,0 +1,13 @@
+/** Both ends are allowed. */
+export type Limits = { min: number; max: number };
+
+export const VOLUME_ML: Limits = { min: 1, max: 2000 };
+export const PRESET_ML: Limits = { min: 5, max: 2000 };
+export const PRESETS_PER_KIND: Limits = { min: 1, max: 6 };
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_FUTURE_MIN = 5;
+
+/** Counts code points, as SQLite does, so an emoji is not charged double. */
+export function noteFits(note: string): boolean {
+  return [...note].length <= MAX_NOTE_LENGTH;
+}

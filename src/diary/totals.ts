@@ -1,0 +1,51 @@
+import type { Entry } from "./entry";
+import { isAtNight, type NightWindow } from "./night";
+
+const STRONG_URGENCY = 3;
+
+export type Totals = {
+  voids: number;
+  dayVoids: number;
+  nightVoids: number;
+  measuredVoids: number;
+  totalMeasuredVoidMl: number;
+  maxVoidMl: number | null;
+  drinks: number;
+  measuredDrinks: number;
+  totalIntakeMl: number;
+  leaks: number;
+  padChanges: number;
+  strongUrges: number;
+};
+
+export function totalsOf(entries: readonly Entry[], night: NightWindow): Totals {
+  const voids = entries.filter((entry) => entry.kind === "void");
+  const drinks = entries.filter((entry) => entry.kind === "intake");
+  const voidsAndLeaks = entries.filter((entry) => entry.kind !== "intake");
+  const nightVoids = voids.filter((entry) => isAtNight(entry, night));
+  const voidedMl = measuredVolumes(voids);
+  const intakeMl = measuredVolumes(drinks);
+
+  return {
+    voids: voids.length,
+    dayVoids: voids.length - nightVoids.length,
+    nightVoids: nightVoids.length,
+    measuredVoids: voidedMl.length,
+    totalMeasuredVoidMl: sum(voidedMl),
+    maxVoidMl: voidedMl.length > 0 ? voidedMl.reduce((a, b) => Math.max(a, b)) : null,
+    drinks: drinks.length,
+    measuredDrinks: intakeMl.length,
+    totalIntakeMl: sum(intakeMl),
+    leaks: voidsAndLeaks.filter((entry) => entry.leak !== "none").length,
+    padChanges: voidsAndLeaks.filter((entry) => entry.padChanged).length,
+    strongUrges: voidsAndLeaks.filter((entry) => (entry.urgency ?? 0) >= STRONG_URGENCY).length,
+  };
+}
+
+function measuredVolumes(entries: { volumeMl: number | null }[]): number[] {
+  return entries.map((entry) => entry.volumeMl).filter((volumeMl) => volumeMl !== null);
+}
+
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

@@ -1,0 +1,21 @@
+export const VOLUME_UNITS = ["ml", "floz"] as const;
+export type VolumeUnit = (typeof VOLUME_UNITS)[number];
+
+/** The ounce is the US fluid ounce. */
+export const ML_PER_UNIT: Record<VolumeUnit, number> = { ml: 1, floz: 29.5735295625 };
+
+/** Half up. `toFixed` would turn 1.15 into 1.1. */
+export function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+/** A volume as it is stored: whole mL. */
+export function toMl(amount: number, unit: VolumeUnit): number {
+  return Math.round(amount * ML_PER_UNIT[unit]);
+}
+
+/** A volume as it is shown: whole mL, or ounces to a tenth. Something never reads as 0 ounces. */
+export function fromMl(volumeMl: number, unit: VolumeUnit): number {
+  if (unit === "ml" || volumeMl === 0) return Math.round(volumeMl);
+  return Math.max(0.1, roundToTenth(volumeMl / ML_PER_UNIT[unit]));
+}
