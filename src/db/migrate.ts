@@ -1,0 +1,22 @@
+import { inTransaction, type SqlConnection } from "./connection";
+import { MIGRATIONS } from "./migrations";
+
+/** The file was written by a later release, whose format this one could damage. */
+export class NewerDatabaseError extends Error {}
+
+/** Runs all pending migrations in one transaction, so a failure leaves the file as it was. */
+export function migrate(db: SqlConnection): void {
+  const [header] = db.all<{ user_version: number }>("PRAGMA user_version");
+  const current = header?.user_version ?? 0;
+  if (current > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${current}`);
+
+  const pending = MIGRATIONS.filter(({ version }) => version > current);
+  if (pending.length === 0) return;
+
+  inTransaction(db, () => {
+    for (const { version, sql } of pending) {
+      db.exec(sql);
+      db.exec(`PRAGMA user_version = ${version}`);
+    }
+  });
+}

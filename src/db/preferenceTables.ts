@@ -1,0 +1,36 @@
+import type { SqlConnection } from "./connection";
+import type { Preset } from "../diary/presets";
+import type { Settings } from "../diary/settings";
+
+const SETTINGS_COLUMNS: (keyof Settings)[] = [
+  "nightStartMin",
+  "nightEndMin",
+  "disclaimerAccepted",
+  "lastExportRangeDays",
+  "volumeUnit",
+];
+
+export function selectSettings(db: SqlConnection): Settings {
+  const [row] = db.all<Settings>(`SELECT ${SETTINGS_COLUMNS.join()} FROM settings`);
+  if (!row) throw new Error("The settings row is missing");
+  return { ...row, disclaimerAccepted: Boolean(row.disclaimerAccepted) };
+}
+
+export function updateSettings(db: SqlConnection, changes: Partial<Settings>): void {
+  const settings = { ...selectSettings(db), ...changes };
+  const assignments = SETTINGS_COLUMNS.map((name) => `${name} = ?`);
+  const values = SETTINGS_COLUMNS.map((name) => settings[name]);
+  db.run(`UPDATE settings SET ${assignments.join()}`, [values]);
+}
+
+export function selectPresets(db: SqlConnection): Preset[] {
+  return db.all<Preset>("SELECT * FROM presets ORDER BY kind DESC, sortOrder");
+}
+
+export function replacePresets(db: SqlConnection, presets: Preset[]): void {
+  db.exec("DELETE FROM presets");
+  db.run(
+    "INSERT INTO presets (id, kind, valueMl, sortOrder) VALUES (?, ?, ?, ?)",
+    presets.map(({ id, kind, valueMl, sortOrder }) => [id, kind, valueMl, sortOrder]),
+  );
+}

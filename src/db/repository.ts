@@ -1,0 +1,45 @@
+import type { Entry, EntryKind } from "../diary/entry";
+import type { LocalDay } from "../diary/localTime";
+import type { Preset } from "../diary/presets";
+import type { DayRange } from "../diary/ranges";
+import type { Settings } from "../diary/settings";
+
+export type Direction = "earlier" | "later";
+
+/** What a backup carries from one phone to the next. */
+export type DiaryContents = {
+  entries: Entry[];
+  presets: Preset[];
+  settings: Pick<Settings, "nightStartMin" | "nightEndMin" | "volumeUnit">;
+};
+
+/** The stored diary. A write that returns is on disk, and one that throws has changed nothing. */
+export interface DiaryRepository {
+  /** The entries whose local date is in the range, earliest instant first. */
+  entriesIn(range: DayRange): Entry[];
+  /** Latest instant first. */
+  latestEntries(count: number): Entry[];
+  /** From the first local date with an entry to the last. */
+  span(): DayRange | null;
+  /**
+   * The date reached by walking `count` entries from `from`, which is included. The walk stops at
+   * the end of the diary, and gives null if it meets no entry at all.
+   */
+  dayReached(from: LocalDay, direction: Direction, count: number): LocalDay | null;
+  countEntries(): number;
+  /** The `updatedAt` of every entry of a kind, by id. */
+  updateTimes(kind: EntryKind): Map<string, number>;
+  /** Void presets, then intake presets, each in order. */
+  presets(): Preset[];
+  settings(): Settings;
+
+  /** Adds the entry, or replaces the one with its id. */
+  saveEntry(entry: Entry): void;
+  deleteEntry(entry: Entry): void;
+  /** Changes the given settings and, if presets are given, replaces all of those. */
+  savePreferences(changes: { settings?: Partial<Settings>; presets?: Preset[] }): void;
+  /** Merges entries by id, where the later `updatedAt` wins, and takes presets and settings. */
+  restore(contents: DiaryContents): void;
+  /** Removes every entry and restores the defaults. An accepted notice stays accepted. */
+  deleteAll(): void;
+}

@@ -1,0 +1,114 @@
+import { inTransaction, type SqlConnection } from "./connection";
+import { LOCAL_TIME, selectEntries, tableOf, upsertEntries } from "./entryTables";
+import { migrate } from "./migrate";
+import { replacePresets, selectPresets, selectSettings, updateSettings } from "./preferenceTables";
+import type { DiaryRepository, Direction } from "./repository";
+import { ENTRY_KINDS } from "../diary/entry";
+import { dayOf, type LocalDay, type LocalTime, localTimeAt } from "../diary/localTime";
+import { defaultPresets } from "../diary/presets";
+import { defaultSettings } from "../diary/settings";
+
+/** Brings the database up to date and returns the diary in it. Throws rather than reset a file. */
+export function openSqlRepository(db: SqlConnection): DiaryRepository {
+  // Without this, a deleted note stays readable in the file's free pages.
+  db.exec("PRAGMA secure_delete = ON");
+  migrate(db);
+
+  return {
+    entriesIn({ first, last }) {
+      const bounds = [localTimeAt(first), endOf(last)];
+      return selectEntries(db, `WHERE ${LOCAL_TIME} BETWEEN ? AND ?`, bounds);
+    },
+
+    latestEntries(count) {
+      const latestOfEachKind = "ORDER BY occurredAt DESC, createdAt DESC, id DESC LIMIT ?";
+      return selectEntries(db, latestOfEachKind, [count]).reverse().slice(0, count);
+    },
+
+    span() {
+      const first = walk(db, Number.MIN_SAFE_INTEGER, "later", 1);
+      const last = walk(db, Number.MAX_SAFE_INTEGER, "earlier", 1);
+      return first === null || last === null ? null : { first, last };
+    },
+
+    dayReached(from, direction, count) {
+      return walk(db, direction === "later" ? localTimeAt(from) : endOf(from), direction, count);
+    },
+
+    countEntries() {
+      const counts = ENTRY_KINDS.map((kind) => `(SELECT count(*) FROM ${tableOf(kind)})`);
+      const [row] = db.all<{ total: number }>(`SELECT ${counts.join(" + ")} AS total`);
+      return row?.total ?? 0;
+    },
+
+    updateTimes(kind) {
+      const sql = `SELECT id, updatedAt FROM ${tableOf(kind)}`;
+      const rows = db.all<{ id: string; updatedAt: number }>(sql);
+      return new Map(rows.map(({ id, updatedAt }) => [id, updatedAt]));
+    },
+
+    presets: () => selectPresets(db),
+
+    settings: () => selectSettings(db),
+
+    saveEntry: (entry) => upsertEntries(db, entry.kind, [entry]),
+
+    deleteEntry: ({ kind, id }) => db.run(`DELETE FROM ${tableOf(kind)} WHERE id = ?`, [[id]]),
+
+    savePreferences({ settings, presets }) {
+      inTransaction(db, () => {
+        if (settings) updateSettings(db, settings);
+        if (presets) replacePresets(db, presets);
+      });
+    },
+
+    restore({ entries, presets, settings }) {
+      inTransaction(db, () => {
+        for (const kind of ENTRY_KINDS) {
+          const ofKind = entries.filter((entry) => entry.kind === kind);
+          upsertEntries(db, kind, ofKind, "excluded.updatedAt > updatedAt");
+        }
+        replacePresets(db, presets);
+        updateSettings(db, settings);
+      });
+    },
+
+    deleteAll() {
+      inTransaction(db, () => {
+        for (const kind of ENTRY_KINDS) db.exec(`DELETE FROM ${tableOf(kind)}`);
+        replacePresets(db, defaultPresets);
+        const { disclaimerAccepted } = selectSettings(db);
+        updateSettings(db, { ...defaultSettings, disclaimerAccepted });
+      });
+      try {
+        db.exec("VACUUM");
+      } catch {
+        // The entries are gone and their bytes zeroed. The file only stays larger than it need be.
+      }
+    },
+  };
+}
+
+function endOf(day: LocalDay): LocalTime {
+  return localTimeAt(day + 1) - 1;
+}
+
+/** The day of the last of up to `count` entries from `start`, read from the indexes alone. */
+function walk(db: SqlConnection, start: LocalTime, direction: Direction, count: number) {
+  const { beyond, order, furthest } = WALKS[direction];
+  const times = ENTRY_KINDS.map(
+    (kind) => `SELECT ${LOCAL_TIME} AS time FROM ${tableOf(kind)} WHERE time ${beyond} ?1`,
+  );
+  const [row] = db.all<{ time: LocalTime | null }>(
+    `SELECT ${furthest}(time) AS time
+     FROM (${times.join(" UNION ALL ")} ORDER BY time ${order} LIMIT ?2)`,
+    [start, count],
+  );
+  const time = row?.time ?? null;
+  return time === null ? null : dayOf(time);
+}
+
+const WALKS = {
+  earlier: { beyond: "<=", order: "DESC", furthest: "min" },
+  later: { beyond: ">=", order: "ASC", furthest: "max" },
+};
