@@ -1,0 +1,7 @@
+import { createContext } from "react";
+
+/**
+ * Set around content that is drawn for a file, not for the screen. Text inside is multiplied by
+ * this number and ignores the phone's text size.
+ */
+export const FixedScale = createContext<number | null>(null);

@@ -1,0 +1,39 @@
+import type { LucideIcon } from "lucide-react-native";
+import { StyleSheet, View } from "react-native";
+
+import { useColors } from "./theme";
+import { type ColorName, radius, size as sizes } from "./tokens";
+
+/** A colour that has a tint to stand on. */
+export type Hue = "accent" | "sage" | "amber" | "dusk";
+
+type Props = { glyph: LucideIcon; color?: ColorName; size?: number };
+
+/** Always decoration: the text or the control beside it carries the meaning. */
+export function Icon({ glyph: Glyph, color = "text", size = sizes.icon }: Props) {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}
+
+export function IconWell({ glyph, hue }: { glyph: LucideIcon; hue: Hue }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.well, { backgroundColor: colors[`${hue}Tint`] }]}>
+      <Icon glyph={glyph} color={hue} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  well: {
+    width: sizes.iconWell,
+    height: sizes.iconWell,
+    borderRadius: radius.sm,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

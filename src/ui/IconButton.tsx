@@ -1,0 +1,26 @@
+import type { LucideIcon } from "lucide-react-native";
+import { StyleSheet } from "react-native";
+
+import { Icon } from "./Icon";
+import type { ColorName } from "./tokens";
+import { Touchable } from "./Touchable";
+
+type Props = {
+  label: string;
+  icon: LucideIcon;
+  color?: ColorName;
+  /** Without it, the button is shown disabled. */
+  onPress: (() => void) | undefined;
+};
+
+export function IconButton({ icon, color, ...rest }: Props) {
+  return (
+    <Touchable disabled={!rest.onPress} style={styles.button} {...rest}>
+      <Icon glyph={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center" },
+});

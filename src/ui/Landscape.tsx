@@ -1,0 +1,39 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Path } from "react-native-svg";
+
+import { useColors } from "./theme";
+import { radius, space } from "./tokens";
+
+const FAR_HILL = "M0 14C50 0 100 2 160 11S280 18 330 8s50-5 60-2V42H0Z";
+const NEAR_HILL = "M0 31c60-12 110-8 180 0s130-2 160-5 40 0 50 2V42H0Z";
+
+/** Sky, sun and hills behind the top of a page, reaching under the status bar. */
+export function Landscape({ children }: { children: ReactNode }) {
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <LinearGradient colors={[colors.skyTop, colors.skyBottom]} style={{ paddingTop: top }}>
+      <View style={[styles.sun, { top: top + space.md, backgroundColor: colors.sun }]} />
+      <View style={styles.content}>{children}</View>
+      <View aria-hidden style={styles.hills}>
+        <Svg width="100%" height="100%" viewBox="0 0 390 42" preserveAspectRatio="none">
+          <Path d={FAR_HILL} fill={colors.hill} />
+          <Path d={NEAR_HILL} fill={colors.page} />
+        </Svg>
+      </View>
+    </LinearGradient>
+  );
+}
+
+export const SUN_CLEARANCE = 56;
+
+const styles = StyleSheet.create({
+  sun: { position: "absolute", right: space.xl, width: 38, height: 38, borderRadius: radius.pill },
+  content: { paddingHorizontal: space.lg + space.xs, paddingTop: space.xl },
+  // The overlap hides the hairline of sky that rounding can leave under the hills.
+  hills: { height: 40, marginTop: space.sm, marginBottom: -1 },
+});

@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from "react";
+
+import { Sheet } from "./Sheet";
+import { useCloseSheet } from "./sheets";
+import { t } from "../i18n/t";
+
+type Props = {
+  title: string;
+  initial: number;
+  onDone: (value: number) => void;
+  children: (value: number, onChange: (value: number) => void) => ReactNode;
+};
+
+/** Puts Cancel and Done around a picker that reports every turn of its wheel. */
+export function PickerSheet({ title, initial, onDone, children }: Props) {
+  const [value, setValue] = useState(initial);
+  const close = useCloseSheet();
+
+  function finish() {
+    close();
+    onDone(value);
+  }
+
+  return (
+    <Sheet title={title} confirm={{ label: t("actions.done"), onPress: finish }}>
+      {children(value, setValue)}
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ComponentProps, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Page } from "./Page";
+import { Text } from "./Text";
+import { size, space } from "./tokens";
+import { Wrap } from "./Wrap";
+
+type Props = ComponentProps<typeof Page> & {
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+/** A page under a fixed title, clear of the status bar. */
+export function Screen({ title, leading, trailing, bottomInset, children }: Props) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Page bottomInset={bottomInset}>
+      <Wrap spread style={[styles.header, { marginTop: insets.top }]}>
+        <View style={styles.title}>
+          {leading}
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        </View>
+        {trailing}
+      </Wrap>
+      {children}
+    </Page>
+  );
+}
+
+/** The scrolling column that holds a page's cards. */
+export function ScreenBody({
+  bottomInset = 0,
+  children,
+}: {
+  bottomInset?: number;
+  children: ReactNode;
+}) {
+  return (
+    <ScrollView contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottomInset }]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  title: { flexDirection: "row", alignItems: "center", minHeight: size.touch },
+  body: { paddingHorizontal: space.lg, gap: space.md },
+});

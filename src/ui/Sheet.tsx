@@ -1,0 +1,141 @@
+import { type ReactNode, useContext } from "react";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAnnouncement } from "./announce";
+import { Button, type ButtonProps } from "./Button";
+import { SheetBody } from "./SheetBody";
+import { isSheetOpen, SheetId, useCloseSheet, useSheets, useTopSheetId } from "./sheets";
+import { Text } from "./Text";
+import { TextButton } from "./TextButton";
+import { useColors } from "./theme";
+import { ToastStack } from "./ToastStack";
+import { radius, space } from "./tokens";
+import { useAndroidBack } from "./useAndroidBack";
+import { useSheetMotion } from "./useSheetMotion";
+import { Wrap } from "./Wrap";
+import { t } from "../i18n/t";
+
+type Props = {
+  title: string;
+  /** The header's main button. */
+  confirm: ButtonProps;
+  /** A second way to finish, fixed under the body. */
+  alternative?: ButtonProps | null;
+  /** Takes the whole height, so that nothing moves under a finger when the content changes. */
+  tall?: boolean;
+  /** Work is under way that cannot be cancelled. */
+  isBusy?: boolean;
+  children: ReactNode;
+};
+
+/** The one bottom sheet. A drag down, the backdrop and Android's back button all mean Cancel. */
+export function Sheet({ title, confirm, alternative, tall, isBusy, children }: Props) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const id = useContext(SheetId);
+  const isOpen = useSheets((state) => isSheetOpen(id, state));
+  const isOnTop = useTopSheetId() === id;
+  const close = useCloseSheet();
+  const cancel = isBusy ? undefined : close;
+  const { drag, panelStyle, scrimStyle } = useSheetMotion(isOpen, cancel);
+
+  useAndroidBack(isOnTop, () => cancel?.());
+  useAnnouncement(title);
+
+  /** The second tap of a double tap finds the sheet already closing, and does nothing. */
+  const whileOpen = (action: () => void) => () => {
+    if (isSheetOpen(id)) action();
+  };
+
+  return (
+    <>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+      >
+        <Pressable
+          testID="backdrop"
+          aria-hidden
+          tabIndex={-1}
+          onPress={cancel}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, { paddingTop: insets.top + space.sm }]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={cancel}
+          style={[
+            styles.panel,
+            tall && styles.fill,
+            {
+              backgroundColor: colors.page,
+              borderColor: colors.track,
+              paddingBottom: insets.bottom,
+            },
+            panelStyle,
+          ]}
+        >
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.header}>
+              <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+              <Wrap spread>
+                <TextButton
+                  label={t("actions.cancel")}
+                  color="textSoft"
+                  disabled={isBusy}
+                  onPress={close}
+                />
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                <Button {...confirm} onPress={whileOpen(confirm.onPress)} />
+              </Wrap>
+            </View>
+          </GestureDetector>
+          <View style={styles.body}>
+            <SheetBody>{children}</SheetBody>
+            {isOnTop && <ToastStack style={styles.toasts} />}
+          </View>
+          {alternative && (
+            <Button
+              {...alternative}
+              onPress={whileOpen(alternative.onPress)}
+              style={styles.alternative}
+            />
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderTopWidth: 1,
+  },
+  header: { padding: space.sm, paddingRight: space.lg, gap: space.xs },
+  grip: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginLeft: space.sm,
+    borderRadius: radius.pill,
+    opacity: 0.5,
+  },
+  body: { flexGrow: 1, flexShrink: 1 },
+  toasts: { top: 0 },
+  alternative: { marginHorizontal: space.lg, marginVertical: space.sm },
+});

@@ -1,0 +1,64 @@
+import type { LucideIcon } from "lucide-react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { useCardSurface, useColors } from "./theme";
+import { radius, space } from "./tokens";
+import { Touchable } from "./Touchable";
+
+type Props = {
+  tabs: { name: string; label: string; icon: LucideIcon }[];
+  selected: string | undefined;
+  onSelect: (name: string) => void;
+};
+
+export function TabBar({ tabs, selected, onSelect }: Props) {
+  const colors = useColors();
+  const surface = useCardSurface();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm);
+
+  return (
+    <View style={{ backgroundColor: colors.page }}>
+      <View role="tablist" style={[styles.bar, surface, { paddingBottom }]}>
+        {tabs.map(({ name, label, icon }) => {
+          const isSelected = name === selected;
+          const ink = isSelected ? "accent" : "textSoft";
+          return (
+            <Touchable
+              key={name}
+              // VoiceOver has no trait for a tab, and would read one as plain text.
+              role={Platform.OS === "ios" ? "button" : "tab"}
+              label={label}
+              aria-selected={isSelected}
+              onPress={() => onSelect(name)}
+              style={[styles.tab, isSelected && { backgroundColor: colors.accentTint }]}
+            >
+              <Icon glyph={icon} color={ink} />
+              <Text variant="small" color={ink}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    padding: space.sm,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.lg,
+  },
+});

@@ -1,0 +1,35 @@
+import { useContext } from "react";
+import { Text as NativeText, type TextProps } from "react-native";
+
+import { FixedScale } from "./FixedScale";
+import { useColors } from "./theme";
+import { type ColorName, typography } from "./tokens";
+
+/** Every screen is laid out to hold text of twice the usual size. */
+export const MAX_TEXT_SCALE = 2;
+
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  centered?: boolean;
+};
+
+export function Text({ variant = "body", color = "text", centered, style, ...rest }: Props) {
+  const colors = useColors();
+  const fixedScale = useContext(FixedScale);
+  const type = typography[variant];
+
+  return (
+    <NativeText
+      allowFontScaling={fixedScale === null}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[
+        type,
+        { color: colors[color], fontSize: type.fontSize * (fixedScale ?? 1), flexShrink: 1 },
+        centered && { textAlign: "center" },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

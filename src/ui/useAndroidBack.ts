@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While active, Android's back button calls `onBack` and does nothing else. */
+export function useAndroidBack(isActive: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isActive || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
