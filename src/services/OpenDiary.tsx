@@ -1,0 +1,40 @@
+import { createContext, type ReactNode, useContext, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
+
+import { type Services, useServices } from "./services";
+import type { DiaryRepository } from "../db/repository";
+
+/** The state is replaced after each write, and that is what tells readers to read again. */
+type DiaryStore = StoreApi<{ diary: DiaryRepository }>;
+
+const DiaryContext = createContext<DiaryStore | null>(null);
+
+type Props = {
+  renderFailure: (error: unknown, retry: () => void) => ReactNode;
+  children: ReactNode;
+};
+
+/** Opens the diary for its children, or shows why it could not. */
+export function OpenDiary({ renderFailure, children }: Props) {
+  const services = useServices();
+  const [attempt, setAttempt] = useState(() => tryToOpen(services));
+
+  if ("error" in attempt)
+    return renderFailure(attempt.error, () => setAttempt(tryToOpen(services)));
+  return <DiaryContext value={attempt.store}>{children}</DiaryContext>;
+}
+
+export function useDiaryStore(): DiaryStore {
+  const store = useContext(DiaryContext);
+  if (!store) throw new Error("The diary is not open");
+  return store;
+}
+
+function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown } {
+  try {
+    const diary = services.openDiary();
+    return { store: createStore(() => ({ diary })) };
+  } catch (error) {
+    return { error };
+  }
+}

@@ -1,0 +1,58 @@
+import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { shallow } from "zustand/shallow";
+
+import { type Clock, useServices } from "./services";
+import type { Moment } from "../diary/entry";
+import { dayOf, type LocalDay, localTimeOf, MINUTE_MS } from "../diary/localTime";
+import type { ClockStyle } from "../i18n/dates";
+import { dismissExpiredToasts } from "../ui/toasts";
+
+export type Present = { today: LocalDay; clockStyle: ClockStyle };
+
+const PresentContext = createContext<Present | null>(null);
+
+/** Looks at the clock on each minute, and whenever the app returns to the foreground. */
+export function FollowPresent({ children }: { children: ReactNode }) {
+  const { clock } = useServices();
+  const [present, setPresent] = useState(() => readPresent(clock));
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+
+    function waitForNextMinute() {
+      clearTimeout(timer);
+      timer = setTimeout(look, MINUTE_MS - (clock.now() % MINUTE_MS));
+    }
+    function look() {
+      const latest = readPresent(clock);
+      setPresent((shown) => (shallow(shown, latest) ? shown : latest));
+      dismissExpiredToasts(clock.now());
+      waitForNextMinute();
+    }
+
+    waitForNextMinute();
+    const subscription = AppState.addEventListener("change", look);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [clock]);
+
+  return <PresentContext value={present}>{children}</PresentContext>;
+}
+
+export function usePresent(): Present {
+  const present = useContext(PresentContext);
+  if (!present) throw new Error("Nothing is following the clock");
+  return present;
+}
+
+export function presentMoment(clock: Clock): Moment {
+  const occurredAt = clock.now();
+  return { occurredAt, tzOffsetMin: clock.zone(occurredAt) };
+}
+
+function readPresent(clock: Clock): Present {
+  return { today: dayOf(localTimeOf(presentMoment(clock))), clockStyle: clock.style() };
+}

@@ -1,0 +1,68 @@
+import { createContext, useContext } from "react";
+import type { View } from "react-native";
+
+import type { DiaryRepository } from "../db/repository";
+import type { LocalDay, LocalTime } from "../diary/localTime";
+import type { Zone } from "../diary/retime";
+import type { ClockStyle } from "../i18n/dates";
+
+export type Clock = {
+  now(): number;
+  zone: Zone;
+  style(): ClockStyle;
+};
+
+/** A file in the app's cache, ready to share. */
+export type ExportedFile = { uri: string; name: string };
+
+export type PickedFile = {
+  sizeBytes: number;
+  read(): Promise<Uint8Array>;
+  /** Removes the app's private copy. The user's own file is not touched. */
+  discard(): void;
+};
+
+export type DateTimeRequest = {
+  mode: "date" | "time";
+  title: string;
+  value: LocalTime;
+  lastDay?: LocalDay;
+  /** Only the part that `mode` names has a meaning. Not called if the user cancels. */
+  onPick(value: LocalTime): void;
+  onError(): void;
+};
+
+export type Size = { width: number; height: number };
+
+/** Everything that only a phone can do. The entry point hands it in. */
+export type Services = {
+  appVersion: string;
+  /** Throws if the diary cannot be opened, and may then be called again. */
+  openDiary(): DiaryRepository;
+  clock: Clock;
+  newId(): string;
+  /** The two-letter code of the phone's region. */
+  region(): string | null;
+  hapticTap(): void;
+  hideSplash(): void;
+  pickDateTime(request: DateTimeRequest): void;
+  /** Null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+
+  writeTextFile(name: string, text: string): Promise<ExportedFile>;
+  /** The view must be laid out at exactly that many device pixels. */
+  capturePng(name: string, view: View, pixels: Size): Promise<ExportedFile>;
+  printPdf(name: string, html: string, pagePoints: Size): Promise<ExportedFile>;
+  /** Removes the files written before an instant. */
+  removeExportedFiles(before: number): void;
+  /** Resolves alike whether the user sent the file or cancelled. */
+  share(file: ExportedFile, mimeType: string): Promise<void>;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error("No entry point has provided the services");
+  return services;
+}

@@ -1,0 +1,16 @@
+import { usePresent } from "./Present";
+import { useDiaryRead } from "./useDiaryRead";
+import type { DiaryRepository } from "../db/repository";
+import type { LocalDay } from "../diary/localTime";
+import { type DayRange, lastReachableDay } from "../diary/ranges";
+
+export function useDiarySpan(): DayRange | null {
+  return useDiaryRead(readSpan);
+}
+
+/** How far forward arrows and date pickers go. */
+export function useLastReachableDay(): LocalDay {
+  return lastReachableDay(usePresent().today, useDiarySpan());
+}
+
+const readSpan = (diary: DiaryRepository) => diary.span();

@@ -1,0 +1,21 @@
+import { useServices } from "./services";
+import { t } from "../i18n/t";
+import { showToast, type ToastContent } from "../ui/toasts";
+
+export function useToast() {
+  const { clock } = useServices();
+
+  return {
+    show(message: string, actions?: ToastContent["actions"]): void {
+      showToast({ message, actions }, clock.now());
+    },
+
+    showError(message: string, retry?: () => void): void {
+      const actions = retry && [
+        { label: t("actions.dismiss") },
+        { label: t("actions.retry"), run: retry },
+      ];
+      showToast({ message, actions, isError: true }, clock.now());
+    },
+  };
+}
