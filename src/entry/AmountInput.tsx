@@ -1,0 +1,65 @@
+import { StyleSheet } from "react-native";
+
+import { addPreset } from "./amount";
+import { AmountDisplay } from "./AmountDisplay";
+import { KIND_HUES } from "./appearance";
+import { Keypad } from "./Keypad";
+import type { AmountState } from "./useAmount";
+import { type PresetKind, presetList } from "../diary/presets";
+import { t } from "../i18n/t";
+import { formatAmount, formatVolume } from "../i18n/volumes";
+import { usePresets } from "../services/useDiaryRead";
+import { Text } from "../ui/Text";
+import { useColors } from "../ui/theme";
+import { radius, space } from "../ui/tokens";
+import { Touchable } from "../ui/Touchable";
+import { Wrap } from "../ui/Wrap";
+
+type Props = { amount: AmountState; presetKind?: PresetKind };
+
+/** The display line, the preset chips of a kind, and the keypad. */
+export function AmountInput({ amount, presetKind }: Props) {
+  const { store } = amount;
+  return (
+    <>
+      <AmountDisplay amount={amount} />
+      {presetKind && <PresetChips amount={amount} presetKind={presetKind} />}
+      <Keypad hasDecimalPoint={store.getState().unit === "floz"} onEdit={store.setState} />
+    </>
+  );
+}
+
+function PresetChips({ amount: { store, limits }, presetKind }: Required<Props>) {
+  const colors = useColors();
+  const presets = presetList(usePresets(), presetKind);
+  const { unit } = store.getState();
+  const hue = KIND_HUES[presetKind];
+
+  return (
+    <Wrap>
+      {presets.map(({ id, valueMl }) => (
+        <Touchable
+          key={id}
+          label={t("amount.add", { volume: formatVolume(valueMl, unit) })}
+          onPress={() => store.setState((shown) => addPreset(shown, valueMl, limits))}
+          style={[styles.chip, { backgroundColor: colors[`${hue}Tint`] }]}
+        >
+          <Text variant="strong" color={hue}>
+            {t("amount.chip", { amount: formatAmount(valueMl, unit) })}
+          </Text>
+        </Touchable>
+      ))}
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexGrow: 1,
+    minWidth: "30%",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet } from "react-native";
+
+import { DRINK_ICONS } from "./appearance";
+import { DRINK_TYPES, type IntakeEntry } from "../diary/entry";
+import { t } from "../i18n/t";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { useCardSurface, useColors } from "../ui/theme";
+import { radius, space } from "../ui/tokens";
+import { Touchable } from "../ui/Touchable";
+import { Wrap } from "../ui/Wrap";
+
+type Props = { entry: IntakeEntry; onChange: (entry: IntakeEntry) => void };
+
+export function DrinkTypeGrid({ entry, onChange }: Props) {
+  const colors = useColors();
+  const surface = useCardSurface();
+
+  return (
+    <Wrap role="radiogroup" aria-label={t("entry.type")}>
+      {DRINK_TYPES.map((type) => {
+        const isChosen = type === entry.type;
+        const name = t(`entry.drinks.${type}`);
+        return (
+          <Touchable
+            key={type}
+            role="radio"
+            label={name}
+            aria-checked={isChosen}
+            onPress={() => onChange({ ...entry, type })}
+            style={[styles.tile, surface, isChosen && { backgroundColor: colors.sage }]}
+          >
+            <Icon glyph={DRINK_ICONS[type]} color={isChosen ? "onAccent" : "sage"} />
+            <Text variant="label" color={isChosen ? "onAccent" : "text"}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: "30%",
+    alignItems: "center",
+    padding: space.sm,
+    borderRadius: radius.md,
+  },
+});

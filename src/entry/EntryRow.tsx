@@ -1,0 +1,107 @@
+import { StyleSheet, View } from "react-native";
+
+import { DRINK_ICONS, KIND_HUES, KIND_ICONS } from "./appearance";
+import { describeEntry } from "./describeEntry";
+import { EntrySheet } from "./EntrySheet";
+import { useDeleteEntry } from "./useDeleteEntry";
+import type { Entry } from "../diary/entry";
+import type { VolumeUnit } from "../diary/units";
+import { t } from "../i18n/t";
+import { usePresent } from "../services/Present";
+import { IconWell } from "../ui/Icon";
+import { openSheet } from "../ui/sheets";
+import { Text } from "../ui/Text";
+import { useCardSurface, useColors } from "../ui/theme";
+import { radius, space } from "../ui/tokens";
+import { Touchable } from "../ui/Touchable";
+import { Wrap } from "../ui/Wrap";
+
+/** Longer than the usual 500, so that a slow tap is still a tap. */
+const LONG_PRESS_MS = 700;
+
+type Props = { entry: Entry; unit: VolumeUnit; onLongPress?: () => void };
+
+/** One line of the timeline. A tap opens the entry's sheet. */
+export function EntryRow({ entry, unit, onLongPress }: Props) {
+  const colors = useColors();
+  const surface = useCardSurface();
+  const present = usePresent();
+  const deleteEntry = useDeleteEntry();
+  const { time, title, volume, badges, note, sentence } = describeEntry(entry, unit, present);
+  const hue = KIND_HUES[entry.kind];
+
+  return (
+    <Touchable
+      label={sentence}
+      onPress={() => openSheet(<EntrySheet entry={entry} />)}
+      onLongPress={onLongPress}
+      delayLongPress={LONG_PRESS_MS}
+      accessibilityActions={[{ name: "delete", label: t("actions.delete") }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === "delete" && deleteEntry(entry)
+      }
+      style={styles.row}
+    >
+      <Text
+        variant="label"
+        color="textSoft"
+        style={[styles.time, present.clockStyle === 12 && styles.wideTime]}
+      >
+        {time}
+      </Text>
+      <View style={[styles.card, surface]}>
+        <IconWell
+          glyph={entry.kind === "intake" ? DRINK_ICONS[entry.type] : KIND_ICONS[entry.kind]}
+          hue={hue}
+        />
+        <View style={styles.content}>
+          <Wrap spread>
+            <Text variant="strong">{title}</Text>
+            {volume && (
+              <Text variant="strong" color={hue}>
+                {volume}
+              </Text>
+            )}
+          </Wrap>
+          {badges.length > 0 && (
+            <Wrap style={styles.badges}>
+              {badges.map((badge) => (
+                <Text
+                  key={badge}
+                  variant="detail"
+                  color="amber"
+                  style={[styles.badge, { backgroundColor: colors.amberTint }]}
+                >
+                  {badge}
+                </Text>
+              ))}
+            </Wrap>
+          )}
+          {note && (
+            <Text variant="detail" color="textSoft">
+              {note}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  time: { minWidth: 42, maxWidth: "26%", flexShrink: 0 },
+  wideTime: { minWidth: 70 },
+  card: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.md,
+  },
+  content: { flex: 1, gap: 2 },
+  badges: { gap: space.xs },
+  badge: { paddingHorizontal: space.sm, borderRadius: radius.sm, overflow: "hidden" },
+});

@@ -1,0 +1,77 @@
+import { LEAK_SIZES, type LeakEntry, URGENCIES, VOID_LEAKS, type VoidEntry } from "../diary/entry";
+import { t } from "../i18n/t";
+import { Section } from "../ui/Section";
+import { Segmented } from "../ui/Segmented";
+import { Toggle } from "../ui/Toggle";
+
+type Props = { entry: VoidEntry | LeakEntry; onChange: (entry: VoidEntry | LeakEntry) => void };
+
+/** Urgency, leak and pad. A leak on its own leads with its size, which cannot be "none". */
+export function SymptomFields({ entry, onChange }: Props) {
+  return (
+    <>
+      {entry.kind === "leak" && (
+        <LeakField
+          label={t("entry.leakSize")}
+          sizes={LEAK_SIZES}
+          value={entry.leak}
+          onSelect={(leak) => onChange({ ...entry, leak })}
+        />
+      )}
+      <UrgencyField entry={entry} onChange={onChange} />
+      {entry.kind === "void" && (
+        <LeakField
+          label={t("entry.leak")}
+          sizes={VOID_LEAKS}
+          value={entry.leak}
+          onSelect={(leak) => onChange({ ...entry, leak })}
+        />
+      )}
+      <Toggle
+        label={t("entry.padChanged")}
+        isOn={entry.padChanged}
+        onChange={(padChanged) => onChange({ ...entry, padChanged })}
+      />
+    </>
+  );
+}
+
+function UrgencyField({ entry, onChange }: Props) {
+  const { urgency } = entry;
+  const title =
+    urgency === null
+      ? t("entry.urgency")
+      : t("entry.urgencyChosen", { word: t(`entry.urgencies.${urgency}`) });
+  const options = URGENCIES.map((level) => ({
+    value: level,
+    text: String(level),
+    label: t("entry.urgencyLevel", { level, word: t(`entry.urgencies.${level}`) }),
+  }));
+
+  return (
+    <Section title={title}>
+      <Segmented
+        label={t("entry.urgency")}
+        options={options}
+        value={urgency}
+        onSelect={(level) => onChange({ ...entry, urgency: level === urgency ? null : level })}
+      />
+    </Section>
+  );
+}
+
+type LeakFieldProps<Size> = {
+  label: string;
+  sizes: readonly Size[];
+  value: Size;
+  onSelect: (size: Size) => void;
+};
+
+function LeakField<Size extends VoidEntry["leak"]>({ sizes, ...rest }: LeakFieldProps<Size>) {
+  const nameOf = (size: VoidEntry["leak"]) => t(`entry.leaks.${size}`);
+  return (
+    <Section title={rest.label}>
+      <Segmented options={sizes.map((size) => ({ value: size, text: nameOf(size) }))} {...rest} />
+    </Section>
+  );
+}

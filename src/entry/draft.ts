@@ -1,0 +1,32 @@
+import type { Entry } from "../diary/entry";
+import { type LocalTime, localTimeOf } from "../diary/localTime";
+import { isTooFarAhead, retime } from "../diary/retime";
+import type { Clock } from "../services/services";
+
+/** An entry under edit. Its time and note stay as the user gave them until Save. */
+export type Draft = { entry: Entry; time: LocalTime; note: string };
+
+export function draftOf(entry: Entry): Draft {
+  return { entry, time: localTimeOf(entry), note: entry.note ?? "" };
+}
+
+/** The limit is on a time that the user sets, not on one that the entry already had. */
+export function isMovedIntoFuture({ entry, time }: Draft, clock: Clock): boolean {
+  const { occurredAt } = retime(entry, time, clock.zone);
+  return occurredAt !== entry.occurredAt && isTooFarAhead(occurredAt, clock.now());
+}
+
+export function finishDraft(
+  { entry, time, note }: Draft,
+  volumeMl: number | null,
+  clock: Clock,
+): Entry {
+  return {
+    ...(entry.kind === "leak" ? entry : { ...entry, volumeMl }),
+    ...retime(entry, time, clock.zone),
+    // SQLite on iOS would drop whatever follows a pasted NUL.
+    note: note.replaceAll("\0", "").trim() || null,
+    // A restore keeps the later edit, so this must grow even if the clock was set back.
+    updatedAt: Math.max(clock.now(), entry.updatedAt + 1),
+  };
+}

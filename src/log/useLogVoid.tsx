@@ -1,0 +1,47 @@
+import { useRef } from "react";
+
+import { type Entry, newEntry } from "../diary/entry";
+import { EntrySheet } from "../entry/EntrySheet";
+import { t } from "../i18n/t";
+import { presentMoment } from "../services/Present";
+import { useServices } from "../services/services";
+import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useToast } from "../services/useToast";
+import { openSheet } from "../ui/sheets";
+
+/** A second tap this soon is a tremor or a double tap, not a second trip. */
+const SAME_TAP_MS = 1000;
+
+/** The one tap: saves a void at the present moment, then confirms it. */
+export function useLogVoid() {
+  const { clock, newId, hapticTap } = useServices();
+  const write = useDiaryWrite();
+  const toast = useToast();
+  const lastTapAt = useRef(-Infinity);
+
+  function undo(entry: Entry) {
+    write((diary) => diary.deleteEntry(entry), { errorMessage: t("errors.undo"), canRetry: true });
+  }
+
+  function confirm(entry: Entry) {
+    hapticTap();
+    toast.show(t("log.voidLogged"), [
+      { label: t("actions.undo"), run: () => undo(entry) },
+      { label: t("log.addDetails"), run: () => openSheet(<EntrySheet entry={entry} />) },
+    ]);
+  }
+
+  return function logVoid(): void {
+    const moment = presentMoment(clock);
+    // The distance either way, so that a clock set back does not swallow taps.
+    if (Math.abs(moment.occurredAt - lastTapAt.current) < SAME_TAP_MS) return;
+    lastTapAt.current = moment.occurredAt;
+
+    const entry = newEntry("void", newId(), moment);
+    write((diary) => diary.saveEntry(entry), {
+      errorMessage: t("errors.void"),
+      canRetry: true,
+      onSaved: () => confirm(entry),
+    });
+  };
+}

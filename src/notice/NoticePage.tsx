@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "../ui/Button";
+import { Landscape } from "../ui/Landscape";
+import { Page } from "../ui/Page";
+import { useColors } from "../ui/theme";
+import { size, space } from "../ui/tokens";
+
+type Props = { heading: ReactNode; action: string; onAction: () => void; children: ReactNode };
+
+/** A whole-screen message with one way on, which stays in view at any text size. */
+export function NoticePage({ heading, action, onAction, children }: Props) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.page, { backgroundColor: colors.page, paddingBottom: insets.bottom }]}>
+      <Page>
+        <ScrollView bounces={false}>
+          <Landscape>
+            <View style={styles.heading}>{heading}</View>
+          </Landscape>
+          <View style={styles.body}>{children}</View>
+        </ScrollView>
+      </Page>
+      <Button label={action} onPress={onAction} style={styles.action} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  heading: { paddingTop: space.xxl },
+  body: { padding: space.lg, gap: space.lg },
+  action: { minHeight: size.key, margin: space.lg, marginTop: space.sm },
+});

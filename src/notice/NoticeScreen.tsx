@@ -1,0 +1,52 @@
+import Droplet from "lucide-react-native/icons/droplet";
+import FileText from "lucide-react-native/icons/file-text";
+import Lock from "lucide-react-native/icons/lock";
+import { StyleSheet, View } from "react-native";
+
+import { NoticePage } from "./NoticePage";
+import { t } from "../i18n/t";
+import { useDiaryWrite } from "../services/useDiaryWrite";
+import { Card } from "../ui/Card";
+import { IconWell } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { space } from "../ui/tokens";
+
+const POINTS = [
+  { key: "tap", icon: Droplet, hue: "accent" },
+  { key: "share", icon: FileText, hue: "sage" },
+  { key: "private", icon: Lock, hue: "dusk" },
+] as const;
+
+/** Shown until it is accepted. */
+export function NoticeScreen() {
+  const write = useDiaryWrite();
+  const accept = () =>
+    write((diary) => diary.savePreferences({ settings: { disclaimerAccepted: true } }));
+
+  const heading = (
+    <>
+      <Text role="heading" variant="hero">
+        {t("app.name")}
+      </Text>
+      <Text>{t("notice.tagline")}</Text>
+    </>
+  );
+
+  return (
+    <NoticePage heading={heading} action={t("notice.accept")} onAction={accept}>
+      <Card>
+        <Text>{t("notice.disclaimer")}</Text>
+      </Card>
+      {POINTS.map(({ key, icon, hue }) => (
+        <View key={key} style={styles.point}>
+          <IconWell glyph={icon} hue={hue} />
+          <Text>{t(`notice.${key}`)}</Text>
+        </View>
+      ))}
+    </NoticePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  point: { flexDirection: "row", alignItems: "center", gap: space.md, paddingHorizontal: space.xs },
+});
