@@ -1,0 +1,74 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import type { RangeReport } from "./readRange";
+import { seriesNames } from "./seriesNames";
+import type { HourBin } from "../diary/stats";
+import type { VolumeUnit } from "../diary/units";
+import { formatMinuteOfDay } from "../i18n/dates";
+import { formatNumber } from "../i18n/numbers";
+import { t } from "../i18n/t";
+import { formatVolume } from "../i18n/volumes";
+import { usePresent } from "../services/Present";
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { space } from "../ui/tokens";
+import { Touchable } from "../ui/Touchable";
+import { Wrap } from "../ui/Wrap";
+
+/** The chart as text, for a screen reader and for anyone who wants the exact figures. */
+export function HourByHour({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  return (
+    <Card style={[styles.card, isExpanded && styles.expanded]}>
+      <Touchable
+        label={t("chart.hourByHour")}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.disclosure}
+      >
+        <Text variant="strong">{t("chart.hourByHour")}</Text>
+        <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="textSoft" />
+      </Touchable>
+      {isExpanded && (
+        <>
+          <Text variant="eyebrow" color="textSoft">
+            {seriesNames(report.range).title}
+          </Text>
+          {report.stats.hourBins.map((bin, hour) => (
+            <HourRow key={hour} hour={hour} bin={bin} unit={unit} />
+          ))}
+        </>
+      )}
+    </Card>
+  );
+}
+
+function HourRow({ hour, bin, unit }: { hour: number; bin: HourBin; unit: VolumeUnit }) {
+  const time = formatMinuteOfDay(hour * 60, usePresent().clockStyle);
+  const when = bin.isNight ? t("chart.nightHour", { time }) : time;
+  const voids = t("chart.hourVoids", { count: bin.voids, amount: formatNumber(bin.voids) });
+  const intake = t("history.intake", { volume: formatVolume(bin.intakeMl, unit) });
+  const figures = bin.intakeMl > 0 ? `${voids}, ${intake}` : voids;
+
+  return (
+    <Wrap spread accessible role="group" aria-label={`${when}, ${figures}`}>
+      <Text variant="label" color={bin.isNight ? "dusk" : "text"}>
+        {when}
+      </Text>
+      <Text variant="detail" color="textSoft">
+        {figures}
+      </Text>
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs },
+  expanded: { paddingBottom: space.lg },
+  disclosure: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+});

@@ -1,0 +1,71 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+
+import type { ChartRange } from "./useChartRange";
+import { PERIODS } from "../diary/ranges";
+import { formatDay, formatRange, formatRelativeDay } from "../i18n/dates";
+import { t } from "../i18n/t";
+import { usePresent } from "../services/Present";
+import { usePicker } from "../services/usePicker";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { Segmented } from "../ui/Segmented";
+import { Text } from "../ui/Text";
+import { space } from "../ui/tokens";
+import { Touchable } from "../ui/Touchable";
+
+export function RangeControls({ period, day, lastDay, range, goTo, step, setPeriod }: ChartRange) {
+  const { today } = usePresent();
+  const { pickDay } = usePicker();
+  const title = {
+    day: formatRelativeDay(day, today, "weekdayShort"),
+    week: formatRange(range),
+    month: formatDay(day, "monthYear"),
+  }[period];
+
+  return (
+    <View>
+      <Segmented
+        label={t("chart.period")}
+        options={PERIODS.map((value) => ({ value, text: t(`chart.periods.${value}`) }))}
+        value={period}
+        onSelect={setPeriod}
+      />
+      <View style={styles.stepper}>
+        <IconButton
+          label={t(`chart.previous.${period}`)}
+          icon={ChevronLeft}
+          onPress={() => step(-1)}
+        />
+        <Touchable
+          label={t("field.named", { label: t("chart.pickDate"), value: title })}
+          onPress={() => pickDay({ title: t("chart.pickDate"), day, lastDay, onPick: goTo })}
+          style={styles.title}
+        >
+          <Text variant="strong" centered>
+            {title}
+          </Text>
+          <Icon glyph={ChevronDown} color="textSoft" size={16} />
+        </Touchable>
+        <IconButton
+          label={t(`chart.next.${period}`)}
+          icon={ChevronRight}
+          onPress={range.last < lastDay ? () => step(1) : undefined}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: "row", marginTop: space.xs, marginBottom: -space.sm },
+  title: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+  },
+});

@@ -1,0 +1,103 @@
+import type { Stats } from "../diary/stats";
+import type { VolumeUnit } from "../diary/units";
+import { formatNumber, formatRate } from "../i18n/numbers";
+import { t } from "../i18n/t";
+import { formatAmount, formatMeasured, formatVolume, unitName } from "../i18n/volumes";
+
+export type Figure = { title: string; value: string; unit?: string; note?: string };
+
+/** Figures that are read side by side, and a line that holds for them together. */
+export type FigureGroup = { figures: Figure[]; note?: string };
+
+/** The stats in words, as Chart, the image and the PDF all show them. */
+export function figuresOf(stats: Stats, unit: VolumeUnit) {
+  return {
+    frequency: frequency(stats),
+    voidSizes: voidSizes(stats, unit),
+    balance: balance(stats, unit),
+    symptoms: symptoms(stats),
+  };
+}
+
+/** A per-day figure never stands without its count and its divisor. */
+function frequency(stats: Stats): FigureGroup {
+  const rate = stats.daysCovered === 1 ? formatNumber : formatRate;
+  const voids = (count: number) => t("counts.voids", { count });
+  const basis = { voids: voids(stats.voids), days: t("counts.days", { count: stats.daysCovered }) };
+  const hasGaps = stats.days.length > 0 && stats.days.length < stats.daysCovered;
+
+  return {
+    figures: [
+      { title: t("stats.voidsPerDay"), value: rate(stats.voidsPerDay) },
+      { title: t("stats.daytime"), value: rate(stats.dayVoidsPerDay), note: voids(stats.dayVoids) },
+      {
+        title: t("stats.night"),
+        value: rate(stats.nightVoidsPerDay),
+        note: voids(stats.nightVoids),
+      },
+    ],
+    note: hasGaps
+      ? t("stats.overWithGaps", { ...basis, withEntries: formatNumber(stats.days.length) })
+      : t("stats.over", basis),
+  };
+}
+
+function voidSizes(stats: Stats, unit: VolumeUnit): FigureGroup {
+  const measured = formatMeasured(stats.measuredVoids, stats.voids);
+  return {
+    figures: [
+      { title: t("stats.averageVoid"), ...volume(stats.avgVoidMl, unit), note: measured },
+      {
+        title: t("stats.largestVoid"),
+        ...volume(stats.maxVoidMl, unit),
+        note: t("stats.ofMeasured"),
+      },
+    ],
+  };
+}
+
+/** Each total says how many entries it holds, so that missing amounts do not read as a deficit. */
+function balance(stats: Stats, unit: VolumeUnit): FigureGroup {
+  const total = (volumeMl: number, measured: number, count: number) => ({
+    ...volume(measured > 0 ? volumeMl : null, unit),
+    note: formatMeasured(measured, count),
+  });
+  const intakePerDay = t("stats.intakePerDay", {
+    volume: formatVolume(stats.intakePerDayMl, unit),
+    days: t("counts.days", { count: stats.daysCovered }),
+  });
+
+  return {
+    figures: [
+      {
+        title: t("stats.totalIntake"),
+        ...total(stats.totalIntakeMl, stats.measuredDrinks, stats.drinks),
+      },
+      {
+        title: t("stats.totalVoided"),
+        ...total(stats.totalMeasuredVoidMl, stats.measuredVoids, stats.voids),
+      },
+    ],
+    note: stats.measuredDrinks > 0 && stats.daysCovered > 1 ? intakePerDay : undefined,
+  };
+}
+
+function symptoms(stats: Stats): FigureGroup {
+  const counts = ["leaks", "padChanges", "strongUrges"] as const;
+  return {
+    figures: counts.map((count) => ({
+      title: t(`stats.${count}`),
+      value: formatNumber(stats[count]),
+    })),
+  };
+}
+
+function volume(volumeMl: number | null, unit: VolumeUnit): Pick<Figure, "value" | "unit"> {
+  if (volumeMl === null) return { value: t("app.noValue") };
+  return { value: formatAmount(volumeMl, unit), unit: unitName(unit) };
+}
+
+/** 237 mL */
+export function valueWithUnit({ value, unit }: Figure): string {
+  return unit ? t("units.volume", { amount: value, unit }) : value;
+}

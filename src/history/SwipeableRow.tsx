@@ -1,0 +1,70 @@
+import Trash from "lucide-react-native/icons/trash";
+import { useLayoutEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { Entry } from "../diary/entry";
+import type { VolumeUnit } from "../diary/units";
+import { EntryRow } from "../entry/EntryRow";
+import { useDeleteEntry } from "../entry/useDeleteEntry";
+import { Icon } from "../ui/Icon";
+import { useColors } from "../ui/theme";
+import { radius, space } from "../ui/tokens";
+
+/** Far enough that an unsteady scroll deletes nothing. */
+const DELETE_DISTANCE = 120;
+
+/** An entry's row that a swipe to the left or a long press deletes. */
+export function SwipeableRow({ entry, unit }: { entry: Entry; unit: VolumeUnit }) {
+  const colors = useColors();
+  const deleteEntry = useDeleteEntry();
+  const remove = () => deleteEntry(entry);
+  const swiped = useSharedValue(0);
+
+  // The list hands a deleted entry's row to the next entry, which must not arrive half swiped.
+  useLayoutEffect(() => swiped.set(0), [entry.id, swiped]);
+
+  const swipe = Gesture.Pan()
+    .withTestId(`swipe-${entry.id}`)
+    .activeOffsetX(-16)
+    .failOffsetY([-12, 12])
+    .onUpdate(({ translationX }) => swiped.set(Math.max(0, -translationX)))
+    .onEnd(({ translationX }, completed) => {
+      if (completed && -translationX >= DELETE_DISTANCE) scheduleOnRN(remove);
+      swiped.set(withTiming(0));
+    });
+
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -swiped.get() }] }));
+  const binStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, swiped.get() / DELETE_DISTANCE),
+  }));
+
+  return (
+    <View style={styles.row}>
+      <Animated.View style={[styles.bin, { backgroundColor: colors.danger }, binStyle]}>
+        <Icon glyph={Trash} color="onAccent" />
+      </Animated.View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={rowStyle}>
+          <EntryRow entry={entry} unit={unit} onLongPress={remove} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  bin: {
+    position: "absolute",
+    top: space.xs,
+    bottom: space.xs,
+    right: space.lg,
+    width: DELETE_DISTANCE - space.sm,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.md,
+  },
+});

@@ -1,0 +1,56 @@
+import type { DiaryRepository } from "../db/repository";
+import type { LocalDay } from "../diary/localTime";
+import type { DayRange } from "../diary/ranges";
+
+/** A page is at least this many entries, made up to whole days so that each day's totals hold. */
+const PAGE_ENTRIES = 100;
+
+/** Pages beyond these are let go, so that an edit far back costs no more than one near the top. */
+const MAX_PAGES = 12;
+
+/** The days that History has loaded. A null end follows the diary: its latest day, or one page. */
+export type Loaded = { first: LocalDay | null; last: LocalDay | null };
+
+export const latestPage: Loaded = { first: null, last: null };
+
+/** Opens at a date, or at the nearest one with entries, earlier for choice. */
+export function pageAt(diary: DiaryRepository, day: LocalDay): Loaded {
+  const nearest = diary.dayReached(day, "earlier", 1) ?? diary.dayReached(day, "later", 1);
+  return { first: null, last: nearest === null ? null : fixedUnlessLatest(diary, nearest) };
+}
+
+export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | null {
+  const last = loaded.last ?? diary.span()?.last;
+  if (last === undefined) return null;
+  const onePageBack = diary.dayReached(last, "earlier", PAGE_ENTRIES);
+  // Everything up to the loaded days has been deleted.
+  if (onePageBack === null) return loadedRange(diary, latestPage);
+  return { first: Math.min(loaded.first ?? last, onePageBack), last };
+}
+
+export function withEarlierPage(diary: DiaryRepository, loaded: Loaded): Loaded {
+  const range = loadedRange(diary, loaded);
+  const first = range && diary.dayReached(range.first - 1, "earlier", PAGE_ENTRIES);
+  if (range === null || first === null) return loaded;
+
+  const furthest = diary.dayReached(first, "later", PAGE_ENTRIES * MAX_PAGES) ?? first;
+  return { first, last: furthest < range.last ? furthest : loaded.last };
+}
+
+export function withLaterPage(diary: DiaryRepository, loaded: Loaded): Loaded {
+  const range = loadedRange(diary, loaded);
+  const last = range && diary.dayReached(range.last + 1, "later", PAGE_ENTRIES);
+  if (range === null || last === null) return loaded;
+
+  const furthest = diary.dayReached(last, "earlier", PAGE_ENTRIES * MAX_PAGES) ?? last;
+  return { first: Math.max(range.first, furthest), last: fixedUnlessLatest(diary, last) };
+}
+
+export function hasDaysAfter(diary: DiaryRepository, day: LocalDay): boolean {
+  return diary.dayReached(day + 1, "later", 1) !== null;
+}
+
+/** An end that has reached the latest day is left open, so that tomorrow's entries appear. */
+function fixedUnlessLatest(diary: DiaryRepository, last: LocalDay): LocalDay | null {
+  return hasDaysAfter(diary, last) ? last : null;
+}
