@@ -1,0 +1,85 @@
+import ImageIcon from "lucide-react-native/icons/image";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { toCsv } from "./csv";
+import { exportFileName } from "./fileName";
+import type { RangeReport } from "../chart/readRange";
+import { formatNumber } from "../i18n/numbers";
+import { t } from "../i18n/t";
+import { usePresent } from "../services/Present";
+import { type ExportedFile, useServices } from "../services/services";
+import { Button } from "../ui/Button";
+import { size } from "../ui/tokens";
+import { Warning } from "../ui/Warning";
+import { Wrap } from "../ui/Wrap";
+import { diaryHtml, MAX_PDF_ENTRIES } from "./pdf/diaryHtml";
+import { paperOf } from "./pdf/paper";
+import { useShare } from "./useShare";
+
+type Props = { report: RangeReport; image: ExportedFile | null };
+
+export function ShareButtons({ report, image }: Props) {
+  const { writeTextFile, printPdf, region } = useServices();
+  const { clockStyle } = usePresent();
+  const { share, preparing } = useShare();
+  const [tooLongToPrint, setTooLongToPrint] = useState<RangeReport | null>(null);
+  const { range, entries } = report;
+
+  function shareImage() {
+    if (image) void share("png", () => Promise.resolve(image));
+  }
+
+  function shareCsv() {
+    void share("csv", () => writeTextFile(exportFileName(range, "csv"), toCsv(entries)));
+  }
+
+  function sharePdf() {
+    if (entries.length > MAX_PDF_ENTRIES) return setTooLongToPrint(report);
+    const paper = paperOf(region());
+    void share("pdf", () =>
+      printPdf(exportFileName(range, "pdf"), diaryHtml(report, clockStyle, paper), paper),
+    );
+  }
+
+  return (
+    <>
+      <Wrap>
+        <Button
+          label={t("export.shareImage")}
+          icon={ImageIcon}
+          disabled={!image}
+          onPress={shareImage}
+          style={styles.main}
+        />
+        <Button
+          label={t("export.shareCsv")}
+          variant="accent"
+          busy={preparing === "csv"}
+          onPress={shareCsv}
+          style={styles.other}
+        />
+        <Button
+          label={t("export.sharePdf")}
+          variant="accent"
+          busy={preparing === "pdf"}
+          onPress={sharePdf}
+          style={styles.other}
+        />
+      </Wrap>
+      {tooLongToPrint === report && (
+        <Warning
+          message={t("export.pdfTooLong", {
+            max: formatNumber(MAX_PDF_ENTRIES),
+            entries: formatNumber(entries.length),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { width: "100%", minHeight: size.key },
+  other: { flexGrow: 1 },
+});

@@ -1,0 +1,48 @@
+import { Image, StyleSheet, View } from "react-native";
+
+import { IMAGE_PIXELS } from "./SummaryPage";
+import type { SummaryImage } from "./useSummaryImage";
+import type { DayRange } from "../../diary/ranges";
+import { formatRange } from "../../i18n/dates";
+import { t } from "../../i18n/t";
+import { Button } from "../../ui/Button";
+import { Progress } from "../../ui/Progress";
+import { useColors } from "../../ui/theme";
+import { radius } from "../../ui/tokens";
+import { Warning } from "../../ui/Warning";
+
+/** Shows the captured file itself, so that a blank one is seen before it is sent. */
+export function ImagePreview({ image, range }: { image: SummaryImage; range: DayRange }) {
+  const colors = useColors();
+
+  if (image.hasFailed) {
+    return (
+      <Warning message={t("export.failed.png")}>
+        <Button label={t("actions.retry")} onPress={image.retry} />
+      </Warning>
+    );
+  }
+  if (!image.file) return <Progress message={t("export.creating")} />;
+
+  return (
+    <View style={[styles.frame, { borderColor: colors.track }]}>
+      <Image
+        accessible
+        role="img"
+        aria-label={t("export.previewOf", { range: formatRange(range) })}
+        source={{ uri: image.file.uri }}
+        style={styles.image}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: IMAGE_PIXELS.width / IMAGE_PIXELS.height,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    overflow: "hidden",
+  },
+  image: { flex: 1 },
+});

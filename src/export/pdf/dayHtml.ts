@@ -1,0 +1,97 @@
+import { type Html, html } from "./html";
+import { splitIntoPages } from "./splitIntoPages";
+import type { DiaryDay } from "../../diary/days";
+import type { Entry } from "../../diary/entry";
+import { localTimeOf } from "../../diary/localTime";
+import { isAtNight, type NightWindow } from "../../diary/night";
+import type { Totals } from "../../diary/totals";
+import { type ClockStyle, formatDay, formatTime } from "../../i18n/dates";
+import { t } from "../../i18n/t";
+import { formatMeasured, formatVolume } from "../../i18n/volumes";
+
+const COLUMNS = [
+  { title: "pdf.time", percent: 14 },
+  { title: "pdf.drink", percent: 16 },
+  { title: "pdf.voided", percent: 13 },
+  { title: "entry.urgency", percent: 12 },
+  { title: "entry.leak", percent: 10 },
+  { title: "pdf.pad", percent: 10 },
+  { title: "pdf.note", percent: 25 },
+] as const;
+
+/** One day as a clinic's paper form lays it out, with its totals at the foot. */
+export function dayHtml(
+  { day, entries, totals }: DiaryDay,
+  night: NightWindow,
+  clockStyle: ClockStyle,
+): Html[] {
+  const date = formatDay(day, "weekdayYear");
+  const headings = COLUMNS.map(
+    ({ title, percent }) => html`<th style="width: ${percent}%">${t(title)}</th>`,
+  );
+
+  return splitIntoPages(entries).map(
+    (page, index, pages) =>
+      html`<section>
+        <h2>${index === 0 ? date : t("pdf.continued", { date })}</h2>
+        <table>
+          <thead>
+            <tr>
+              ${headings}
+            </tr>
+          </thead>
+          <tbody>
+            ${page.map((entry) => rowHtml(entry, isAtNight(entry, night), clockStyle))}
+          </tbody>
+        </table>
+        ${index === pages.length - 1 ? html`<p><b>${t("pdf.totals")}</b> ${describeTotals(totals)}</p>` : null}
+      </section>`,
+  );
+}
+
+/** A night row says so in words as well, because a shade can vanish in a photocopy. */
+function rowHtml(entry: Entry, isNight: boolean, clockStyle: ClockStyle): Html {
+  const time = formatTime(localTimeOf(entry), clockStyle);
+  const cells = [isNight ? t("chart.nightHour", { time }) : time, ...factsOf(entry), entry.note];
+  return html`<tr class="${isNight ? "night" : "day"}">
+    ${cells.map((cell) => html`<td>${cell}</td>`)}
+  </tr>`;
+}
+
+/** Drink, voided, urgency, leak and pad. */
+function factsOf(entry: Entry): (string | null)[] {
+  if (entry.kind === "intake") {
+    const drink = `${t(`entry.drinks.${entry.type}`)}, ${amountOf(entry)}`;
+    return [drink, null, null, null, null];
+  }
+  return [
+    null,
+    entry.kind === "void" ? amountOf(entry) : null,
+    entry.urgency === null ? null : t(`entry.urgencies.${entry.urgency}`),
+    entry.leak === "none" ? null : t(`entry.leaks.${entry.leak}`),
+    entry.padChanged ? t("pdf.changed") : null,
+  ];
+}
+
+function amountOf({ volumeMl }: { volumeMl: number | null }): string {
+  return volumeMl === null ? t("entry.notMeasured") : formatVolume(volumeMl, "ml");
+}
+
+function describeTotals(totals: Totals): string {
+  const total = (volumeMl: number, measured: number, count: number) => ({
+    volume: formatVolume(measured > 0 ? volumeMl : null, "ml"),
+    measured: formatMeasured(measured, count),
+  });
+
+  return [
+    t("pdf.voidsTotal", {
+      voids: t("counts.voids", { count: totals.voids }),
+      day: totals.dayVoids,
+      night: totals.nightVoids,
+    }),
+    t("pdf.voidedTotal", total(totals.totalMeasuredVoidMl, totals.measuredVoids, totals.voids)),
+    t("pdf.intakeTotal", total(totals.totalIntakeMl, totals.measuredDrinks, totals.drinks)),
+    t("counts.leaks", { count: totals.leaks }),
+    t("counts.padChanges", { count: totals.padChanges }),
+  ].join(" · ");
+}

@@ -1,0 +1,63 @@
+import { type FigureGroup, figuresOf, valueWithUnit } from "../../chart/figures";
+import type { RangeReport } from "../../chart/readRange";
+import { seriesNames } from "../../chart/seriesNames";
+import type { ClockStyle } from "../../i18n/dates";
+import { t } from "../../i18n/t";
+import { type DayTable, summaryText } from "../summaryText";
+import { chartSvg } from "./chartSvg";
+import { type Html, html } from "./html";
+
+/** Page one: what the image holds, with lines to write a name and a date of birth on. */
+export function summaryHtml(report: RangeReport, clockStyle: ClockStyle): Html {
+  const text = summaryText(report, clockStyle);
+  const series = seriesNames(report.range);
+
+  return html`<section class="summary">
+    <h1>${text.title}</h1>
+    <h2>${text.subtitle}</h2>
+    <p>${text.extent}</p>
+    <div class="row">
+      <p class="blank">${t("pdf.name")}</p>
+      <p class="blank">${t("pdf.birthDate")}</p>
+    </div>
+    ${Object.values(figuresOf(report.stats, "ml")).map(groupHtml)}
+    <p>${text.urgencyKey}</p>
+    <p class="row band"><b>${series.bars}</b><b>${series.line}</b></p>
+    ${chartSvg(report, clockStyle)} ${text.dayTable && tableHtml(text.dayTable)}
+    <p><b>${text.fewestAndMost}</b></p>
+    <p class="band">${text.disclaimer}</p>
+  </section>`;
+}
+
+function groupHtml({ figures, note }: FigureGroup, index: number): Html {
+  const cells = figures.map(
+    (figure) =>
+      html`<div class="figure">
+        <b>${figure.title}</b>
+        <p class="value">${valueWithUnit(figure)}</p>
+        <p>${figure.note}</p>
+      </div>`,
+  );
+  return html`<div class="row ${index > 0 ? "band" : ""}">${cells}</div>
+    <p>${note}</p>`;
+}
+
+function tableHtml({ header, rows, key }: DayTable): Html {
+  const headings = header.map((cell) => html`<th>${cell}</th>`);
+  const rowHtml = (cells: string[]) =>
+    html`<tr>
+      ${cells.map((cell) => html`<td>${cell}</td>`)}
+    </tr>`;
+
+  return html`<table>
+      <thead>
+        <tr>
+          ${headings}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows.map(rowHtml)}
+      </tbody>
+    </table>
+    <p>${key}</p>`;
+}

@@ -1,0 +1,57 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
+
+import { t } from "../i18n/t";
+import { type ExportedFile, useServices } from "../services/services";
+import { useToast } from "../services/useToast";
+import { nextPaint } from "../ui/nextPaint";
+
+const MIME_TYPES = {
+  png: "image/png",
+  csv: "text/csv",
+  pdf: "application/pdf",
+  json: "application/json",
+};
+
+type Format = keyof typeof MIME_TYPES;
+
+/** Makes a file and opens the share sheet on it, one at a time. A failure offers Retry. */
+export function useShare() {
+  const services = useServices();
+  const toast = useToast();
+  const [preparing, setPreparing] = useState<Format | null>(null);
+  const isSharing = useRef(false);
+
+  // iOS never answers if it declines to show the sheet, so leaving the screen lifts the guard.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        isSharing.current = false;
+      },
+      [],
+    ),
+  );
+
+  async function share(format: Format, create: () => Promise<ExportedFile>): Promise<void> {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    setPreparing(format);
+
+    let file: ExportedFile | undefined;
+    try {
+      await nextPaint();
+      file = await create();
+      setPreparing(null);
+      await services.share(file, MIME_TYPES[format]);
+    } catch {
+      setPreparing(null);
+      toast.showError(
+        file ? t("export.shareFailed") : t(`export.failed.${format}`),
+        () => void share(format, create),
+      );
+    }
+    isSharing.current = false;
+  }
+
+  return { share, preparing };
+}
