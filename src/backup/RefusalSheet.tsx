@@ -1,0 +1,31 @@
+import { t } from "../i18n/t";
+import { Card } from "../ui/Card";
+import { Sheet } from "../ui/Sheet";
+import { useCloseSheet } from "../ui/sheets";
+import { Text } from "../ui/Text";
+import { Warning } from "../ui/Warning";
+
+type Props = { problem: string; onPickAnother: () => void };
+
+/** Says why a file cannot be restored, for as long as the user needs to read it. */
+export function RefusalSheet({ problem, onPickAnother }: Props) {
+  const close = useCloseSheet();
+
+  function pickAnother() {
+    close();
+    onPickAnother();
+  }
+
+  return (
+    <Sheet
+      title={t("backup.sheetTitle")}
+      confirm={{ label: t("actions.retry"), onPress: pickAnother }}
+    >
+      <Card>
+        <Text variant="strong">{t("backup.refused")}</Text>
+        <Text>{t("backup.unchanged")}</Text>
+      </Card>
+      <Warning message={problem} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from "react";
+
+import type { previewRestore } from "./previewRestore";
+import type { DiaryContents } from "../db/repository";
+import { formatRange } from "../i18n/dates";
+import { formatNumber } from "../i18n/numbers";
+import { t } from "../i18n/t";
+import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useToast } from "../services/useToast";
+import { Card } from "../ui/Card";
+import { nextPaint } from "../ui/nextPaint";
+import { Progress } from "../ui/Progress";
+import { Sheet } from "../ui/Sheet";
+import { useCloseSheet } from "../ui/sheets";
+import { Text } from "../ui/Text";
+import { Wrap } from "../ui/Wrap";
+
+type Props = { contents: DiaryContents; preview: ReturnType<typeof previewRestore> };
+
+/** Shows what a checked backup holds, and merges it in when the user says so. */
+export function RestoreSheet({ contents, preview }: Props) {
+  const write = useDiaryWrite();
+  const toast = useToast();
+  const close = useCloseSheet();
+  const [isRestoring, setIsRestoring] = useState(false);
+
+  async function restore() {
+    setIsRestoring(true);
+    await nextPaint();
+    write((diary) => diary.restore(contents), {
+      errorMessage: t("backup.restoreFailed"),
+      onSaved() {
+        close();
+        toast.show(t("backup.restored"));
+      },
+    });
+    setIsRestoring(false);
+  }
+
+  return (
+    <Sheet
+      title={t("backup.sheetTitle")}
+      isBusy={isRestoring}
+      confirm={{ label: t("backup.confirm"), disabled: isRestoring, onPress: () => void restore() }}
+    >
+      {isRestoring && <Progress message={t("backup.restoring")} />}
+      <Card>
+        <Fact label={t("backup.entries")} value={formatNumber(preview.total)} />
+        <Fact
+          label={t("backup.dates")}
+          value={preview.span ? formatRange(preview.span) : t("app.noValue")}
+        />
+        <Fact label={t("backup.added")} value={formatNumber(preview.added)} />
+        {preview.updated > 0 && (
+          <Fact label={t("backup.updated")} value={formatNumber(preview.updated)} />
+        )}
+      </Card>
+      <Card>
+        <Text>{t("backup.keepsEntries")}</Text>
+        <Text>{t("backup.replacesSettings")}</Text>
+      </Card>
+    </Sheet>
+  );
+}
+
+function Fact({ label, value }: { label: string; value: string }) {
+  return (
+    <Wrap spread accessible role="group" aria-label={t("field.named", { label, value })}>
+      <Text color="textSoft">{label}</Text>
+      <Text variant="strong">{value}</Text>
+    </Wrap>
+  );
+}

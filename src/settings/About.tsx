@@ -1,0 +1,22 @@
+import { t } from "../i18n/t";
+import { useServices } from "../services/services";
+import { Card } from "../ui/Card";
+import { Section } from "../ui/Section";
+import { Text } from "../ui/Text";
+
+export function About() {
+  const { appVersion } = useServices();
+
+  return (
+    <Section title={t("settings.about")}>
+      <Card>
+        <Text>{t("notice.disclaimer")}</Text>
+        <Text>{t("settings.privacy")}</Text>
+        <Text>{t("settings.loss")}</Text>
+        <Text variant="detail" color="textSoft">
+          {t("settings.version", { version: appVersion })}
+        </Text>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from "react";
+
+import { isValidNight, type NightWindow } from "../diary/night";
+import { TimeField } from "../entry/PickerFields";
+import { t } from "../i18n/t";
+import { useDiaryWrite } from "../services/useDiaryWrite";
+import { ErrorText } from "../ui/ErrorText";
+import { Sheet } from "../ui/Sheet";
+import { useCloseSheet } from "../ui/sheets";
+import { Text } from "../ui/Text";
+import { Wrap } from "../ui/Wrap";
+
+export function NightSheet({ night }: { night: NightWindow }) {
+  const write = useDiaryWrite();
+  const close = useCloseSheet();
+  const [nightStartMin, setStart] = useState(night.nightStartMin);
+  const [nightEndMin, setEnd] = useState(night.nightEndMin);
+  const settings = { nightStartMin, nightEndMin };
+  const isValid = isValidNight(settings);
+
+  const save = () => write((diary) => diary.savePreferences({ settings }), { onSaved: close });
+
+  return (
+    <Sheet
+      title={t("chart.night")}
+      confirm={{ label: t("actions.save"), disabled: !isValid, onPress: save }}
+    >
+      <Text color="textSoft" centered>
+        {t("settings.nightHint")}
+      </Text>
+      <Wrap>
+        <TimeField label={t("settings.nightStart")} value={nightStartMin} onChange={setStart} />
+        <TimeField label={t("settings.nightEnd")} value={nightEndMin} onChange={setEnd} />
+      </Wrap>
+      {!isValid && <ErrorText message={t("settings.nightInvalid")} />}
+    </Sheet>
+  );
+}

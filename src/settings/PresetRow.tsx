@@ -1,0 +1,65 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import { StyleSheet, View } from "react-native";
+
+import type { Preset } from "../diary/presets";
+import type { VolumeUnit } from "../diary/units";
+import { t } from "../i18n/t";
+import { formatVolume } from "../i18n/volumes";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
+import { space } from "../ui/tokens";
+import { Touchable } from "../ui/Touchable";
+import { Wrap } from "../ui/Wrap";
+
+/** An action that is left out is shown disabled. */
+type Props = {
+  preset: Preset;
+  unit: VolumeUnit;
+  onEdit: () => void;
+  onMoveUp?: () => void;
+  onMoveDown?: () => void;
+  onDelete?: () => void;
+};
+
+export function PresetRow({ preset, unit, onEdit, onMoveUp, onMoveDown, onDelete }: Props) {
+  const volume = formatVolume(preset.valueMl, unit);
+  const name = t(`settings.presetName.${preset.kind}`, { volume });
+
+  return (
+    <Wrap spread>
+      <Touchable label={t("settings.editPreset", { name })} onPress={onEdit} style={styles.value}>
+        <Text variant="strong">{volume}</Text>
+        <Icon glyph={Pencil} color="textSoft" size={16} />
+      </Touchable>
+      <View style={styles.actions}>
+        <IconButton label={t("settings.moveUp", { name })} icon={ArrowUp} onPress={onMoveUp} />
+        <IconButton
+          label={t("settings.moveDown", { name })}
+          icon={ArrowDown}
+          onPress={onMoveDown}
+        />
+        <IconButton
+          label={t("settings.deletePreset", { name })}
+          icon={Trash}
+          color="danger"
+          onPress={onDelete}
+        />
+      </View>
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingLeft: space.xs,
+  },
+  actions: { flexDirection: "row", marginLeft: "auto" },
+});

@@ -1,0 +1,31 @@
+import { PRESET_ML } from "../diary/limits";
+import { AmountInput } from "../entry/AmountInput";
+import { useAmount } from "../entry/useAmount";
+import { t } from "../i18n/t";
+import { Sheet } from "../ui/Sheet";
+import { useCloseSheet } from "../ui/sheets";
+
+type Props = { valueMl: number | null; onSave: (valueMl: number, close: () => void) => void };
+
+export function PresetSheet({ valueMl, onSave }: Props) {
+  const amount = useAmount(valueMl, PRESET_ML);
+  const close = useCloseSheet();
+
+  function save() {
+    const typedMl = amount.readMl();
+    if (typedMl !== null) onSave(typedMl, close);
+  }
+
+  return (
+    <Sheet
+      title={t("settings.preset")}
+      confirm={{
+        label: t("actions.save"),
+        disabled: amount.isBlank || amount.isOutOfLimits,
+        onPress: save,
+      }}
+    >
+      <AmountInput amount={amount} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import Moon from "lucide-react-native/icons/moon";
+import Trash from "lucide-react-native/icons/trash";
+
+import { About } from "./About";
+import { DeleteAllSheet } from "./DeleteAllSheet";
+import { NightSheet } from "./NightSheet";
+import { PresetSection } from "./PresetSection";
+import { UnitSection } from "./UnitSection";
+import { RestoreRow, SaveBackupRow } from "../backup/BackupRows";
+import { PRESET_KINDS } from "../diary/presets";
+import { formatNight } from "../i18n/dates";
+import { t } from "../i18n/t";
+import { usePresent } from "../services/Present";
+import { useSettings } from "../services/useDiaryRead";
+import { ActionRow } from "../ui/ActionRow";
+import { Card } from "../ui/Card";
+import { Screen, ScreenBody } from "../ui/Screen";
+import { Section } from "../ui/Section";
+import { openSheet } from "../ui/sheets";
+
+export function SettingsScreen() {
+  const settings = useSettings();
+  const night = formatNight(settings, usePresent().clockStyle);
+
+  return (
+    <Screen title={t("tabs.settings")}>
+      <ScreenBody>
+        <UnitSection unit={settings.volumeUnit} />
+        <Section title={t("settings.night")}>
+          <Card>
+            <ActionRow
+              title={night}
+              label={t("field.named", { label: t("settings.night"), value: night })}
+              hint={t("settings.nightHint")}
+              icon={Moon}
+              hue="dusk"
+              onPress={() => openSheet(<NightSheet night={settings} />)}
+            />
+          </Card>
+        </Section>
+        {PRESET_KINDS.map((kind) => (
+          <PresetSection key={kind} kind={kind} unit={settings.volumeUnit} />
+        ))}
+        <Section title={t("settings.data")}>
+          <Card>
+            <SaveBackupRow />
+            <RestoreRow />
+            <ActionRow
+              title={t("settings.deleteAll")}
+              hint={t("settings.deleteAllHint")}
+              icon={Trash}
+              hue="accent"
+              destructive
+              onPress={() => openSheet(<DeleteAllSheet />)}
+            />
+          </Card>
+        </Section>
+        <About />
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { presetsInUnit } from "../diary/presets";
+import { VOLUME_UNITS, type VolumeUnit } from "../diary/units";
+import { t } from "../i18n/t";
+import { useDiaryWrite } from "../services/useDiaryWrite";
+import { Card } from "../ui/Card";
+import { Section } from "../ui/Section";
+import { Segmented } from "../ui/Segmented";
+import { Text } from "../ui/Text";
+
+export function UnitSection({ unit }: { unit: VolumeUnit }) {
+  const write = useDiaryWrite();
+
+  function choose(volumeUnit: VolumeUnit) {
+    write((diary) => {
+      const presets = presetsInUnit(diary.presets(), unit, volumeUnit);
+      diary.savePreferences({ settings: { volumeUnit }, presets });
+    });
+  }
+
+  return (
+    <Section title={t("settings.unit")}>
+      <Card>
+        <Segmented
+          label={t("settings.unit")}
+          options={VOLUME_UNITS.map((value) => ({ value, text: t(`settings.units.${value}`) }))}
+          value={unit}
+          onSelect={choose}
+        />
+        <Text variant="detail" color="textSoft" centered>
+          {t("settings.unitHint")}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
