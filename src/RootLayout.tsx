@@ -1,0 +1,90 @@
+import { NavigationBar } from "expo-navigation-bar";
+import { type ErrorBoundaryProps, Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { memo, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { NewerDatabaseError } from "./db/migrate";
+import { useSweepExports } from "./export/useSweepExports";
+import { TroubleScreen } from "./notice/TroubleScreen";
+import { OpenDiary } from "./services/OpenDiary";
+import { FollowPresent } from "./services/Present";
+import { useSettings } from "./services/useDiaryRead";
+import { SheetHost } from "./ui/SheetHost";
+import { removeAllSheets } from "./ui/sheets";
+import { Theme, useColors } from "./ui/theme";
+
+/** What every screen stands on: the theme, the open diary, the clock and the sheets. */
+export function RootLayout() {
+  return (
+    <Surface>
+      <OpenDiary
+        renderFailure={(error, retry) => (
+          <TroubleScreen
+            trouble={error instanceof NewerDatabaseError ? "newer" : "open"}
+            onRetry={retry}
+          />
+        )}
+      >
+        <FollowPresent>
+          <SheetHost>
+            <Routes />
+          </SheetHost>
+        </FollowPresent>
+      </OpenDiary>
+    </Surface>
+  );
+}
+
+/** The router shows this in place of `RootLayout` after a render error. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  function startAgain() {
+    // The error may have come from a sheet, which would only fail again.
+    removeAllSheets();
+    void retry();
+  }
+
+  return (
+    <Surface>
+      <TroubleScreen trouble="crash" onRetry={startAgain} />
+    </Surface>
+  );
+}
+
+function Surface({ children }: { children: ReactNode }) {
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="auto" />
+      <NavigationBar style="auto" />
+      <Theme>{children}</Theme>
+    </GestureHandlerRootView>
+  );
+}
+
+function Routes() {
+  useSweepExports();
+  return <GuardedStack isNoticeAccepted={useSettings().disclaimerAccepted} />;
+}
+
+/** Memoised, so that a write does not render the navigator again. */
+const GuardedStack = memo(function GuardedStack({
+  isNoticeAccepted,
+}: {
+  isNoticeAccepted: boolean;
+}) {
+  const contentStyle = { backgroundColor: useColors().page };
+  const animation = useReducedMotion() ? "none" : "default";
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation, contentStyle }}>
+      <Stack.Protected guard={isNoticeAccepted}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="export" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isNoticeAccepted}>
+        <Stack.Screen name="notice" />
+      </Stack.Protected>
+    </Stack>
+  );
+});

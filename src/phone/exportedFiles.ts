@@ -1,0 +1,42 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+
+import { clock } from "./clock";
+import type { ExportedFile } from "../services/services";
+
+const EXPORTS_FOLDER = "exports";
+
+/** Where expo-print and expo-document-picker leave copies of their own. */
+const LIBRARY_FOLDERS = ["Print", "DocumentPicker"];
+
+/**
+ * Makes a file in the cache, in a folder of its own that is named for the time. Nothing is ever
+ * overwritten, since a mail app may read its attachment long after it was shared.
+ */
+export async function createExport(
+  name: string,
+  fill: (file: File) => void | Promise<void>,
+): Promise<ExportedFile> {
+  const folder = new Directory(Paths.cache, EXPORTS_FOLDER, `${clock.now()}-${randomUUID()}`);
+  folder.create({ intermediates: true });
+  const file = new File(folder, name);
+  await fill(file);
+  return { uri: file.uri, name };
+}
+
+export function writeTextFile(name: string, text: string): Promise<ExportedFile> {
+  // As bytes, so that a byte-order mark reaches the file exactly.
+  return createExport(name, (file) => file.write(new TextEncoder().encode(text)));
+}
+
+export function removeExportedFiles(before: number): void {
+  const exports = new Directory(Paths.cache, EXPORTS_FOLDER);
+  const expired = exports.exists
+    ? exports.list().filter(({ name }) => parseInt(name, 10) < before)
+    : [];
+  const leftovers = LIBRARY_FOLDERS.map((name) => new Directory(Paths.cache, name));
+
+  for (const folder of [...expired, ...leftovers]) {
+    if (folder.exists) folder.delete();
+  }
+}

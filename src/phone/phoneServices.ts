@@ -1,0 +1,32 @@
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
+import { shareAsync } from "expo-sharing";
+import { hide } from "expo-splash-screen";
+
+import { capturePng } from "./capturePng";
+import { clock } from "./clock";
+import { openDiary } from "./database";
+import { removeExportedFiles, writeTextFile } from "./exportedFiles";
+import { hapticTap } from "./hapticTap";
+import { pickDateTime } from "./pickDateTime";
+import { pickFile } from "./pickFile";
+import { printPdf } from "./printPdf";
+import type { Services } from "../services/services";
+
+export const phoneServices: Services = {
+  appVersion: Constants.expoConfig?.version ?? "",
+  openDiary,
+  clock,
+  newId: randomUUID,
+  region: () => getLocales()[0].regionCode,
+  hapticTap,
+  hideSplash: hide,
+  pickDateTime,
+  pickFile,
+  writeTextFile,
+  capturePng,
+  printPdf,
+  removeExportedFiles,
+  share: (file, mimeType) => shareAsync(file.uri, { mimeType }),
+};

@@ -1,0 +1,52 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { Platform, StyleSheet, useColorScheme } from "react-native";
+
+import { localTimeAt } from "../diary/localTime";
+import type { DateTimeRequest } from "../services/services";
+import { PickerSheet } from "../ui/PickerSheet";
+import { openSheet } from "../ui/sheets";
+import { useColors } from "../ui/theme";
+
+/** Android has a dialog of its own. On iOS the picker is a view, which goes in a sheet. */
+export function pickDateTime(request: DateTimeRequest): void {
+  if (Platform.OS === "android") {
+    DateTimePickerAndroid.open({ ...pickerProps(request), onError: request.onError });
+  } else {
+    openSheet(
+      <PickerSheet title={request.title} initial={request.value} onDone={request.onPick}>
+        {(value, onPick) => <IosPicker {...request} value={value} onPick={onPick} />}
+      </PickerSheet>,
+    );
+  }
+}
+
+function IosPicker(request: DateTimeRequest) {
+  const colors = useColors();
+  const themeVariant = useColorScheme() === "dark" ? "dark" : "light";
+
+  return (
+    <DateTimePicker
+      {...pickerProps(request)}
+      // iOS sets a time on a wheel in every style, and this one is large and needs no extra tap.
+      display={request.mode === "date" ? "inline" : "spinner"}
+      themeVariant={themeVariant}
+      accentColor={colors.accent}
+      style={styles.picker}
+    />
+  );
+}
+
+/** A local time read as UTC shows the entry's own clock, whichever zone the phone is in now. */
+function pickerProps({ mode, value, lastDay, onPick }: DateTimeRequest) {
+  return {
+    mode,
+    timeZoneName: "UTC",
+    value: new Date(value),
+    maximumDate: lastDay === undefined ? undefined : new Date(localTimeAt(lastDay + 1) - 1),
+    onValueChange: (_event: unknown, date: Date) => onPick(date.getTime()),
+  };
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: "center" },
+});

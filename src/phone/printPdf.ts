@@ -1,0 +1,15 @@
+import { printToFileAsync } from "expo-print";
+
+import { createExport } from "./exportedFiles";
+import type { ExportedFile, Size } from "../services/services";
+
+/** expo-print's own file has a random name, and Android may refuse to share it, so we write ours. */
+export async function printPdf(
+  name: string,
+  html: string,
+  pagePoints: Size,
+): Promise<ExportedFile> {
+  const { base64 } = await printToFileAsync({ html, ...pagePoints, base64: true, textZoom: 100 });
+  if (!base64) throw new Error("expo-print gave no content");
+  return createExport(name, (file) => file.write(base64, { encoding: "base64" }));
+}
