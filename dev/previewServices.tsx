@@ -1,0 +1,64 @@
+import { captureRef } from "react-native-view-shot";
+
+import { version } from "../package.json";
+import { DateTimeInput } from "./DateTimeInput";
+import type { ExportedFile, PickedFile, Services } from "../src/services/services";
+import { PickerSheet } from "../src/ui/PickerSheet";
+import { openSheet } from "../src/ui/sheets";
+
+/** The nearest thing that a browser has to each of the phone's services. */
+export const previewServices: Omit<Services, "openDiary"> = {
+  appVersion: version,
+  clock: {
+    now: () => Date.now(),
+    zone: (instant) => 0 - Math.round(new Date(instant).getTimezoneOffset()),
+    style: () =>
+      new Intl.DateTimeFormat([], { hour: "numeric" }).resolvedOptions().hour12 ? 12 : 24,
+  },
+  newId: () => crypto.randomUUID(),
+  region: () => new Intl.Locale(navigator.language).region ?? null,
+
+  // A browser has no haptics or splash, and its downloads are the user's own.
+  hapticTap() {},
+  hideSplash() {},
+  removeExportedFiles() {},
+
+  pickDateTime: (request) =>
+    openSheet(
+      <PickerSheet title={request.title} initial={request.value} onDone={request.onPick}>
+        {(value, onPick) => <DateTimeInput {...request} value={value} onPick={onPick} />}
+      </PickerSheet>,
+    ),
+
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement("input"), { type: "file" });
+      input.onchange = input.oncancel = () => resolve(picked(input.files?.[0]));
+      input.click();
+    }),
+
+  writeTextFile: async (name, text) => inMemory(name, text),
+
+  capturePng: async (name, view, pixels) => ({
+    name,
+    uri: await captureRef(view, { result: "data-uri", ...pixels }),
+  }),
+
+  printPdf: async (name, html) => inMemory(name.replace(/\.pdf$/, ".html"), html),
+
+  share: async ({ uri, name }) =>
+    Object.assign(document.createElement("a"), { href: uri, download: name }).click(),
+};
+
+function inMemory(name: string, text: string): ExportedFile {
+  return { name, uri: URL.createObjectURL(new Blob([text])) };
+}
+
+function picked(file: File | undefined): PickedFile | null {
+  if (!file) return null;
+  return {
+    sizeBytes: file.size,
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+    discard() {},
+  };
+}
