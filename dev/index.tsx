@@ -1,3 +1,5 @@
+import "./coveredScreens.css";
+
 import { registerRootComponent } from "expo";
 
 import { openPreviewDiary } from "./previewDiary";

@@ -39,10 +39,13 @@ export const previewServices: Omit<Services, "openDiary"> = {
 
   writeTextFile: async (name, text) => inMemory(name, text),
 
-  capturePng: async (name, view, pixels) => ({
-    name,
-    uri: await captureRef(view, { result: "data-uri", ...pixels }),
-  }),
+  async capturePng(name, view, pixels) {
+    // The browser capture copies the whole document first, and takes seconds over the icons.
+    for (const icon of document.querySelectorAll("svg[viewBox]")) {
+      icon.setAttribute("data-html2canvas-ignore", "");
+    }
+    return { name, uri: await captureRef(view, { result: "data-uri", ...pixels }) };
+  },
 
   printPdf: async (name, html) => inMemory(name.replace(/\.pdf$/, ".html"), html),
 

@@ -6,9 +6,9 @@ import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
 
-export function FigureCard({ group: { figures, note } }: { group: FigureGroup }) {
+export function FigureCard({ group: { figures, notes } }: { group: FigureGroup }) {
   return (
-    <Card>
+    <Card style={styles.card}>
       <Wrap style={styles.figures}>
         {figures.map((figure) => (
           <View
@@ -35,16 +35,17 @@ export function FigureCard({ group: { figures, note } }: { group: FigureGroup })
           </View>
         ))}
       </Wrap>
-      {note && (
-        <Text variant="detail" color="textSoft">
+      {notes?.map((note) => (
+        <Text key={note} variant="detail" color="textSoft">
           {note}
         </Text>
-      )}
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0 },
   figures: { gap: space.md },
   figure: { flexGrow: 1, maxWidth: "100%" },
   half: { minWidth: "47%" },

@@ -6,8 +6,8 @@ import { formatAmount, formatMeasured, formatVolume, unitName } from "../i18n/vo
 
 export type Figure = { title: string; value: string; unit?: string; note?: string };
 
-/** Figures that are read side by side, and a line that holds for them together. */
-export type FigureGroup = { figures: Figure[]; note?: string };
+/** Figures that are read side by side, and the lines that hold for them together. */
+export type FigureGroup = { figures: Figure[]; notes?: string[] };
 
 /** The stats in words, as Chart, the image and the PDF all show them. */
 export function figuresOf(stats: Stats, unit: VolumeUnit) {
@@ -22,23 +22,27 @@ export function figuresOf(stats: Stats, unit: VolumeUnit) {
 /** A per-day figure never stands without its count and its divisor. */
 function frequency(stats: Stats): FigureGroup {
   const rate = stats.daysCovered === 1 ? formatNumber : formatRate;
-  const voids = (count: number) => t("counts.voids", { count });
-  const basis = { voids: voids(stats.voids), days: t("counts.days", { count: stats.daysCovered }) };
+  const basis = {
+    voids: t("counts.voids", { count: stats.voids }),
+    days: t("counts.days", { count: stats.daysCovered }),
+  };
   const hasGaps = stats.days.length > 0 && stats.days.length < stats.daysCovered;
 
   return {
     figures: [
       { title: t("stats.voidsPerDay"), value: rate(stats.voidsPerDay) },
-      { title: t("stats.daytime"), value: rate(stats.dayVoidsPerDay), note: voids(stats.dayVoids) },
-      {
-        title: t("stats.night"),
-        value: rate(stats.nightVoidsPerDay),
-        note: voids(stats.nightVoids),
-      },
+      { title: t("stats.daytime"), value: rate(stats.dayVoidsPerDay) },
+      { title: t("stats.night"), value: rate(stats.nightVoidsPerDay) },
     ],
-    note: hasGaps
-      ? t("stats.overWithGaps", { ...basis, withEntries: formatNumber(stats.days.length) })
-      : t("stats.over", basis),
+    notes: [
+      hasGaps
+        ? t("stats.overWithGaps", { ...basis, withEntries: formatNumber(stats.days.length) })
+        : t("stats.over", basis),
+      t("stats.split", {
+        day: formatNumber(stats.dayVoids),
+        night: formatNumber(stats.nightVoids),
+      }),
+    ],
   };
 }
 
@@ -78,7 +82,7 @@ function balance(stats: Stats, unit: VolumeUnit): FigureGroup {
         ...total(stats.totalMeasuredVoidMl, stats.measuredVoids, stats.voids),
       },
     ],
-    note: stats.measuredDrinks > 0 && stats.daysCovered > 1 ? intakePerDay : undefined,
+    notes: stats.measuredDrinks > 0 && stats.daysCovered > 1 ? [intakePerDay] : undefined,
   };
 }
 

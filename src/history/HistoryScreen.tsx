@@ -13,7 +13,7 @@ import { useHistory } from "./useHistory";
 import type { LocalDay } from "../diary/localTime";
 import { formatDay } from "../i18n/dates";
 import { t } from "../i18n/t";
-import { useLastReachableDay } from "../services/useDiarySpan";
+import { useDiarySpan, useLastReachableDay } from "../services/useDiarySpan";
 import { usePicker } from "../services/usePicker";
 import { useToast } from "../services/useToast";
 import { Button } from "../ui/Button";
@@ -26,6 +26,7 @@ import { Wrap } from "../ui/Wrap";
 export function HistoryScreen() {
   const history = useHistory();
   const { items, topDay, hasLater, unit } = history;
+  const latestDay = useDiarySpan()?.last;
   const lastDay = useLastReachableDay();
   const { pickDay } = usePicker();
   const toast = useToast();
@@ -72,7 +73,8 @@ export function HistoryScreen() {
         />
       )}
       <FlashList
-        key={history.jumps}
+        // The list holds its place as rows come and go, which would hide a new day above it.
+        key={`${history.jumps} ${latestDay}`}
         testID="history"
         data={items}
         renderItem={renderItem}
@@ -80,8 +82,7 @@ export function HistoryScreen() {
         getItemType={typeOf}
         onEndReached={history.loadEarlier}
         onEndReachedThreshold={2}
-        // Holding the place at the very top would push a new entry out of sight.
-        maintainVisibleContentPosition={hasLater ? undefined : FOLLOW_TOP}
+
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           hasLater ? (
@@ -102,8 +103,6 @@ export function HistoryScreen() {
     </Screen>
   );
 }
-
-const FOLLOW_TOP = { autoscrollToTopThreshold: space.xxl };
 
 const keyOf = (item: HistoryItem) => item.id;
 const typeOf = (item: HistoryItem) => (item.kind === "day" ? "heading" : "row");

@@ -18,7 +18,7 @@ export function NoticePage({ heading, action, onAction, children }: Props) {
   return (
     <View style={[styles.page, { backgroundColor: colors.page, paddingBottom: insets.bottom }]}>
       <Page>
-        <ScrollView bounces={false}>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Landscape>
             <View style={styles.heading}>{heading}</View>
           </Landscape>
@@ -33,6 +33,7 @@ export function NoticePage({ heading, action, onAction, children }: Props) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   heading: { paddingTop: space.xxl },
-  body: { padding: space.lg, gap: space.lg },
+  content: { flexGrow: 1 },
+  body: { flexGrow: 0.6, padding: space.lg, gap: space.lg },
   action: { minHeight: size.key, margin: space.lg, marginTop: space.sm },
 });

@@ -18,7 +18,7 @@ export function usePicker() {
 
   return {
     pickDay({ title, day, lastDay, onPick }: DayRequest): void {
-      const value = localTimeAt(day, NOON);
+      const value = localTimeAt(Math.min(day, lastDay), NOON);
       pickDateTime({
         mode: "date",
         title,

@@ -16,7 +16,10 @@ export function Landscape({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
 
   return (
-    <LinearGradient colors={[colors.skyTop, colors.skyBottom]} style={{ paddingTop: top }}>
+    <LinearGradient
+      colors={[colors.skyTop, colors.skyBottom]}
+      style={[styles.sky, { paddingTop: top }]}
+    >
       <View style={[styles.sun, { top: top + space.md, backgroundColor: colors.sun }]} />
       <View style={styles.content}>{children}</View>
       <View aria-hidden style={styles.hills}>
@@ -32,6 +35,7 @@ export function Landscape({ children }: { children: ReactNode }) {
 export const SUN_CLEARANCE = 56;
 
 const styles = StyleSheet.create({
+  sky: { flexGrow: 1, justifyContent: "flex-end" },
   sun: { position: "absolute", right: space.xl, width: 38, height: 38, borderRadius: radius.pill },
   content: { paddingHorizontal: space.lg + space.xs, paddingTop: space.xl },
   // The overlap hides the hairline of sky that rounding can leave under the hills.

@@ -36,7 +36,7 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
               style={[styles.tab, isSelected && { backgroundColor: colors.accentTint }]}
             >
               <Icon glyph={icon} color={ink} />
-              <Text variant="small" color={ink}>
+              <Text variant="small" color={ink} centered style={styles.label}>
                 {label}
               </Text>
             </Touchable>
@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
+  // Tabs are equal until large text makes a long name need more than its share.
+  label: { minWidth: 56 },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,8 +1,7 @@
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { ErrorText } from "./ErrorText";
-import { Section } from "./Section";
-import { MAX_TEXT_SCALE } from "./Text";
+import { MAX_TEXT_SCALE, Text } from "./Text";
 import { useColors } from "./theme";
 import { radius, size, space, typography } from "./tokens";
 
@@ -13,7 +12,10 @@ export function TextField({ label, error, ...rest }: Props) {
   const borderColor = error ? colors.danger : colors.outline;
 
   return (
-    <Section title={label}>
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" color="textSoft" style={styles.label}>
+        {label}
+      </Text>
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -22,11 +24,13 @@ export function TextField({ label, error, ...rest }: Props) {
         {...rest}
       />
       {error && <ErrorText message={error} />}
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  label: { paddingHorizontal: space.xs },
   input: {
     ...typography.body,
     minHeight: size.touch,

@@ -52,7 +52,7 @@ export function SummaryPage({ ref, report, onDrawn }: Props) {
           <FigureRow group={figures.frequency} />
           <FigureRow group={figures.voidSizes} />
           <FigureRow group={figures.balance} />
-          <FigureRow group={{ ...figures.symptoms, note: text.urgencyKey }} />
+          <FigureRow group={{ ...figures.symptoms, notes: [text.urgencyKey] }} />
           <Rule zoom={zoom} />
           <View>
             <Wrap spread>

@@ -6,7 +6,7 @@ import { palettes } from "../../ui/tokens";
 import type { DayTable } from "../summaryText";
 
 /** Date, daytime, night, voided, intake, leaks. */
-const COLUMN_SHARES = [66, 48, 36, 88, 88, 36];
+const COLUMN_SHARES = [66, 47, 35, 89, 85, 36];
 
 export function Rule({ zoom }: { zoom: number }) {
   return <View style={[styles.rule, { height: zoom }]} />;
@@ -24,7 +24,11 @@ export function FigureRow({ group }: { group: FigureGroup }) {
           </View>
         ))}
       </View>
-      {group.note && <Text variant="pageBody">{group.note}</Text>}
+      {group.notes?.map((note) => (
+        <Text key={note} variant="pageBody">
+          {note}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function summaryHtml(report: RangeReport, clockStyle: ClockStyle): Html {
   </section>`;
 }
 
-function groupHtml({ figures, note }: FigureGroup, index: number): Html {
+function groupHtml({ figures, notes }: FigureGroup, index: number): Html {
   const cells = figures.map(
     (figure) =>
       html`<div class="figure">
@@ -39,7 +39,7 @@ function groupHtml({ figures, note }: FigureGroup, index: number): Html {
       </div>`,
   );
   return html`<div class="row ${index > 0 ? "band" : ""}">${cells}</div>
-    <p>${note}</p>`;
+    <p>${notes?.join(" · ")}</p>`;
 }
 
 function tableHtml({ header, rows, key }: DayTable): Html {

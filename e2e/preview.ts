@@ -1,0 +1,103 @@
+import { readFile } from "node:fs/promises";
+
+import { test as base, expect, type Page } from "@playwright/test";
+
+const NOW = Date.parse("2027-01-07T20:45:00Z");
+
+/** The preview, driven as a user would: by the names of its controls. */
+export class Preview {
+  constructor(readonly page: Page) {}
+
+  async launch(sample?: string) {
+    // Playwright's own clock replaces the Date class, which breaks date-fns's subclass of it.
+    await this.page.addInitScript((start) => {
+      Date.now = () => start + Math.round(performance.now());
+    }, NOW);
+    await this.page.goto(sample ? `/?sample=${sample}` : "/");
+  }
+
+  async start(sample?: string) {
+    await this.launch(sample);
+    await this.tap("Got it");
+    await this.control("Void").waitFor();
+  }
+
+  /** Gives the page a status bar and a home bar to stay clear of. */
+  async addSystemBars(insets: { top: number; bottom: number }) {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  }
+
+  control(name: string | RegExp) {
+    const roles = ["button", "tab", "radio", "switch", "textbox"] as const;
+    return roles
+      .map((role) => this.page.getByRole(role, { name, exact: true }))
+      .reduce((a, b) => a.or(b));
+  }
+
+  async tap(...names: (string | RegExp)[]) {
+    for (const name of names) await this.control(name).tap();
+  }
+
+  /** Opens a date or time picker, and answers it. */
+  async pick(name: string | RegExp, value: string) {
+    await this.tap(name);
+    await this.page.locator("input[type=date], input[type=time]").last().fill(value);
+    await this.tap("Done");
+  }
+
+  async download(name: string) {
+    const [download] = await Promise.all([this.page.waitForEvent("download"), this.tap(name)]);
+    return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+  }
+
+  async chooseBackup(buffer: Buffer) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.tap("Restore from backup"),
+    ]);
+    await chooser.setFiles({ name: "backup.json", mimeType: "application/json", buffer });
+  }
+
+  /** Puts other bytes where the preview keeps its database, and starts it again. */
+  async launchWithDatabase(bytes: Uint8Array) {
+    await this.launch();
+    await this.control("Got it").waitFor();
+    await this.page.evaluate(
+      async (content) => {
+        const folder = await navigator.storage.getDirectory();
+        const writable = await (await folder.getFileHandle("rill.db")).createWritable();
+        await writable.write(new Uint8Array(content));
+        await writable.close();
+      },
+      [...bytes],
+    );
+    await this.launch();
+  }
+}
+
+/** Fails a test whose page logs a complaint or asks for anything beyond the preview's own files. */
+export const test = base.extend<{ app: Preview; expectsErrors: boolean }>({
+  expectsErrors: [false, { option: true }],
+
+  async app({ page, baseURL, expectsErrors }, provide) {
+    const complaints: string[] = [];
+    if (!expectsErrors) {
+      page.on("pageerror", (error) => complaints.push(error.message));
+      page.on("console", (message) => {
+        if (["error", "warning"].includes(message.type())) complaints.push(message.text());
+      });
+    }
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        complaints.push(`Asked for ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+
+    await provide(new Preview(page));
+
+    expect(complaints).toEqual([]);
+  },
+});

@@ -1,0 +1,113 @@
+import initSqlJs from "sql.js";
+
+import { sqlJsConnection } from "../dev/sqlJsConnection";
+import { openSqlRepository } from "../src/db/sqlRepository";
+import type { Preview } from "./preview";
+
+type Reach = (app: Preview) => Promise<unknown>;
+
+const empty = (...taps: (string | RegExp)[]) => withSample(undefined, ...taps);
+const filled = (...taps: (string | RegExp)[]) => withSample("three-days", ...taps);
+
+const REFUSE_VOIDS = `CREATE TRIGGER refuse BEFORE INSERT ON void_entries BEGIN SELECT RAISE(FAIL, 'full'); END`;
+
+/** Every screen and state, and how a user reaches it. */
+export const STATES: Record<string, Reach[]> = {
+  notice: [(app) => app.launch(), shows("Got it")],
+  "log-empty": [empty()],
+  log: [withSample("month")],
+  "log-toast": [filled("Void")],
+  "log-failed": [withDatabase(REFUSE_VOIDS), taps("Got it", "Void")],
+  "void-sheet": [empty("Void", "Add details", "Add 200 mL", "Add 50 mL", "Urgency 2, moderate")],
+  "void-over-limit": [empty("Void", "Add details", "2", "5", "0", "0"), shows("Max 2000 mL")],
+  "void-in-future": [empty("Void", "Add details"), picks(/^Time/, "23:00"), shows("Delete")],
+  "time-picker": [empty("Leak", /^Time/)],
+  "drink-sheet": [empty("Drink", "Coffee")],
+  "drink-ounces": [empty("Settings", "US fl oz", "Log", "Drink", "Add 8 fl oz")],
+  "leak-sheet": [empty("Leak")],
+  "history-empty": [empty("History")],
+  history: [filled("History")],
+  "history-deleted": [filled("History", /^Void at 0?3:05/, "Delete")],
+  "history-jumped": [withSample("month", "History"), picks("Go to date", "2026-12-20")],
+  "chart-empty": [empty("Chart")],
+  "chart-day": [filled("Chart", "Previous day", "Intake mL")],
+  chart: [filled("Chart", "Week")],
+  "chart-month": [withSample("month", "Chart", "Month", "Previous month")],
+  "chart-hours": [filled("Chart", "Week", "Hour by hour"), shows(/^0?7:00( AM)?$/)],
+  "export-empty": [empty("Chart", "Export"), previewed],
+  export: [filled("Chart", "Export"), previewed],
+  "export-custom": [withSample("month", "Chart", "Month", "Export", "Custom"), previewed],
+  "export-too-long": [withSample("5001", "History", "Export", "All", "Share PDF"), previewed],
+  settings: [empty("Settings")],
+  "settings-data": [empty("Settings"), shows("Restore from backup")],
+  "settings-about": [empty("Settings"), shows(/^Rill \d/)],
+  "preset-sheet": [empty("Settings", "Edit void preset 50 mL")],
+  "night-invalid": [empty("Settings", /^Night window/), picks(/^Ends/, "22:00")],
+  "delete-all": [
+    empty("Settings", "Delete all data"),
+    (app) => app.control(/^Type/).fill("delete"),
+  ],
+  restore: [
+    filled("Settings"),
+    async (app) => app.chooseBackup((await app.download("Save backup")).buffer),
+    shows("Entries"),
+  ],
+  "restore-refused": [
+    empty("Settings"),
+    (app) => app.chooseBackup(Buffer.from("kind,local_datetime")),
+    shows(/CSV export/),
+  ],
+  "cannot-open": [(app) => app.launchWithDatabase(Buffer.alloc(4096, "x")), shows("Retry")],
+  "newer-database": [withDatabase("PRAGMA user_version = 999"), shows("Retry")],
+  crash: [withDatabase("DELETE FROM settings"), shows("Retry")],
+};
+
+export async function reach(app: Preview, steps: Reach[]) {
+  for (const step of steps) await step(app);
+}
+
+/** Doubles the text as a phone's setting would. The summary image opts out there too. */
+export async function enlargeText({ page }: Preview) {
+  await page.addInitScript(() => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(
+      `html { text-size-adjust: 200% !important } [data-testid=summary-page] { text-size-adjust: 100% }`,
+    );
+    document.adoptedStyleSheets = [sheet];
+  });
+}
+
+function withSample(sample: string | undefined, ...names: (string | RegExp)[]): Reach {
+  return async (app) => {
+    await app.start(sample);
+    await app.tap(...names);
+  };
+}
+
+function withDatabase(sql: string): Reach {
+  return async (app) => {
+    const db = new (await initSqlJs()).Database();
+    openSqlRepository(sqlJsConnection(db));
+    db.exec(sql);
+    await app.launchWithDatabase(db.export());
+  };
+}
+
+function taps(...names: string[]): Reach {
+  return (app) => app.tap(...names);
+}
+
+function picks(name: string | RegExp, value: string): Reach {
+  return (app) => app.pick(name, value);
+}
+
+function shows(text: string | RegExp): Reach {
+  return ({ page }) => page.getByText(text, { exact: true }).last().scrollIntoViewIfNeeded();
+}
+
+function previewed({ page }: Preview) {
+  return page
+    .getByRole("img", { name: /^Preview/ })
+    .first()
+    .waitFor();
+}

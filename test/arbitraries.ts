@@ -1,0 +1,105 @@
+import fc from "fast-check";
+
+import type { DiaryContents } from "../src/db/repository";
+import {
+  byInstant,
+  DRINK_TYPES,
+  type Entry,
+  LEAK_SIZES,
+  URGENCIES,
+  VOID_LEAKS,
+} from "../src/diary/entry";
+import { MAX_NOTE_LENGTH, PRESET_ML, VOLUME_ML } from "../src/diary/limits";
+import { DAY_MS } from "../src/diary/localTime";
+import { isValidNight } from "../src/diary/night";
+import type { PresetKind } from "../src/diary/presets";
+import { VOLUME_UNITS } from "../src/diary/units";
+import { NOW } from "./entries";
+
+const PLAIN = { noNullPrototype: true };
+
+/** Any text, rich in the characters that CSV, SQL, HTML and JSON treat specially. */
+export const anyNote = fc.string({
+  minLength: 1,
+  maxLength: MAX_NOTE_LENGTH,
+  unit: fc.oneof(
+    fc.constantFrom(..."\",;'\\<>&=+-@ \t\r\n\uFEFFé💧"),
+    fc.string({ unit: "binary", minLength: 1, maxLength: 1 }).filter((char) => char !== "\0"),
+  ),
+});
+
+const minuteOfDay = fc.integer({ min: 0, max: 1439 });
+
+export const anyNight = fc
+  .record({ nightStartMin: minuteOfDay, nightEndMin: minuteOfDay }, PLAIN)
+  .filter(isValidNight);
+
+// Ten days and a few fixed instants, so that entries often share a day and sometimes an instant.
+const instant = fc.oneof(
+  fc.integer({ min: NOW.occurredAt - 10 * DAY_MS, max: NOW.occurredAt }),
+  fc.constantFrom(NOW.occurredAt, NOW.occurredAt - DAY_MS, -1),
+);
+
+export function anyEntry(id: fc.Arbitrary<string> = fc.uuid()): fc.Arbitrary<Entry> {
+  const base = {
+    id,
+    occurredAt: instant,
+    tzOffsetMin: fc.constantFrom(-720, -480, -210, 0, 345, 540, 840),
+    note: fc.option(anyNote),
+    createdAt: instant,
+    updatedAt: instant,
+  };
+  const volumeMl = fc.option(fc.integer(VOLUME_ML));
+  const symptoms = { urgency: fc.option(fc.constantFrom(...URGENCIES)), padChanged: fc.boolean() };
+
+  return fc.oneof(
+    fc.record(
+      {
+        kind: fc.constant("void"),
+        ...base,
+        ...symptoms,
+        volumeMl,
+        leak: fc.constantFrom(...VOID_LEAKS),
+      },
+      PLAIN,
+    ),
+    fc.record(
+      { kind: fc.constant("intake"), ...base, volumeMl, type: fc.constantFrom(...DRINK_TYPES) },
+      PLAIN,
+    ),
+    fc.record(
+      { kind: fc.constant("leak"), ...base, ...symptoms, leak: fc.constantFrom(...LEAK_SIZES) },
+      PLAIN,
+    ),
+  );
+}
+
+export const anyEntries = fc
+  .uniqueArray(anyEntry(), { selector: ({ id }) => id, maxLength: 40, size: "max" })
+  .map((entries) => entries.sort(byInstant));
+
+function anyPresetList(kind: PresetKind) {
+  return fc
+    .array(fc.integer(PRESET_ML), { minLength: 1, maxLength: 6 })
+    .map((values) =>
+      values.map((valueMl, sortOrder) => ({
+        id: `${kind}-${sortOrder}`,
+        kind,
+        valueMl,
+        sortOrder,
+      })),
+    );
+}
+
+export const anyPresets = fc
+  .tuple(anyPresetList("void"), anyPresetList("intake"))
+  .map((lists) => lists.flat());
+
+export function anyContents(
+  entries: fc.Arbitrary<Entry[]> = anyEntries,
+): fc.Arbitrary<DiaryContents> {
+  const settings = fc
+    .tuple(anyNight, fc.constantFrom(...VOLUME_UNITS))
+    .map(([night, volumeUnit]) => ({ ...night, volumeUnit }));
+  return fc.record({ entries, presets: anyPresets, settings }, PLAIN);
+}

@@ -1,0 +1,51 @@
+import type { DiaryRepository } from "../src/db/repository";
+import type { DateTimeRequest, PickedFile, Services, Size } from "../src/services/services";
+import { LONDON } from "./zones";
+
+const CACHE = "file:///cache/";
+
+/** Services that record what the app asks of the phone. Each can be told to fail. */
+export function fakeServices(diary: DiaryRepository) {
+  const cache = new Map<string, string>();
+  const shared: { name: string; uri: string; mimeType: string; text: string }[] = [];
+  let lastId = 0;
+
+  async function store(name: string, text: string) {
+    const uri = `${CACHE}${++lastId}/${name}`;
+    cache.set(uri, text);
+    return { name, uri };
+  }
+
+  const services = {
+    appVersion: "1.2.3",
+    openDiary: jest.fn(() => diary),
+    clock: { now: () => Date.now(), zone: jest.fn(LONDON), style: jest.fn<12 | 24, []>(() => 24) },
+    newId: () => `new-${++lastId}`,
+    region: jest.fn(() => "GB"),
+    hapticTap: jest.fn(),
+    hideSplash: jest.fn(),
+    pickDateTime: jest.fn<void, [DateTimeRequest]>(),
+    pickFile: jest.fn<Promise<PickedFile | null>, []>(),
+    writeTextFile: jest.fn(store),
+    capturePng: jest.fn((name: string, _view: unknown, _pixels: Size) => store(name, "")),
+    printPdf: jest.fn((name: string, html: string, _page: Size) => store(name, html)),
+    removeExportedFiles: jest.fn(),
+    share: jest.fn(async ({ name, uri }: { name: string; uri: string }, mimeType: string) => {
+      const text = cache.get(uri);
+      // As strict as Android, which shares only a file:// address inside the app's own folders.
+      if (text === undefined) throw new Error(`${uri} is not a file in the cache`);
+      shared.push({ name, uri, mimeType, text });
+    }),
+  } satisfies Services;
+
+  return { services, shared };
+}
+
+export function aFile(content: string | Uint8Array) {
+  const bytes = Buffer.from(content);
+  return {
+    sizeBytes: bytes.length,
+    read: jest.fn(async () => Uint8Array.from(bytes)),
+    discard: jest.fn(),
+  };
+}

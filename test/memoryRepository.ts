@@ -1,0 +1,75 @@
+import type { DiaryRepository } from "../src/db/repository";
+import { entryDay, spanOf } from "../src/diary/days";
+import { byInstant, type Entry } from "../src/diary/entry";
+import { defaultPresets, PRESET_KINDS, presetList } from "../src/diary/presets";
+import { defaultSettings } from "../src/diary/settings";
+
+/** The diary without a database. It passes the same contract suite as the SQL repository. */
+export function memoryRepository(): DiaryRepository & { failNextWrite(): void } {
+  const entries = new Map<string, Entry>();
+  let presets = defaultPresets;
+  let settings = defaultSettings;
+  let shouldFail = false;
+
+  const keyOf = ({ kind, id }: Entry) => `${kind} ${id}`;
+  const inOrder = () => [...entries.values()].sort(byInstant);
+
+  function write(change: () => unknown): void {
+    if (shouldFail) {
+      shouldFail = false;
+      throw new Error("database or disk is full");
+    }
+    change();
+  }
+
+  return {
+    failNextWrite: () => void (shouldFail = true),
+
+    entriesIn: ({ first, last }) =>
+      inOrder().filter((entry) => entryDay(entry) >= first && entryDay(entry) <= last),
+    latestEntries: (count) => inOrder().reverse().slice(0, count),
+    span: () => spanOf(inOrder()),
+    dayReached(from, direction, count) {
+      const sign = direction === "later" ? 1 : -1;
+      const ahead = inOrder()
+        .map(entryDay)
+        .filter((day) => (day - from) * sign >= 0);
+      return (
+        ahead
+          .sort((a, b) => (a - b) * sign)
+          .slice(0, count)
+          .at(-1) ?? null
+      );
+    },
+    countEntries: () => entries.size,
+    updateTimes(kind) {
+      const ofKind = inOrder().filter((entry) => entry.kind === kind);
+      return new Map(ofKind.map(({ id, updatedAt }) => [id, updatedAt]));
+    },
+    presets: () => PRESET_KINDS.flatMap((kind) => presetList(presets, kind)),
+    settings: () => ({ ...settings }),
+
+    saveEntry: (entry) => write(() => entries.set(keyOf(entry), entry)),
+    deleteEntry: (entry) => write(() => entries.delete(keyOf(entry))),
+    savePreferences: (changes) =>
+      write(() => {
+        settings = { ...settings, ...changes.settings };
+        presets = changes.presets ?? presets;
+      }),
+    restore: (contents) =>
+      write(() => {
+        for (const entry of contents.entries) {
+          const stored = entries.get(keyOf(entry));
+          if (!stored || entry.updatedAt > stored.updatedAt) entries.set(keyOf(entry), entry);
+        }
+        settings = { ...settings, ...contents.settings };
+        presets = contents.presets;
+      }),
+    deleteAll: () =>
+      write(() => {
+        entries.clear();
+        settings = { ...defaultSettings, disclaimerAccepted: settings.disclaimerAccepted };
+        presets = defaultPresets;
+      }),
+  };
+}

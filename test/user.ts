@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, AppState } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import type { Moment } from "../src/diary/entry";
+
+const laidOut = new WeakSet<object>();
+
+/** Lets promises resolve, and gives new views a size as a phone would. No time passes. */
+export async function settle(): Promise<void> {
+  await wait(0);
+  const waiting = screen.UNSAFE_root.findAll(
+    (view) => String(view.type) === "View" && view.props.onLayout && !laidOut.has(view),
+  );
+  const event = { nativeEvent: { layout: { x: 0, y: 0, width: 300, height: 300 } }, persist() {} };
+  await act(async () => {
+    for (const view of waiting) {
+      laidOut.add(view);
+      view.props.onLayout(event);
+    }
+  });
+}
+
+export async function wait(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Long enough for work that waits a few frames before it starts. */
+export async function waitAMoment(): Promise<void> {
+  await wait(100);
+}
+
+export function control(name: string | RegExp) {
+  const [match, ...others] = screen.getAllByLabelText(name).filter((view) => view.props.onClick);
+  if (!match || others.length > 0)
+    throw new Error(`There is not exactly one control named ${name}`);
+  return match;
+}
+
+/** Presses each control in turn, by the name that a screen reader gives it. */
+export async function tap(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    fireEvent.press(control(name));
+    await settle();
+  }
+}
+
+/** Two presses with no frame between them. */
+export async function doubleTap(name: string | RegExp): Promise<void> {
+  const target = control(name);
+  act(() => {
+    fireEvent.press(target);
+    fireEvent.press(target);
+  });
+  await settle();
+}
+
+export function type(label: string | RegExp, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function drag(
+  gestureId: string,
+  to: { translationX?: number; translationY?: number },
+) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(gestureId), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, ...to },
+      { state: State.END, ...to },
+    ]),
+  );
+  await settle();
+}
+
+/** The app comes back to the foreground at a later time, and no timer has run meanwhile. */
+export async function returnAt({ occurredAt }: Moment): Promise<void> {
+  jest.setSystemTime(occurredAt);
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener);
+  act(() => listeners.forEach((listener) => listener("active")));
+  await settle();
+}
+
+/** The timeline's rows, top first, as a screen reader says them. */
+export function rows(): string[] {
+  return screen.queryAllByLabelText(/^\w+ at \d/).map((row) => row.props.accessibilityLabel);
+}
+
+export function announced(): string[] {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+}
