@@ -22,8 +22,8 @@ async function makeIcons() {
     await page.setContent(`<style>
       body { margin: 0; overflow: hidden; background: ${ground} }
       svg { scale: ${zoom} }
-      .upper { fill: ${colors.accent} }
-      .lower { fill: ${colors.sage} }
+      .upper { fill: ${colors.sage} }
+      .lower { fill: ${colors.accent} }
     </style>${mark}`);
     await page.screenshot({ path: `assets/${file}.png`, omitBackground: ground === "none" });
   }

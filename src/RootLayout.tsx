@@ -11,6 +11,7 @@ import { TroubleScreen } from "./notice/TroubleScreen";
 import { OpenDiary } from "./services/OpenDiary";
 import { FollowPresent } from "./services/Present";
 import { useSettings } from "./services/useDiaryRead";
+import { MeasureText } from "./ui/LargeText";
 import { SheetHost } from "./ui/SheetHost";
 import { removeAllSheets } from "./ui/sheets";
 import { Theme, useColors } from "./ui/theme";
@@ -57,7 +58,9 @@ function Surface({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <StatusBar style="auto" />
       <NavigationBar style="auto" />
-      <Theme>{children}</Theme>
+      <Theme>
+        <MeasureText>{children}</MeasureText>
+      </Theme>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { NOW } from "./entries";
 import type { DiaryContents } from "../src/db/repository";
 import {
   byInstant,
@@ -14,7 +15,6 @@ import { DAY_MS } from "../src/diary/localTime";
 import { isValidNight } from "../src/diary/night";
 import type { PresetKind } from "../src/diary/presets";
 import { VOLUME_UNITS } from "../src/diary/units";
-import { NOW } from "./entries";
 
 const PLAIN = { noNullPrototype: true };
 
@@ -79,16 +79,14 @@ export const anyEntries = fc
   .map((entries) => entries.sort(byInstant));
 
 function anyPresetList(kind: PresetKind) {
-  return fc
-    .array(fc.integer(PRESET_ML), { minLength: 1, maxLength: 6 })
-    .map((values) =>
-      values.map((valueMl, sortOrder) => ({
-        id: `${kind}-${sortOrder}`,
-        kind,
-        valueMl,
-        sortOrder,
-      })),
-    );
+  return fc.array(fc.integer(PRESET_ML), { minLength: 1, maxLength: 6 }).map((values) =>
+    values.map((valueMl, sortOrder) => ({
+      id: `${kind}-${sortOrder}`,
+      kind,
+      valueMl,
+      sortOrder,
+    })),
+  );
 }
 
 export const anyPresets = fc

@@ -13,7 +13,7 @@ export async function settle(): Promise<void> {
   const waiting = screen.UNSAFE_root.findAll(
     (view) => String(view.type) === "View" && view.props.onLayout && !laidOut.has(view),
   );
-  const event = { nativeEvent: { layout: { x: 0, y: 0, width: 300, height: 300 } }, persist() {} };
+  const event = { nativeEvent: { layout: { x: 0, y: 0, width: 300, height: 20 } }, persist() {} };
   await act(async () => {
     for (const view of waiting) {
       laidOut.add(view);

@@ -9,10 +9,8 @@ import { t } from "../i18n/t";
 import { unitName } from "../i18n/volumes";
 import { announce } from "../ui/announce";
 import { ErrorText } from "../ui/ErrorText";
-import { Text } from "../ui/Text";
+import { BLANK_LINE, Text } from "../ui/Text";
 import { space } from "../ui/tokens";
-
-const EMPTY_LINE = "\u00A0";
 
 export function AmountDisplay({ amount: { store, limits } }: { amount: AmountState }) {
   const shown = useStore(store);
@@ -39,7 +37,7 @@ export function AmountDisplay({ amount: { store, limits } }: { amount: AmountSta
         />
       ) : (
         <Text aria-hidden variant="label">
-          {EMPTY_LINE}
+          {BLANK_LINE}
         </Text>
       )}
     </View>

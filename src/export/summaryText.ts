@@ -37,7 +37,8 @@ export function summaryText({ range, night, stats }: RangeReport, clockStyle: Cl
       range: formatRange(range),
       days: t("counts.days", { count: stats.days.length }),
     }),
-    extent: `${extent} ${t("summary.night", { night: formatNight(night, clockStyle) })}`,
+    extent,
+    night: t("summary.night", { night: formatNight(night, clockStyle) }),
     dayTable: fitsDayRows ? dayTable(stats) : null,
     fewestAndMost: fitsDayRows ? null : fewestAndMost(stats.days),
     urgencyKey: t("summary.urgencyKey", { levels: levels.join(", ") }),
@@ -62,7 +63,7 @@ function dayTable({ days, daysCovered }: Stats): DayTable | null {
   const rows = Array.from({ length: daysCovered }, (_, index) => {
     const logged = days.find(({ day }) => day === firstDay + index);
     const cells = logged ? dayCells(logged) : columns.map(() => t("app.noValue"));
-    return [formatDay(firstDay + index, "weekdayShort"), ...cells];
+    return [formatDay(firstDay + index, "weekdayDay"), ...cells];
   });
   return { header: [t("summary.date"), ...columns], rows, key: t("summary.partlyKey") };
 }

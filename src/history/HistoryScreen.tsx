@@ -20,6 +20,7 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
+import { TextButton } from "../ui/TextButton";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
 
@@ -86,12 +87,7 @@ export function HistoryScreen() {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           hasLater ? (
-            <Button
-              label={t("history.later")}
-              variant="accent"
-              onPress={history.loadLater}
-              style={styles.button}
-            />
+            <TextButton label={t("history.later")} color="accent" onPress={history.loadLater} />
           ) : null
         }
         ListEmptyComponent={

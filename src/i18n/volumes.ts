@@ -19,5 +19,6 @@ export function formatVolume(volumeMl: number | null, unit: VolumeUnit): string 
 
 /** 19 of 23 measured */
 export function formatMeasured(measured: number, total: number): string {
+  if (total === 0) return t("stats.noneLogged");
   return t("stats.measured", { measured: formatNumber(measured), total: formatNumber(total) });
 }

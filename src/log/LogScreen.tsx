@@ -1,39 +1,32 @@
-import { useCallback, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useCallback } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LatestEntries } from "./LatestEntries";
 import { LogButtons } from "./LogButtons";
 import { readLog } from "./readLog";
-import { TodayHeader } from "./TodayHeader";
+import { TodayCard, TodayHeader } from "./Today";
 import { usePresent } from "../services/Present";
 import { useDiaryRead } from "../services/useDiaryRead";
+import { useIsTextLarge } from "../ui/LargeText";
 import { Page } from "../ui/Page";
 
-/** Beyond this share of the screen, fixed controls would leave the entries no room. */
-const MAX_FIXED_SHARE = 0.7;
-
+/** The Void button never moves: only what is under it scrolls. */
 export function LogScreen() {
-  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const { today } = usePresent();
   const { totals, latest, unit } = useDiaryRead(
     useCallback((diary) => readLog(diary, today), [today]),
   );
-
-  // The Void button holds still while the entries scroll, unless very large text needs the room.
-  const [controlsHeight, setControlsHeight] = useState(0);
-  const areControlsFixed = controlsHeight <= window.height * MAX_FIXED_SHARE;
-  const controls = (
-    <View onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
-      <TodayHeader today={today} totals={totals} unit={unit} />
-      <LogButtons />
-    </View>
-  );
+  const counts = { today, totals, unit };
 
   return (
     <Page>
-      {areControlsFixed && controls}
+      {isTextLarge ? <View style={{ height: insets.top }} /> : <TodayHeader {...counts} />}
+      <LogButtons />
       <ScrollView>
-        {!areControlsFixed && controls}
+        {isTextLarge && <TodayCard {...counts} />}
         <LatestEntries entries={latest} today={today} unit={unit} />
       </ScrollView>
     </Page>

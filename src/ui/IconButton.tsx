@@ -9,13 +9,12 @@ type Props = {
   label: string;
   icon: LucideIcon;
   color?: ColorName;
-  /** Without it, the button is shown disabled. */
   onPress: (() => void) | undefined;
 };
 
 export function IconButton({ icon, color, ...rest }: Props) {
   return (
-    <Touchable disabled={!rest.onPress} style={styles.button} {...rest}>
+    <Touchable style={styles.button} {...rest}>
       <Icon glyph={icon} color={color} />
     </Touchable>
   );

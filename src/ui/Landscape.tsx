@@ -32,8 +32,6 @@ export function Landscape({ children }: { children: ReactNode }) {
   );
 }
 
-export const SUN_CLEARANCE = 56;
-
 const styles = StyleSheet.create({
   sky: { flexGrow: 1, justifyContent: "flex-end" },
   sun: { position: "absolute", right: space.xl, width: 38, height: 38, borderRadius: radius.pill },

@@ -1,22 +1,19 @@
 import { type ReactNode, useContext } from "react";
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "./announce";
 import { Button, type ButtonProps } from "./Button";
+import { useIsTextLarge } from "./LargeText";
 import { SheetBody } from "./SheetBody";
+import { SheetHeader, SheetTitle } from "./SheetHeader";
 import { isSheetOpen, SheetId, useCloseSheet, useSheets, useTopSheetId } from "./sheets";
-import { Text } from "./Text";
-import { TextButton } from "./TextButton";
 import { useColors } from "./theme";
 import { ToastStack } from "./ToastStack";
 import { radius, space } from "./tokens";
 import { useAndroidBack } from "./useAndroidBack";
 import { useSheetMotion } from "./useSheetMotion";
-import { Wrap } from "./Wrap";
-import { t } from "../i18n/t";
 
 type Props = {
   title: string;
@@ -35,6 +32,7 @@ type Props = {
 export function Sheet({ title, confirm, alternative, tall, isBusy, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const id = useContext(SheetId);
   const isOpen = useSheets((state) => isSheetOpen(id, state));
   const isOnTop = useTopSheetId() === id;
@@ -46,9 +44,12 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
   useAnnouncement(title);
 
   /** The second tap of a double tap finds the sheet already closing, and does nothing. */
-  const whileOpen = (action: () => void) => () => {
-    if (isSheetOpen(id)) action();
-  };
+  const whileOpen = (button: ButtonProps) => ({
+    ...button,
+    onPress() {
+      if (isSheetOpen(id)) button.onPress();
+    },
+  });
 
   return (
     <>
@@ -83,34 +84,20 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
             panelStyle,
           ]}
         >
-          <GestureDetector gesture={drag}>
-            <View collapsable={false} style={styles.header}>
-              <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-              <Wrap spread>
-                <TextButton
-                  label={t("actions.cancel")}
-                  color="textSoft"
-                  disabled={isBusy}
-                  onPress={close}
-                />
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-                <Button {...confirm} onPress={whileOpen(confirm.onPress)} />
-              </Wrap>
-            </View>
-          </GestureDetector>
+          <SheetHeader
+            title={isTextLarge ? null : title}
+            confirm={whileOpen(confirm)}
+            drag={drag}
+            onCancel={cancel}
+          />
           <View style={styles.body}>
-            <SheetBody>{children}</SheetBody>
+            <SheetBody>
+              {isTextLarge && <SheetTitle title={title} />}
+              {children}
+            </SheetBody>
             {isOnTop && <ToastStack style={styles.toasts} />}
           </View>
-          {alternative && (
-            <Button
-              {...alternative}
-              onPress={whileOpen(alternative.onPress)}
-              style={styles.alternative}
-            />
-          )}
+          {alternative && <Button {...whileOpen(alternative)} style={styles.alternative} />}
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -125,15 +112,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     borderTopWidth: 1,
-  },
-  header: { padding: space.sm, paddingRight: space.lg, gap: space.xs },
-  grip: {
-    alignSelf: "center",
-    width: 40,
-    height: 4,
-    marginLeft: space.sm,
-    borderRadius: radius.pill,
-    opacity: 0.5,
   },
   body: { flexGrow: 1, flexShrink: 1 },
   toasts: { top: 0 },

@@ -36,7 +36,13 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
               style={[styles.tab, isSelected && { backgroundColor: colors.accentTint }]}
             >
               <Icon glyph={icon} color={ink} />
-              <Text variant="small" color={ink} centered style={styles.label}>
+              <Text
+                variant="small"
+                color={ink}
+                centered
+                maxFontSizeMultiplier={1.5}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Touchable>

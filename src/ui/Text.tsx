@@ -8,6 +8,9 @@ import { type ColorName, typography } from "./tokens";
 /** Every screen is laid out to hold text of twice the usual size. */
 export const MAX_TEXT_SCALE = 2;
 
+/** Takes the height of a line and shows nothing. */
+export const BLANK_LINE = "\u00A0";
+
 type Props = TextProps & {
   variant?: keyof typeof typography;
   color?: ColorName;

@@ -16,13 +16,24 @@ type Props = Omit<PressableProps, "style" | "children"> & {
   children: ReactNode;
 };
 
-/** The base of every control: named, large enough for a thumb, and dipping when pressed. */
-export function Touchable({ label, role = "button", disabled, style, ...rest }: Props) {
+/**
+ * The base of every control: named, large enough for a thumb, and dipping when pressed. With
+ * nothing to do when pressed, it is disabled.
+ */
+export function Touchable({
+  label,
+  role = "button",
+  onPress,
+  disabled = !onPress,
+  style,
+  ...rest
+}: Props) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -47,6 +47,7 @@ export function SummaryPage({ ref, report, onDrawn }: Props) {
             <Text variant="pageTitle">{text.title}</Text>
             <Text variant="small">{text.subtitle}</Text>
             <Text variant="pageBody">{text.extent}</Text>
+            <Text variant="pageBody">{text.night}</Text>
           </View>
           <Rule zoom={zoom} />
           <FigureRow group={figures.frequency} />

@@ -6,7 +6,7 @@ import { palettes } from "../../ui/tokens";
 import type { DayTable } from "../summaryText";
 
 /** Date, daytime, night, voided, intake, leaks. */
-const COLUMN_SHARES = [66, 47, 35, 89, 85, 36];
+const COLUMN_SHARES = [44, 49, 37, 95, 95, 38];
 
 export function Rule({ zoom }: { zoom: number }) {
   return <View style={[styles.rule, { height: zoom }]} />;

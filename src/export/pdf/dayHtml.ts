@@ -10,13 +10,13 @@ import { t } from "../../i18n/t";
 import { formatMeasured, formatVolume } from "../../i18n/volumes";
 
 const COLUMNS = [
-  { title: "pdf.time", percent: 14 },
-  { title: "pdf.drink", percent: 16 },
+  { title: "pdf.time", percent: 15 },
+  { title: "pdf.drink", percent: 19 },
   { title: "pdf.voided", percent: 13 },
   { title: "entry.urgency", percent: 12 },
   { title: "entry.leak", percent: 10 },
-  { title: "pdf.pad", percent: 10 },
-  { title: "pdf.note", percent: 25 },
+  { title: "pdf.pad", percent: 9 },
+  { title: "pdf.note", percent: 22 },
 ] as const;
 
 /** One day as a clinic's paper form lays it out, with its totals at the foot. */
@@ -44,7 +44,7 @@ export function dayHtml(
             ${page.map((entry) => rowHtml(entry, isAtNight(entry, night), clockStyle))}
           </tbody>
         </table>
-        ${index === pages.length - 1 ? html`<p><b>${t("pdf.totals")}</b> ${describeTotals(totals)}</p>` : null}
+        ${index === pages.length - 1 ? totalsHtml(totals) : null}
       </section>`,
   );
 }
@@ -77,21 +77,25 @@ function amountOf({ volumeMl }: { volumeMl: number | null }): string {
   return volumeMl === null ? t("entry.notMeasured") : formatVolume(volumeMl, "ml");
 }
 
-function describeTotals(totals: Totals): string {
+function totalsHtml(totals: Totals): Html {
   const total = (volumeMl: number, measured: number, count: number) => ({
     volume: formatVolume(measured > 0 ? volumeMl : null, "ml"),
     measured: formatMeasured(measured, count),
   });
 
-  return [
+  const counts = [
     t("pdf.voidsTotal", {
       voids: t("counts.voids", { count: totals.voids }),
       day: totals.dayVoids,
       night: totals.nightVoids,
     }),
-    t("pdf.voidedTotal", total(totals.totalMeasuredVoidMl, totals.measuredVoids, totals.voids)),
-    t("pdf.intakeTotal", total(totals.totalIntakeMl, totals.measuredDrinks, totals.drinks)),
     t("counts.leaks", { count: totals.leaks }),
     t("counts.padChanges", { count: totals.padChanges }),
-  ].join(" · ");
+  ];
+  const volumes = [
+    t("pdf.voidedTotal", total(totals.totalMeasuredVoidMl, totals.measuredVoids, totals.voids)),
+    t("pdf.intakeTotal", total(totals.totalIntakeMl, totals.measuredDrinks, totals.drinks)),
+  ];
+  return html`<p><b>${t("pdf.totals")}</b> ${counts.join(" · ")}</p>
+    <p>${volumes.join(" · ")}</p>`;
 }

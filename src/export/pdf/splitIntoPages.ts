@@ -1,8 +1,8 @@
 import type { Entry } from "../../diary/entry";
 
 /** What fits on Letter, the shorter paper, with room to spare for a wider font. */
-const LINES_PER_PAGE = 40;
-const NOTE_CHARACTERS_PER_LINE = 22;
+const LINES_PER_PAGE = 41;
+const NOTE_CHARACTERS_PER_LINE = 16;
 
 /**
  * Cuts a day into tables that each fit a page. iOS prints with WebKit, which does not repeat the
@@ -24,6 +24,5 @@ export function splitIntoPages(entries: readonly Entry[]): Entry[][] {
 }
 
 function linesOf(entry: Entry): number {
-  const drinkLines = entry.kind === "intake" && entry.volumeMl === null ? 2 : 1;
-  return Math.max(drinkLines, Math.ceil((entry.note ?? "").length / NOTE_CHARACTERS_PER_LINE));
+  return Math.max(1, Math.ceil((entry.note ?? "").length / NOTE_CHARACTERS_PER_LINE));
 }

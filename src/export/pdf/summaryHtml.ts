@@ -15,7 +15,7 @@ export function summaryHtml(report: RangeReport, clockStyle: ClockStyle): Html {
   return html`<section class="summary">
     <h1>${text.title}</h1>
     <h2>${text.subtitle}</h2>
-    <p>${text.extent}</p>
+    <p>${text.extent} ${text.night}</p>
     <div class="row">
       <p class="blank">${t("pdf.name")}</p>
       <p class="blank">${t("pdf.birthDate")}</p>
