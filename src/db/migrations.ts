@@ -18,7 +18,7 @@ export const MIGRATIONS: readonly { version: number; sql: string }[] = [
         createdAt INTEGER NOT NULL,
         updatedAt INTEGER NOT NULL
       ) STRICT;
-      CREATE INDEX void_entries_by_instant ON void_entries (occurredAt);
+      CREATE INDEX void_entries_by_instant ON void_entries (occurredAt, createdAt, id);
       CREATE INDEX void_entries_by_local_time ON void_entries (occurredAt + tzOffsetMin * 60000);
 
       CREATE TABLE intake_entries (
@@ -31,7 +31,7 @@ export const MIGRATIONS: readonly { version: number; sql: string }[] = [
         createdAt INTEGER NOT NULL,
         updatedAt INTEGER NOT NULL
       ) STRICT;
-      CREATE INDEX intake_entries_by_instant ON intake_entries (occurredAt);
+      CREATE INDEX intake_entries_by_instant ON intake_entries (occurredAt, createdAt, id);
       CREATE INDEX intake_entries_by_local_time ON intake_entries (occurredAt + tzOffsetMin * 60000);
 
       CREATE TABLE presets (
@@ -73,7 +73,7 @@ export const MIGRATIONS: readonly { version: number; sql: string }[] = [
         createdAt INTEGER NOT NULL,
         updatedAt INTEGER NOT NULL
       ) STRICT;
-      CREATE INDEX leak_entries_by_instant ON leak_entries (occurredAt);
+      CREATE INDEX leak_entries_by_instant ON leak_entries (occurredAt, createdAt, id);
       CREATE INDEX leak_entries_by_local_time ON leak_entries (occurredAt + tzOffsetMin * 60000);
     `,
   },
