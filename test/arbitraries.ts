@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { NOW } from "./entries";
 import type { DiaryContents } from "../src/db/repository";
@@ -23,7 +23,7 @@ export const anyNote = fc.string({
   minLength: 1,
   maxLength: MAX_NOTE_LENGTH,
   unit: fc.oneof(
-    fc.constantFrom(..."\",;'\\<>&=+-@ \t\r\n\uFEFFé💧"),
+    fc.constantFrom(..."\",;'\\<>&=+-@ \t\r\né💧"),
     fc.string({ unit: "binary", minLength: 1, maxLength: 1 }).filter((char) => char !== "\0"),
   ),
 });

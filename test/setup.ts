@@ -1,6 +1,6 @@
 import { format } from "node:util";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 // expo-router's testing library swaps in this stub, whose shared values have no `get`.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));

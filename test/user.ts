@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, AppState } from "react-native";
+import { AccessibilityInfo, AppState, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -86,7 +86,15 @@ export async function returnAt({ occurredAt }: Moment): Promise<void> {
 
 /** The timeline's rows, top first, as a screen reader says them. */
 export function rows(): string[] {
-  return screen.queryAllByLabelText(/^\w+ at \d/).map((row) => row.props.accessibilityLabel);
+  return screen
+    .queryAllByLabelText(/^\w+ at \d/)
+    .sort((a, b) => topOf(a) - topOf(b))
+    .map((row) => row.props.accessibilityLabel);
+}
+
+/** A recycling list keeps its rows in any order, and places each with `top`. */
+function topOf(view: ReturnType<typeof control> | null): number {
+  return view ? (StyleSheet.flatten(view.props.style)?.top ?? topOf(view.parent)) : 0;
 }
 
 export function announced(): string[] {

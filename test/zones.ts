@@ -1,3 +1,5 @@
+import { runInThisContext } from "node:vm";
+
 import type { Zone } from "../src/diary/retime";
 
 export const LONDON = zoneNamed("Europe/London");
@@ -13,4 +15,17 @@ function zoneNamed(timeZone: string): Zone {
       /GMT([+-])(\d\d):(\d\d)/.exec(format.format(instant)) ?? [];
     return (sign === "-" ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
   };
+}
+
+/** Runs `work` while `Date` itself believes that it is in another zone. */
+export function inMachineZone<Result>(timeZone: string, work: () => Result): Result {
+  // Jest gives each test a copy of `process.env`, and only the original moves the zone.
+  const env: NodeJS.ProcessEnv = runInThisContext("process.env");
+  const original = env.TZ;
+  env.TZ = timeZone;
+  try {
+    return work();
+  } finally {
+    env.TZ = original;
+  }
 }

@@ -1,7 +1,7 @@
 import { t } from "../i18n/t";
 import { Card } from "../ui/Card";
 import { Sheet } from "../ui/Sheet";
-import { useCloseSheet } from "../ui/sheets";
+import { useSheet } from "../ui/sheets";
 import { Text } from "../ui/Text";
 import { Warning } from "../ui/Warning";
 
@@ -9,7 +9,7 @@ type Props = { problem: string; onPickAnother: () => void };
 
 /** Says why a file cannot be restored, for as long as the user needs to read it. */
 export function RefusalSheet({ problem, onPickAnother }: Props) {
-  const close = useCloseSheet();
+  const { close } = useSheet();
 
   function pickAnother() {
     close();

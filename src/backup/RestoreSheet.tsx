@@ -11,7 +11,7 @@ import { Card } from "../ui/Card";
 import { nextPaint } from "../ui/nextPaint";
 import { Progress } from "../ui/Progress";
 import { Sheet } from "../ui/Sheet";
-import { useCloseSheet } from "../ui/sheets";
+import { useSheet } from "../ui/sheets";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
 
@@ -21,7 +21,7 @@ type Props = { contents: DiaryContents; preview: ReturnType<typeof previewRestor
 export function RestoreSheet({ contents, preview }: Props) {
   const write = useDiaryWrite();
   const toast = useToast();
-  const close = useCloseSheet();
+  const { close } = useSheet();
   const [isRestoring, setIsRestoring] = useState(false);
 
   async function restore() {

@@ -11,6 +11,7 @@ const LISTS = ["voids", "intakes", "leaks", "presets"] as const;
 
 /** The CSV's header, also after a spreadsheet has quoted it or changed its separator. */
 const LOOKS_LIKE_OUR_CSV = /^"?kind\W+local_datetime/m;
+const BACKUP_OPENING = '{"format":"rill-backup"';
 const LOOKS_LIKE_A_BACKUP = /"(rill-backup|tzOffsetMin|valueMl|nightStartMin)"/;
 
 /** A file that cannot be restored. The message tells the user why. */
@@ -51,7 +52,9 @@ function parse(text: string): unknown {
 function whyNotJson(text: string) {
   if (text.trim() === "") return "empty";
   if (LOOKS_LIKE_OUR_CSV.test(text)) return "csv";
-  return LOOKS_LIKE_A_BACKUP.test(text) ? "cutShort" : "notBackup";
+  return LOOKS_LIKE_A_BACKUP.test(text) || BACKUP_OPENING.startsWith(text)
+    ? "cutShort"
+    : "notBackup";
 }
 
 function validate(json: unknown): BackupFile {

@@ -13,6 +13,8 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
   // Without this, a deleted note stays readable in the file's free pages.
   db.exec("PRAGMA secure_delete = ON");
   migrate(db);
+  // A damaged file fails on its first real read, which should be here and not in a screen.
+  selectSettings(db);
 
   return {
     entriesIn({ first, last }) {

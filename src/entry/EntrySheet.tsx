@@ -17,7 +17,7 @@ import { announce } from "../ui/announce";
 import { Button } from "../ui/Button";
 import { ErrorText } from "../ui/ErrorText";
 import { Sheet } from "../ui/Sheet";
-import { useCloseSheet } from "../ui/sheets";
+import { useSheet } from "../ui/sheets";
 import { TextField } from "../ui/TextField";
 
 type Props = {
@@ -31,7 +31,7 @@ export function EntrySheet({ entry, isNew }: Props) {
   const { clock } = useServices();
   const write = useDiaryWrite();
   const deleteEntry = useDeleteEntry();
-  const close = useCloseSheet();
+  const { close, whileOpen } = useSheet();
   const amount = useAmount(entry.kind === "leak" ? null : entry.volumeMl, VOLUME_ML);
   const [draft, setDraft] = useState(() => draftOf(entry));
   const change = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));
@@ -91,7 +91,7 @@ export function EntrySheet({ entry, isNew }: Props) {
           label={t("actions.delete")}
           icon={Trash}
           variant="dangerQuiet"
-          onPress={() => deleteEntry(entry, close)}
+          onPress={whileOpen(() => deleteEntry(entry, close))}
         />
       )}
     </Sheet>

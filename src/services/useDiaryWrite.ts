@@ -2,6 +2,7 @@ import { useDiaryStore } from "./OpenDiary";
 import { useToast } from "./useToast";
 import type { DiaryRepository } from "../db/repository";
 import { t } from "../i18n/t";
+import { withdrawToast } from "../ui/toasts";
 
 type Options = {
   /** Runs once the change is on disk. */
@@ -25,6 +26,7 @@ export function useDiaryWrite() {
       toast.showError(errorMessage, canRetry ? () => write(change, options) : undefined);
       return;
     }
+    withdrawToast(errorMessage);
     store.setState({ diary });
     onSaved?.();
   };

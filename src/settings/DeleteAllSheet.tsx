@@ -5,7 +5,7 @@ import { useServices } from "../services/services";
 import { useDiaryWrite } from "../services/useDiaryWrite";
 import { useToast } from "../services/useToast";
 import { Sheet } from "../ui/Sheet";
-import { useCloseSheet } from "../ui/sheets";
+import { useSheet } from "../ui/sheets";
 import { TextField } from "../ui/TextField";
 import { dismissAllToasts } from "../ui/toasts";
 import { Warning } from "../ui/Warning";
@@ -14,7 +14,7 @@ export function DeleteAllSheet() {
   const { removeExportedFiles } = useServices();
   const write = useDiaryWrite();
   const toast = useToast();
-  const close = useCloseSheet();
+  const { close } = useSheet();
   const [typed, setTyped] = useState("");
   const word = t("settings.deleteAllWord");
   const isConfirmed = typed.trim().toUpperCase() === word;

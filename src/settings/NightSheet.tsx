@@ -6,13 +6,13 @@ import { t } from "../i18n/t";
 import { useDiaryWrite } from "../services/useDiaryWrite";
 import { ErrorText } from "../ui/ErrorText";
 import { Sheet } from "../ui/Sheet";
-import { useCloseSheet } from "../ui/sheets";
+import { useSheet } from "../ui/sheets";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
 
 export function NightSheet({ night }: { night: NightWindow }) {
   const write = useDiaryWrite();
-  const close = useCloseSheet();
+  const { close } = useSheet();
   const [nightStartMin, setStart] = useState(night.nightStartMin);
   const [nightEndMin, setEnd] = useState(night.nightEndMin);
   const settings = { nightStartMin, nightEndMin };

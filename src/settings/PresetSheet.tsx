@@ -3,13 +3,13 @@ import { AmountInput } from "../entry/AmountInput";
 import { useAmount } from "../entry/useAmount";
 import { t } from "../i18n/t";
 import { Sheet } from "../ui/Sheet";
-import { useCloseSheet } from "../ui/sheets";
+import { useSheet } from "../ui/sheets";
 
 type Props = { valueMl: number | null; onSave: (valueMl: number, close: () => void) => void };
 
 export function PresetSheet({ valueMl, onSave }: Props) {
   const amount = useAmount(valueMl, PRESET_ML);
-  const close = useCloseSheet();
+  const { close } = useSheet();
 
   function save() {
     const typedMl = amount.readMl();

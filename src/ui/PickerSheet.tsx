@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { Sheet } from "./Sheet";
-import { useCloseSheet } from "./sheets";
+import { useSheet } from "./sheets";
 import { t } from "../i18n/t";
 
 type Props = {
@@ -14,7 +14,7 @@ type Props = {
 /** Puts Cancel and Done around a picker that reports every turn of its wheel. */
 export function PickerSheet({ title, initial, onDone, children }: Props) {
   const [value, setValue] = useState(initial);
-  const close = useCloseSheet();
+  const { close } = useSheet();
 
   function finish() {
     close();

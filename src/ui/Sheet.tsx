@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from "react";
+import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from "./Button";
 import { useIsTextLarge } from "./LargeText";
 import { SheetBody } from "./SheetBody";
 import { SheetHeader, SheetTitle } from "./SheetHeader";
-import { isSheetOpen, SheetId, useCloseSheet, useSheets, useTopSheetId } from "./sheets";
+import { useSheet } from "./sheets";
 import { useColors } from "./theme";
 import { ToastStack } from "./ToastStack";
 import { radius, space } from "./tokens";
@@ -33,23 +33,12 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
-  const id = useContext(SheetId);
-  const isOpen = useSheets((state) => isSheetOpen(id, state));
-  const isOnTop = useTopSheetId() === id;
-  const close = useCloseSheet();
+  const { isOpen, isOnTop, close, whileOpen } = useSheet();
   const cancel = isBusy ? undefined : close;
   const { drag, panelStyle, scrimStyle } = useSheetMotion(isOpen, cancel);
 
   useAndroidBack(isOnTop, () => cancel?.());
   useAnnouncement(title);
-
-  /** The second tap of a double tap finds the sheet already closing, and does nothing. */
-  const whileOpen = (button: ButtonProps) => ({
-    ...button,
-    onPress() {
-      if (isSheetOpen(id)) button.onPress();
-    },
-  });
 
   return (
     <>
@@ -86,7 +75,7 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
         >
           <SheetHeader
             title={isTextLarge ? null : title}
-            confirm={whileOpen(confirm)}
+            confirm={{ ...confirm, onPress: whileOpen(confirm.onPress) }}
             drag={drag}
             onCancel={cancel}
           />
@@ -97,7 +86,13 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
             </SheetBody>
             {isOnTop && <ToastStack style={styles.toasts} />}
           </View>
-          {alternative && <Button {...whileOpen(alternative)} style={styles.alternative} />}
+          {alternative && (
+            <Button
+              {...alternative}
+              onPress={whileOpen(alternative.onPress)}
+              style={styles.alternative}
+            />
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </>

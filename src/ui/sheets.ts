@@ -1,11 +1,11 @@
-import { createContext, type ReactNode, useContext } from "react";
+import { createContext, type ReactElement, useContext } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 import { durationMs } from "./tokens";
 
 /** A sheet that is no longer open stays listed while it slides away. */
-type SheetLayer = { id: number; content: ReactNode; isOpen: boolean };
+type SheetLayer = { id: number; content: ReactElement; isOpen: boolean };
 
 export const useSheets = create<{ layers: SheetLayer[] }>(() => ({ layers: [] }));
 
@@ -14,25 +14,33 @@ export const SheetId = createContext(0);
 
 let lastId = 0;
 
-/** Draws a `<Sheet>` at the app's root, above any sheet that is already open. */
-export function openSheet(content: ReactNode): void {
+/** Draws a `<Sheet>` at the app's root, above any that is open. A double tap opens only one. */
+export function openSheet(content: ReactElement): void {
+  if (topLayer()?.content.type === content.type) return;
   Keyboard.dismiss();
   changeLayers((layers) => [...layers, { id: ++lastId, content, isOpen: true }]);
 }
 
 /** The id of the sheet that the user is in, if any. */
 export function useTopSheetId(): number | undefined {
-  return useSheets(({ layers }) => layers.findLast((layer) => layer.isOpen)?.id);
+  return useSheets((state) => topLayer(state)?.id);
 }
 
-export function isSheetOpen(id: number, { layers } = useSheets.getState()): boolean {
-  return layers.some((layer) => layer.id === id && layer.isOpen);
-}
-
-/** Closes the sheet that the calling component is in. */
-export function useCloseSheet(): () => void {
+/** The sheet that the calling component is in. */
+export function useSheet() {
   const id = useContext(SheetId);
-  return () => closeSheet(id);
+  const isOpenIn = ({ layers } = useSheets.getState()) =>
+    layers.some((layer) => layer.id === id && layer.isOpen);
+
+  return {
+    isOpen: useSheets(isOpenIn),
+    isOnTop: useTopSheetId() === id,
+    close: () => closeSheet(id),
+    /** Guards an action that closes the sheet, so that a double tap does it once. */
+    whileOpen: (action: () => void) => () => {
+      if (isOpenIn()) action();
+    },
+  };
 }
 
 export function removeAllSheets(): void {
@@ -40,14 +48,17 @@ export function removeAllSheets(): void {
 }
 
 function closeSheet(id: number): void {
+  const remove = () => changeLayers((layers) => layers.filter((layer) => layer.id !== id));
+
   Keyboard.dismiss();
   changeLayers((layers) =>
     layers.map((layer) => (layer.id === id ? { ...layer, isOpen: false } : layer)),
   );
-  setTimeout(
-    () => changeLayers((layers) => layers.filter((layer) => layer.id !== id)),
-    durationMs.slide,
-  );
+  setTimeout(remove, durationMs.slide);
+}
+
+function topLayer({ layers } = useSheets.getState()): SheetLayer | undefined {
+  return layers.findLast((layer) => layer.isOpen);
 }
 
 function changeLayers(change: (layers: SheetLayer[]) => SheetLayer[]): void {

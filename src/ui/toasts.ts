@@ -21,7 +21,7 @@ export function showToast(content: ToastContent, now: number): void {
   const waits = content.isError && content.actions;
   const toast = { ...content, id: ++lastId, expiresAt: waits ? Infinity : now + durationMs.toast };
 
-  dismissToasts((other) => !other.actions && other.message === toast.message);
+  withdrawToast(toast.message);
   useToasts.setState(({ toasts }) => ({ toasts: [...toasts, toast] }));
   if (!waits) setTimeout(() => dismissToasts(({ id }) => id === toast.id), durationMs.toast);
   announce(toast.message);
@@ -37,6 +37,11 @@ export function answerToast(toast: Toast, run?: () => void): void {
 /** Timers stop in the background, so deadlines are checked again on return. */
 export function dismissExpiredToasts(now: number): void {
   dismissToasts(({ expiresAt }) => expiresAt <= now);
+}
+
+/** For a message that is no longer true. A toast that offers an action is left alone. */
+export function withdrawToast(message: string): void {
+  dismissToasts((toast) => !toast.actions && toast.message === message);
 }
 
 export function dismissAllToasts(): void {

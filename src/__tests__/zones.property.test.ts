@@ -1,0 +1,31 @@
+import * as fc from "fast-check";
+
+import { anyContents } from "../../test/arbitraries";
+import { day } from "../../test/entries";
+import { memoryRepository } from "../../test/memoryRepository";
+import { inMachineZone } from "../../test/zones";
+import { readRange } from "../chart/readRange";
+import { periodRange } from "../diary/ranges";
+import { toCsv } from "../export/csv";
+import { diaryHtml } from "../export/pdf/diaryHtml";
+import { paperOf } from "../export/pdf/paper";
+
+const anyZone = fc.constantFrom("America/Los_Angeles", "Asia/Kathmandu", "Pacific/Kiritimati");
+
+function everythingShown(contents) {
+  const diary = memoryRepository();
+  diary.restore(contents);
+  const report = readRange(diary, periodRange("month", day("2027-01-07")));
+  return [report.stats, toCsv(report.entries), diaryHtml(report, 12, paperOf(null))];
+}
+
+test("no figure, date or time depends on the phone's zone", () => {
+  fc.assert(
+    fc.property(anyContents(), anyZone, (contents, zone) => {
+      const show = () => everythingShown(contents);
+
+      expect(inMachineZone(zone, show)).toEqual(inMachineZone("UTC", show));
+    }),
+    { numRuns: 30 },
+  );
+});

@@ -1,0 +1,61 @@
+import * as fc from "fast-check";
+
+import { anyContents, anyEntry, anyNight, anyPresets } from "../../../test/arbitraries";
+import { ALL_TIME, day, days } from "../../../test/entries";
+import { memoryRepository } from "../../../test/memoryRepository";
+import { openSqlDiary } from "../../../test/sqlite";
+
+// Few ids, so that writes often meet an entry that is already there.
+const entry = anyEntry(fc.constantFrom(..."abcd")).map((made) => ({
+  ...made,
+  id: made.kind + made.id,
+}));
+
+const write = (method, argument, weight = 1) => ({
+  weight,
+  arbitrary: fc.tuple(fc.constant(method), argument),
+});
+
+const anyWrites = fc.array(
+  fc.oneof(
+    write("saveEntry", entry, 10),
+    write("deleteEntry", entry, 4),
+    write("restore", anyContents(fc.array(entry)), 3),
+    write(
+      "savePreferences",
+      fc.record({ settings: anyNight, presets: anyPresets }, { requiredKeys: [] }),
+      2,
+    ),
+    write("deleteAll", fc.constant(undefined)),
+  ),
+  { maxLength: 30, size: "max" },
+);
+
+const everyRead = (diary) => [
+  diary.entriesIn(ALL_TIME),
+  diary.entriesIn(days("2027-01-02", "2027-01-06")),
+  diary.latestEntries(3),
+  diary.span(),
+  diary.dayReached(day("2027-01-06"), "earlier", 3),
+  diary.dayReached(day("2026-12-30"), "later", 3),
+  diary.countEntries(),
+  diary.updateTimes("leak"),
+  diary.presets(),
+  diary.settings(),
+];
+
+test("any sequence of writes leaves the fake and SQLite in agreement", async () => {
+  await fc.assert(
+    fc.asyncProperty(anyWrites, async (writes) => {
+      const fake = memoryRepository();
+      const { diary } = await openSqlDiary();
+
+      for (const [method, argument] of writes) {
+        fake[method](argument);
+        diary[method](argument);
+      }
+
+      expect(everyRead(diary)).toEqual(everyRead(fake));
+    }),
+  );
+});

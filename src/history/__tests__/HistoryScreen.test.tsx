@@ -1,0 +1,130 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { aDrink, aLeak, at, aVoid } from "../../../test/entries";
+import { renderApp } from "../../../test/renderApp";
+import { control, drag, rows, tap, wait } from "../../../test/user";
+
+const renderHistory = (entries) => renderApp({ route: "/history", entries });
+
+test("an empty diary says what to do", async () => {
+  await renderHistory([]);
+
+  expect(screen.getByText("No entries yet — tap Void on the Log tab.")).toBeOnTheScreen();
+});
+
+test("voids and drinks are interleaved, latest first", async () => {
+  await renderHistory([
+    aVoid(at("2027-01-06 23:10")),
+    aDrink({ ...at("2027-01-07 07:30"), type: "coffee", volumeMl: 250 }),
+    aVoid({ volumeMl: 180 }),
+  ]);
+
+  expect(rows()).toEqual([
+    "Void at 09:00, 180 mL",
+    "Coffee at 07:30, 250 mL",
+    "Void at 23:10, Yesterday, not measured",
+  ]);
+});
+
+test("a row has a badge for urgency, leak and pad", async () => {
+  await renderHistory([aVoid({ urgency: 3, leak: "drops", padChanged: true })]);
+
+  for (const badge of ["Strong urge", "Leak: drops", "Pad changed"]) {
+    expect(screen.getByText(badge)).toBeOnTheScreen();
+  }
+});
+
+test.each([
+  ["2 voids · 1 leak · 1,700 mL intake", [aVoid(), aVoid(), aLeak(), aDrink({ volumeMl: 1700 })]],
+  ["0 voids · 250 mL intake (1 of 2 measured)", [aDrink({ volumeMl: 250 }), aDrink()]],
+  ["0 voids · 1 drink", [aDrink()]],
+])("a day's heading can total %s", async (totals, entries) => {
+  await renderHistory(entries);
+
+  expect(screen.getByText(totals)).toBeOnTheScreen();
+});
+
+test("a change of time sorts the list again", async () => {
+  const { pick } = await renderHistory([aVoid({ volumeMl: 100 }), aVoid(at("2027-01-07 10:00"))]);
+
+  await tap(/^Void at 09:00/);
+  await pick(/^Time/, "11:00");
+  await tap("Save");
+
+  expect(rows()[0]).toBe("Void at 11:00, 100 mL");
+});
+
+test("an entry logged while History was hidden is there on return", async () => {
+  await renderHistory([]);
+
+  await tap("Log", "Void", "History");
+
+  expect(rows()).toHaveLength(1);
+});
+
+test("a long press deletes", async () => {
+  await renderHistory([aVoid()]);
+
+  fireEvent(control(/^Void at/), "longPress");
+
+  expect(rows()).toEqual([]);
+});
+
+test("a short swipe deletes nothing", async () => {
+  const entry = aVoid();
+  await renderHistory([entry]);
+
+  await drag(`swipe-${entry.id}`, { translationX: -60 });
+
+  expect(rows()).toHaveLength(1);
+});
+
+test("deletions at 0 s and 4 s can be undone until 6 s and 10 s", async () => {
+  const drink = aDrink({ type: "tea", volumeMl: 250, note: "Green" });
+  const { stored } = await renderHistory([aVoid(), drink]);
+
+  fireEvent(control(/^Void at/), "longPress");
+  await wait(4000);
+  fireEvent(control(/^Tea at/), "longPress");
+  expect(screen.getAllByText("Undo")).toHaveLength(2);
+
+  await wait(5999);
+  await tap("Undo");
+  expect(stored()).toEqual([drink]);
+});
+
+describe("Go to date", () => {
+  async function jumpTo(date) {
+    const { pick } = await renderHistory(
+      ["2019-03-02", "2021-06-15", "2027-01-07"].map((each) => aVoid(at(`${each} 09:00`))),
+    );
+    await pick("Go to date", date);
+  }
+
+  test("puts that day at the top", async () => {
+    await jumpTo("2021-06-15");
+
+    expect(rows()[0]).toContain("15 Jun 2021");
+  });
+
+  test("says so when the day has no entries, and shows the one before", async () => {
+    await jumpTo("2022-01-01");
+
+    expect(screen.getByText("No entries on 1 January 2022")).toBeOnTheScreen();
+    expect(rows()[0]).toContain("15 Jun 2021");
+  });
+
+  test("shows the first day for a date before the diary", async () => {
+    await jumpTo("2001-01-01");
+
+    expect(rows()).toEqual([expect.stringContaining("2 Mar 2019")]);
+  });
+
+  test.each(["Back to latest", "Show later days"])("is left by %s", async (button) => {
+    await jumpTo("2021-06-15");
+
+    await tap(button);
+
+    expect(rows()).toHaveLength(3);
+  });
+});

@@ -1,0 +1,192 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { PixelRatio, Platform } from "react-native";
+import { captureRef, releaseCapture } from "react-native-view-shot";
+
+import { phoneServices as phone } from "../phoneServices";
+
+// expo-file-system brings its own in-memory file system to jest.
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-document-picker");
+jest.mock("expo-print");
+jest.mock("expo-sharing");
+jest.mock("expo-sqlite", () => ({}));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
+
+beforeEach(() => jest.useFakeTimers({ now: 1000 }));
+
+function leftByLibrary(folder, name, content) {
+  new Directory(Paths.cache, folder).create({ idempotent: true });
+  const file = new File(Paths.cache, folder, name);
+  file.write(content);
+  return file;
+}
+
+describe("a text file", () => {
+  test("is in the cache, under its readable name", async () => {
+    const { uri } = await phone.writeTextFile("diary.csv", "a");
+
+    expect(uri).toMatch(new RegExp(`^${Paths.cache.uri}exports/[^/]+/diary.csv$`));
+  });
+
+  test("is UTF-8, with its byte-order mark", async () => {
+    const { uri } = await phone.writeTextFile("diary.csv", "\uFEFFé");
+
+    expect([...(await new File(uri).bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9]);
+  });
+
+  test("is not overwritten by the next of the same name", async () => {
+    const first = await phone.writeTextFile("diary.csv", "first");
+
+    await phone.writeTextFile("diary.csv", "second");
+
+    expect(await new File(first.uri).text()).toBe("first");
+  });
+
+  test("is shared by address and type, and stays for the receiver to read", async () => {
+    const file = await phone.writeTextFile("diary.csv", "a");
+
+    await phone.share(file, "text/csv");
+
+    expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: "text/csv" });
+    expect(new File(file.uri).exists).toBe(true);
+  });
+});
+
+describe("a sweep", () => {
+  test("removes the exports from before the instant, and no others", async () => {
+    const old = await phone.writeTextFile("old.csv", "a");
+    jest.setSystemTime(2000);
+    const recent = await phone.writeTextFile("recent.csv", "a");
+
+    phone.removeExportedFiles(2000);
+
+    expect([old, recent].map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
+  });
+
+  test.each(["Print", "DocumentPicker"])("removes what a library left in %s", (folder) => {
+    const leftover = leftByLibrary(folder, "copy", "a note");
+
+    phone.removeExportedFiles(Infinity);
+
+    expect(leftover.exists).toBe(false);
+  });
+});
+
+describe("a capture", () => {
+  const view = {};
+  const capture = () => phone.capturePng("summary.png", view, { width: 1170, height: 2532 });
+  let temporary;
+
+  beforeEach(() => {
+    const { uri } = leftByLibrary("tmp", "random.png", "pixels");
+    temporary = Platform.OS === "ios" ? uri.replace("file://", "") : uri;
+    captureRef.mockReset().mockResolvedValue(temporary);
+  });
+
+  test("asks iOS for points and Android for pixels", async () => {
+    jest.spyOn(PixelRatio, "get").mockReturnValue(2);
+
+    await capture();
+
+    const size = Platform.select({
+      ios: { width: 585, height: 1266 },
+      android: { width: 1170, height: 2532 },
+    });
+    expect(captureRef).toHaveBeenCalledWith(view, { format: "png", result: "tmpfile", ...size });
+  });
+
+  test("is copied into the cache, and the original released", async () => {
+    const { uri } = await capture();
+
+    expect(await new File(uri).text()).toBe("pixels");
+    expect(releaseCapture).toHaveBeenCalledWith(temporary);
+  });
+
+  test("that fails is tried a second way on iOS only", async () => {
+    captureRef.mockRejectedValue(new Error("cannot be captured"));
+
+    await expect(capture()).rejects.toThrow("cannot be captured");
+
+    const attempts = captureRef.mock.calls.map(([, options]) =>
+      Boolean(options.useRenderInContext),
+    );
+    expect(attempts).toEqual(Platform.select({ ios: [false, true], android: [false] }));
+  });
+
+  test("that never answers ends in an error", async () => {
+    captureRef.mockReturnValue(new Promise(() => {}));
+
+    const outcome = capture();
+    jest.advanceTimersByTime(15_000);
+
+    await expect(outcome).rejects.toThrow("timed out");
+  });
+});
+
+describe("a PDF", () => {
+  const print = () => phone.printPdf("diary.pdf", "<p>", { width: 595, height: 842 });
+
+  beforeEach(() =>
+    printToFileAsync.mockResolvedValue({ uri: "file:///unreadable.pdf", base64: btoa("%PDF") }),
+  );
+
+  test("is printed at the page's size, whatever the phone's text size", async () => {
+    await print();
+
+    expect(printToFileAsync).toHaveBeenCalledWith({
+      html: "<p>",
+      width: 595,
+      height: 842,
+      base64: true,
+      textZoom: 100,
+    });
+  });
+
+  test("is written from its content, not copied from the printer's file", async () => {
+    const { uri } = await print();
+
+    expect(await new File(uri).text()).toBe("%PDF");
+  });
+});
+
+describe("picking a file", () => {
+  function choose(content) {
+    const copy = leftByLibrary("DocumentPicker", "random", content);
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: copy.uri }] });
+    return copy;
+  }
+
+  test("offers files of any type", async () => {
+    choose("");
+
+    await phone.pickFile();
+
+    expect(getDocumentAsync).toHaveBeenCalledWith({ type: "*/*", copyToCacheDirectory: true });
+  });
+
+  test("gives the size and the bytes", async () => {
+    choose("{}");
+
+    const file = await phone.pickFile();
+
+    expect([file.sizeBytes, [...(await file.read())]]).toEqual([2, [0x7b, 0x7d]]);
+  });
+
+  test("leaves no copy once it is discarded", async () => {
+    const copy = choose("{}");
+
+    (await phone.pickFile()).discard();
+
+    expect(copy.exists).toBe(false);
+  });
+
+  test("gives null when it is cancelled", async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await phone.pickFile()).toBeNull();
+  });
+});
