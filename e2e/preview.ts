@@ -4,6 +4,8 @@ import { test as base, expect, type Page } from "@playwright/test";
 
 const NOW = Date.parse("2027-01-07T20:45:00Z");
 
+type Point = { x: number; y: number };
+
 /** The preview, driven as a user would: by the names of its controls. */
 export class Preview {
   constructor(readonly page: Page) {}
@@ -28,6 +30,20 @@ export class Preview {
     await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   }
 
+  /** Doubles the text as a phone's setting would. The summary image opts out there too. */
+  async enlargeText() {
+    await this.page.addInitScript(() => {
+      const sheet = new CSSStyleSheet();
+      sheet.insertRule("html { text-size-adjust: 200% !important }");
+      sheet.insertRule("[data-testid=summary-page] { text-size-adjust: 100% }");
+      document.adoptedStyleSheets = [sheet];
+    });
+  }
+
+  rows() {
+    return this.control(/ at \d+:\d\d/);
+  }
+
   control(name: string | RegExp) {
     const roles = ["button", "tab", "radio", "switch", "textbox"] as const;
     return roles
@@ -39,6 +55,16 @@ export class Preview {
     for (const name of names) await this.control(name).tap();
   }
 
+  async swipe(from: Point, to: Point) {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [from] });
+    for (let share = 0.1; share <= 1; share += 0.1) {
+      const point = { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+      await devtools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
+    }
+    await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
   /** Opens a date or time picker, and answers it. */
   async pick(name: string | RegExp, value: string) {
     await this.tap(name);
@@ -46,7 +72,7 @@ export class Preview {
     await this.tap("Done");
   }
 
-  async download(name: string) {
+  async download(name: string | RegExp) {
     const [download] = await Promise.all([this.page.waitForEvent("download"), this.tap(name)]);
     return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
   }
@@ -54,9 +80,22 @@ export class Preview {
   async chooseBackup(buffer: Buffer) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent("filechooser"),
-      this.tap("Restore from backup"),
+      this.tap(/^Restore from backup/),
     ]);
     await chooser.setFiles({ name: "backup.json", mimeType: "application/json", buffer });
+  }
+
+  /** Whether a text has reached the file in which the preview keeps its database. */
+  hasStored(text: string) {
+    return this.page.evaluate(
+      (wanted) =>
+        navigator.locks.request("rill.db", async () => {
+          const folder = await navigator.storage.getDirectory();
+          const file = await (await folder.getFileHandle("rill.db")).getFile();
+          return (await file.text()).includes(wanted);
+        }),
+      text,
+    );
   }
 
   /** Puts other bytes where the preview keeps its database, and starts it again. */

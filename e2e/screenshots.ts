@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 
 import { test } from "./preview";
-import { reach, STATES, enlargeText } from "./states";
+import { reach, STATES } from "./states";
 
 const FOLDER = "dev/screenshots";
 const SETTLE_MS = 500;
@@ -31,7 +31,7 @@ for (const {
 
       for (const [state, steps] of Object.entries(STATES)) {
         test(state, async ({ app, page }) => {
-          if (hasLargeText) await enlargeText(app);
+          if (hasLargeText) await app.enlargeText();
           await app.addSystemBars(bars);
           await reach(app, steps);
           await page.waitForTimeout(SETTLE_MS);

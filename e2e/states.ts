@@ -27,7 +27,7 @@ export const STATES: Record<string, Reach[]> = {
   "leak-sheet": [empty("Leak")],
   "history-empty": [empty("History")],
   history: [filled("History")],
-  "history-deleted": [filled("History", /^Void at 0?3:05/, "Delete")],
+  "history-deleted": [filled("History", /^Today at 0?3:05/, "Delete")],
   "history-jumped": [withSample("month", "History"), picks("Go to date", "2026-12-20")],
   "chart-empty": [empty("Chart")],
   "chart-day": [filled("Chart", "Previous day", "Intake mL")],
@@ -44,12 +44,12 @@ export const STATES: Record<string, Reach[]> = {
   "preset-sheet": [empty("Settings", "Edit void preset 50 mL")],
   "night-invalid": [empty("Settings", /^Night window/), picks(/^Ends/, "22:00")],
   "delete-all": [
-    empty("Settings", "Delete all data"),
+    empty("Settings", /^Delete all data/),
     (app) => app.control(/^Type/).fill("delete"),
   ],
   restore: [
     filled("Settings"),
-    async (app) => app.chooseBackup((await app.download("Save backup")).buffer),
+    async (app) => app.chooseBackup((await app.download(/^Save backup/)).buffer),
     shows("Entries"),
   ],
   "restore-refused": [
@@ -59,22 +59,11 @@ export const STATES: Record<string, Reach[]> = {
   ],
   "cannot-open": [(app) => app.launchWithDatabase(Buffer.alloc(4096, "x")), shows("Retry")],
   "newer-database": [withDatabase("PRAGMA user_version = 999"), shows("Retry")],
-  crash: [withDatabase("DELETE FROM settings"), shows("Retry")],
+  crash: [withDatabase("DROP TABLE leak_entries"), taps("Got it"), shows("Retry")],
 };
 
 export async function reach(app: Preview, steps: Reach[]) {
   for (const step of steps) await step(app);
-}
-
-/** Doubles the text as a phone's setting would. The summary image opts out there too. */
-export async function enlargeText({ page }: Preview) {
-  await page.addInitScript(() => {
-    const sheet = new CSSStyleSheet();
-    sheet.replaceSync(
-      `html { text-size-adjust: 200% !important } [data-testid=summary-page] { text-size-adjust: 100% }`,
-    );
-    document.adoptedStyleSheets = [sheet];
-  });
 }
 
 function withSample(sample: string | undefined, ...names: (string | RegExp)[]): Reach {

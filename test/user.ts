@@ -87,7 +87,7 @@ export async function returnAt({ occurredAt }: Moment): Promise<void> {
 /** The timeline's rows, top first, as a screen reader says them. */
 export function rows(): string[] {
   return screen
-    .queryAllByLabelText(/^\w+ at \d/)
+    .queryAllByLabelText(/ at \d+:\d\d/)
     .sort((a, b) => topOf(a) - topOf(b))
     .map((row) => row.props.accessibilityLabel);
 }

@@ -13,7 +13,7 @@ test("1. on a fresh install, one tap is a whole entry at the present time", asyn
   expect(screen.getByLabelText("1 daytime void")).toBeOnTheScreen();
 
   await tap("History");
-  expect(rows()).toEqual(["Void at 14:00, not measured"]);
+  expect(rows()).toEqual(["Today at 14:00, Void, not measured"]);
   expect(screen.getByText("—")).toBeOnTheScreen();
 });
 
@@ -22,7 +22,7 @@ test("2. presets 200 and 50 make an entry of 250 mL", async () => {
 
   await tap("Void", "Add details", "Add 200 mL", "Add 50 mL", "Save");
 
-  expect(rows()).toEqual(["Void at 14:00, 250 mL"]);
+  expect(rows()).toEqual(["Today at 14:00, Void, 250 mL"]);
 });
 
 test("3. typing 2500 disables Save and shows the limit", async () => {
@@ -37,7 +37,7 @@ test("3. typing 2500 disables Save and shows the limit", async () => {
 test("4. a void moved to yesterday 03:00 joins that day and counts as night", async () => {
   const { pick } = await renderApp({ route: "/history", entries: [aVoid(at("2027-01-07 14:00"))] });
 
-  await tap(/^Void at 14:00/);
+  await tap(/at 14:00, Void/);
   await pick(/^Date/, "2027-01-06");
   await pick(/^Time/, "03:00");
   await tap("Save");

@@ -13,7 +13,7 @@ import { announced, control, drag, tap } from "../../test/user";
 
 test.each([
   ["Log", ["Void"]],
-  ["a void's sheet", [/^Void at/]],
+  ["a void's sheet", [/, Void/]],
   ["a drink's sheet", ["Drink"]],
   ["History", ["History"]],
   ["Chart", ["Chart"]],
@@ -40,7 +40,7 @@ test("the tab that is showing is marked as selected", async () => {
 
 test("a row has a Delete action that needs no swipe", async () => {
   const { stored } = await renderApp({ route: "/history", entries: [aVoid()] });
-  const row = control(/^Void at/);
+  const row = control(/, Void/);
   const action = row.props.accessibilityActions.find(({ label }) => label === "Delete");
 
   fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: action.name } });

@@ -13,7 +13,7 @@ async function changeNight({ pick }) {
 }
 
 async function confirmDeleteAll() {
-  await tap("Settings", "Delete all data");
+  await tap("Settings", /^Delete all data/);
   type(/^Type DELETE/, "DELETE");
 }
 
@@ -22,9 +22,9 @@ test.each([
   ["the Undo of a void", () => tap("Void"), "Undo", "Couldn't undo"],
   ["a drink", () => tap("Drink"), "Save without amount", NOT_SAVED],
   ["a leak", () => tap("Leak"), "Save", NOT_SAVED],
-  ["an edit", () => tap(/^Void at/, "5"), "Save", NOT_SAVED],
-  ["a deletion", () => tap(/^Void at/), "Delete", NOT_DELETED],
-  ["the Undo of a deletion", () => tap(/^Void at/, "Delete"), "Undo", "Couldn't undo"],
+  ["an edit", () => tap(/, Void/, "5"), "Save", NOT_SAVED],
+  ["a deletion", () => tap(/, Void/), "Delete", NOT_DELETED],
+  ["the Undo of a deletion", () => tap(/, Void/, "Delete"), "Undo", "Couldn't undo"],
   ["a new preset", () => tap("Settings", "Add void preset", "5"), "Save", NOT_SAVED],
   ["a moved preset", () => tap("Settings"), "Move void preset 50 mL down", NOT_SAVED],
   ["a deleted preset", () => tap("Settings"), "Delete void preset 50 mL", NOT_SAVED],

@@ -15,13 +15,19 @@ describe("a void logged in Tokyo on 2 June 01:00, read in Los Angeles on 1 June"
   test("keeps its date and time in History, above a later entry of 1 June", async () => {
     await land("/history", [aVoid(now)]);
 
-    expect(rows()).toEqual(["Void at 01:00, 2 Jun, not measured", "Void at 20:00, not measured"]);
+    expect(rows()).toEqual([
+      "2 Jun at 01:00, Void, not measured",
+      "Today at 20:00, Void, not measured",
+    ]);
   });
 
   test("is below that later entry in the last five", async () => {
     await land("/", [aVoid(now)]);
 
-    expect(rows()).toEqual(["Void at 20:00, not measured", "Void at 01:00, 2 Jun, not measured"]);
+    expect(rows()).toEqual([
+      "Today at 20:00, Void, not measured",
+      "2 Jun at 01:00, Void, not measured",
+    ]);
   });
 
   test("can be reached in Chart", async () => {
@@ -44,7 +50,7 @@ describe("a void logged in Tokyo on 2 June 01:00, read in Los Angeles on 1 June"
   test("keeps its offset when it is moved to 02:00", async () => {
     const { pick, stored } = await land("/history");
 
-    await tap(/^Void at/);
+    await tap(/, Void/);
     await pick(/^Time/, "02:00");
     await tap("Save");
 
@@ -67,7 +73,7 @@ test("an edit that leaves the time alone keeps the instant, even one in the futu
   const moment = at("2027-01-07 23:30:42", 60);
   const { stored } = await renderApp({ entries: [aVoid(moment)] });
 
-  await tap(/^Void at/, "5", "Save");
+  await tap(/, Void/, "5", "Save");
 
   expect(stored()).toMatchObject([{ ...moment, volumeMl: 5 }]);
 });

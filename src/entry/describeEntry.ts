@@ -9,7 +9,6 @@ import type { Present } from "../services/Present";
 /** The words of an entry's row, and the one sentence that a screen reader makes of them. */
 export function describeEntry(entry: Entry, unit: VolumeUnit, { today, clockStyle }: Present) {
   const localTime = localTimeOf(entry);
-  const day = dayOf(localTime);
   const time = formatTime(localTime, clockStyle);
   const title =
     entry.kind === "intake" ? t(`entry.drinks.${entry.type}`) : t(`entry.kinds.${entry.kind}`);
@@ -18,12 +17,14 @@ export function describeEntry(entry: Entry, unit: VolumeUnit, { today, clockStyl
   const badges = badgesOf(entry);
   const note = entry.note?.replace(/\s+/g, " ") || null;
 
+  // In the order in which the row shows them, so that voice control knows it by what is on screen.
   const sentence = [
-    t("entry.sentence", { title, time }),
-    day === today ? null : formatRelativeDay(day, today, "short"),
-    isUnmeasured ? t("entry.notMeasured") : volume,
+    t("entry.when", { day: formatRelativeDay(dayOf(localTime), today, "short"), time }),
+    title,
+    isUnmeasured ? null : volume,
     ...badges,
     note,
+    isUnmeasured ? t("entry.notMeasured") : null,
   ]
     .filter((part) => part !== null)
     .join(", ");

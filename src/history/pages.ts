@@ -3,10 +3,7 @@ import type { LocalDay } from "../diary/localTime";
 import type { DayRange } from "../diary/ranges";
 
 /** A page is at least this many entries, made up to whole days so that each day's totals hold. */
-const PAGE_ENTRIES = 100;
-
-/** Pages beyond these are let go, so that an edit far back costs no more than one near the top. */
-const MAX_PAGES = 12;
+const PAGE_ENTRIES = 60;
 
 /** The days that History has loaded. A null end follows the diary: its latest day, or one page. */
 export type Loaded = { first: LocalDay | null; last: LocalDay | null };
@@ -16,7 +13,7 @@ export const latestPage: Loaded = { first: null, last: null };
 /** Opens at a date, or at the nearest one with entries, earlier for choice. */
 export function pageAt(diary: DiaryRepository, day: LocalDay): Loaded {
   const nearest = diary.dayReached(day, "earlier", 1) ?? diary.dayReached(day, "later", 1);
-  return { first: null, last: nearest === null ? null : fixedUnlessLatest(diary, nearest) };
+  return { first: null, last: openIfLatest(diary, nearest) };
 }
 
 export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | null {
@@ -31,19 +28,17 @@ export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | 
 export function withEarlierPage(diary: DiaryRepository, loaded: Loaded): Loaded {
   const range = loadedRange(diary, loaded);
   const first = range && diary.dayReached(range.first - 1, "earlier", PAGE_ENTRIES);
-  if (range === null || first === null) return loaded;
-
-  const furthest = diary.dayReached(first, "later", PAGE_ENTRIES * MAX_PAGES) ?? first;
-  return { first, last: furthest < range.last ? furthest : loaded.last };
+  return range === null || first === null
+    ? loaded
+    : { first, last: openIfLatest(diary, range.last) };
 }
 
 export function withLaterPage(diary: DiaryRepository, loaded: Loaded): Loaded {
   const range = loadedRange(diary, loaded);
   const last = range && diary.dayReached(range.last + 1, "later", PAGE_ENTRIES);
-  if (range === null || last === null) return loaded;
-
-  const furthest = diary.dayReached(last, "earlier", PAGE_ENTRIES * MAX_PAGES) ?? last;
-  return { first: Math.max(range.first, furthest), last: fixedUnlessLatest(diary, last) };
+  return range === null || last === null
+    ? loaded
+    : { first: range.first, last: openIfLatest(diary, last) };
 }
 
 export function hasDaysAfter(diary: DiaryRepository, day: LocalDay): boolean {
@@ -51,6 +46,6 @@ export function hasDaysAfter(diary: DiaryRepository, day: LocalDay): boolean {
 }
 
 /** An end that has reached the latest day is left open, so that tomorrow's entries appear. */
-function fixedUnlessLatest(diary: DiaryRepository, last: LocalDay): LocalDay | null {
-  return hasDaysAfter(diary, last) ? last : null;
+function openIfLatest(diary: DiaryRepository, last: LocalDay | null): LocalDay | null {
+  return last !== null && hasDaysAfter(diary, last) ? last : null;
 }

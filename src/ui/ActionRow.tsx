@@ -22,7 +22,7 @@ type Props = {
 /** A quiet row in a card: what it does, and a line on what follows from it. */
 export function ActionRow({ title, hint, icon, hue, label, destructive, ...rest }: Props) {
   return (
-    <Touchable label={label ?? title} accessibilityHint={hint} style={styles.row} {...rest}>
+    <Touchable label={`${label ?? title}. ${hint}`} style={styles.row} {...rest}>
       <IconWell glyph={icon} hue={hue} />
       <View style={styles.texts}>
         <Text variant="strong" color={destructive ? "danger" : "text"}>

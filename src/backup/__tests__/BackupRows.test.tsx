@@ -24,7 +24,7 @@ function backupOfOldPhone() {
 async function choose(file) {
   const app = await renderApp({ route: "/settings", entries: [onBothPhones] });
   app.services.pickFile.mockResolvedValue(file);
-  await tap("Restore from backup");
+  await tap(/^Restore from backup/);
   await waitAMoment();
   return app;
 }
@@ -32,7 +32,7 @@ async function choose(file) {
 test("Save backup shares the diary as a JSON file named for today", async () => {
   const { shared } = await renderApp({ route: "/settings", entries: [onBothPhones] });
 
-  await tap("Save backup");
+  await tap(/^Save backup/);
   await waitAMoment();
 
   expect(shared).toMatchObject([
@@ -44,7 +44,7 @@ test("Save backup shares the diary as a JSON file named for today", async () => 
 test("Save backup says who can read the file", async () => {
   await renderApp({ route: "/settings" });
 
-  expect(control("Save backup")).toHaveTextContent(/Anyone who has the file can read it/);
+  expect(control(/^Save backup/)).toHaveTextContent(/Anyone who has the file can read it/);
 });
 
 test("a chosen backup shows what it holds and what it will replace", async () => {
@@ -126,5 +126,5 @@ test.each([
 test("a cancelled picker leaves Settings as it was", async () => {
   await choose(null);
 
-  expect(control("Restore from backup")).toBeEnabled();
+  expect(control(/^Restore from backup/)).toBeEnabled();
 });

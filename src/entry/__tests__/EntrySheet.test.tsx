@@ -22,7 +22,7 @@ describe("a void's sheet", () => {
       entries: [aVoid({ volumeMl: 320, urgency: 0, leak: "full", padChanged: true, note: "Late" })],
     });
 
-    await tap(/^Void at/);
+    await tap(/, Void/);
 
     expect(screen.getByLabelText("Amount, 320 mL")).toBeOnTheScreen();
     for (const name of ["Urgency 0, none", "Full", "Pad changed"])
@@ -41,7 +41,7 @@ describe("a void's sheet", () => {
   test("clears an urgency that is tapped again", async () => {
     const { stored } = await renderApp({ entries: [aVoid({ urgency: 0 })] });
 
-    await tap(/^Void at/, "Urgency 0, none", "Save");
+    await tap(/, Void/, "Urgency 0, none", "Save");
 
     expect(stored()[0].urgency).toBeNull();
   });
@@ -52,7 +52,7 @@ describe("a void's sheet", () => {
   ])("after %s, saves a volume of %s", async (key, volumeMl) => {
     const { stored } = await renderApp({ entries: [aVoid({ volumeMl: 320 })] });
 
-    await tap(/^Void at/, key, "Save");
+    await tap(/, Void/, key, "Save");
 
     expect(stored()[0].volumeMl).toBe(volumeMl);
   });
@@ -81,14 +81,14 @@ describe("a void's sheet", () => {
 
     await tap("Void", "Add details", "Add 200 mL", "Cancel");
 
-    expect(rows()).toEqual(["Void at 14:00, not measured"]);
+    expect(rows()).toEqual(["Today at 14:00, Void, not measured"]);
   });
 
   test("makes an edit the later one even if the clock has been set back", async () => {
     const updatedAt = NOW.occurredAt + 60_000;
     const { stored } = await renderApp({ entries: [aVoid({ updatedAt })] });
 
-    await tap(/^Void at/, "5", "Save");
+    await tap(/, Void/, "5", "Save");
 
     expect(stored()[0].updatedAt).toBeGreaterThan(updatedAt);
   });
@@ -96,14 +96,14 @@ describe("a void's sheet", () => {
   test("deletes the entry and closes", async () => {
     await renderApp({ entries: [aVoid(), aDrink({ volumeMl: 100 })] });
 
-    await tap(/^Void at/, "Delete");
+    await tap(/, Void/, "Delete");
 
-    expect(rows()).toEqual(["Water at 09:00, 100 mL"]);
+    expect(rows()).toEqual(["Today at 09:00, Water, 100 mL"]);
   });
 
   test("offers one Undo when Delete is tapped twice", async () => {
     await renderApp({ entries: [aVoid()] });
-    await tap(/^Void at/);
+    await tap(/, Void/);
 
     await doubleTap("Delete");
 
@@ -117,7 +117,7 @@ describe("a drink's sheet", () => {
 
     await tap("Drink", "Add 250 mL", "Add 100 mL", "Save");
 
-    expect(rows()).toEqual(["Water at 14:00, 350 mL"]);
+    expect(rows()).toEqual(["Today at 14:00, Water, 350 mL"]);
   });
 
   test("saves the type and the note", async () => {
@@ -127,7 +127,7 @@ describe("a drink's sheet", () => {
     type("Note (optional)", "Green");
     await tap("Save");
 
-    expect(rows()).toEqual(["Tea at 14:00, 250 mL, Green"]);
+    expect(rows()).toEqual(["Today at 14:00, Tea, 250 mL, Green"]);
   });
 
   test("saves a blank amount only by Save without amount", async () => {
@@ -137,7 +137,7 @@ describe("a drink's sheet", () => {
     expect(control("Save")).toBeDisabled();
 
     await tap("Save without amount");
-    expect(rows()).toEqual(["Water at 14:00, not measured"]);
+    expect(rows()).toEqual(["Today at 14:00, Water, not measured"]);
   });
 
   test("stores nothing on Cancel", async () => {

@@ -16,18 +16,18 @@ test("a leak takes two taps, and is not a void", async () => {
 test("a leak is edited like any entry", async () => {
   const { pick } = await renderApp({ route: "/history", entries: [aLeak()] });
 
-  await tap(/^Leak at/, "Full", "Urgency 3, strong", "Pad changed");
+  await tap(/, Leak/, "Full", "Urgency 3, strong", "Pad changed");
   await pick(/^Time/, "08:15");
   await tap("Save");
 
-  expect(rows()).toEqual(["Leak at 08:15, Full, Strong urge, Pad changed"]);
+  expect(rows()).toEqual(["Today at 08:15, Leak, Full, Strong urge, Pad changed"]);
 });
 
 test("a deleted leak can be brought back", async () => {
   const leak = aLeak({ leak: "moderate", note: "Coughed" });
   const { stored } = await renderApp({ entries: [leak] });
 
-  await tap(/^Leak at/, "Delete", "Undo");
+  await tap(/, Leak/, "Delete", "Undo");
 
   expect(stored()).toEqual([leak]);
 });

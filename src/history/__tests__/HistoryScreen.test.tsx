@@ -20,9 +20,9 @@ test("voids and drinks are interleaved, latest first", async () => {
   ]);
 
   expect(rows()).toEqual([
-    "Void at 09:00, 180 mL",
-    "Coffee at 07:30, 250 mL",
-    "Void at 23:10, Yesterday, not measured",
+    "Today at 09:00, Void, 180 mL",
+    "Today at 07:30, Coffee, 250 mL",
+    "Yesterday at 23:10, Void, not measured",
   ]);
 });
 
@@ -47,11 +47,11 @@ test.each([
 test("a change of time sorts the list again", async () => {
   const { pick } = await renderHistory([aVoid({ volumeMl: 100 }), aVoid(at("2027-01-07 10:00"))]);
 
-  await tap(/^Void at 09:00/);
+  await tap(/at 09:00, Void/);
   await pick(/^Time/, "11:00");
   await tap("Save");
 
-  expect(rows()[0]).toBe("Void at 11:00, 100 mL");
+  expect(rows()[0]).toBe("Today at 11:00, Void, 100 mL");
 });
 
 test("an entry logged while History was hidden is there on return", async () => {
@@ -65,7 +65,7 @@ test("an entry logged while History was hidden is there on return", async () => 
 test("a long press deletes", async () => {
   await renderHistory([aVoid()]);
 
-  fireEvent(control(/^Void at/), "longPress");
+  fireEvent(control(/, Void/), "longPress");
 
   expect(rows()).toEqual([]);
 });
@@ -83,9 +83,9 @@ test("deletions at 0 s and 4 s can be undone until 6 s and 10 s", async () => {
   const drink = aDrink({ type: "tea", volumeMl: 250, note: "Green" });
   const { stored } = await renderHistory([aVoid(), drink]);
 
-  fireEvent(control(/^Void at/), "longPress");
+  fireEvent(control(/, Void/), "longPress");
   await wait(4000);
-  fireEvent(control(/^Tea at/), "longPress");
+  fireEvent(control(/, Tea/), "longPress");
   expect(screen.getAllByText("Undo")).toHaveLength(2);
 
   await wait(5999);

@@ -99,7 +99,7 @@ test("the counts are of today alone", async () => {
 test("the last five entries are listed, latest first", async () => {
   await renderApp({ entries: times(6, (hour) => aVoid(at(`2027-01-07 0${hour}:00`))) });
 
-  expect(rows()).toEqual([5, 4, 3, 2, 1].map((hour) => `Void at 0${hour}:00, not measured`));
+  expect(rows()).toEqual([5, 4, 3, 2, 1].map((hour) => `Today at 0${hour}:00, Void, not measured`));
 });
 
 test("an entry from an earlier date shows the date", async () => {

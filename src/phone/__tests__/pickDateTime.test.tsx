@@ -21,7 +21,7 @@ async function openPicker(field) {
     entries: [aVoid(at("2027-01-05 01:00", 540))],
     prepare: (services) => services.pickDateTime.mockImplementation(pickDateTime),
   });
-  await tap(/^Void at/, field);
+  await tap(/, Void/, field);
 }
 
 test("the time picker shows the entry's own clock, with no upper limit", async () => {

@@ -71,7 +71,7 @@ test("a new night window recomputes the stats and the shading", async () => {
 
 describe("Delete all data", () => {
   async function confirmWith(word) {
-    await tap("Delete all data");
+    await tap(/^Delete all data/);
     type("Type DELETE to confirm", word);
     await tap("Delete");
   }
@@ -99,7 +99,7 @@ describe("Delete all data", () => {
 
   test("takes pending undos with it", async () => {
     await renderApp({ entries: [aVoid()] });
-    await tap(/^Void at/, "Delete", "Settings");
+    await tap(/, Void/, "Delete", "Settings");
     expect(screen.getByText("Undo")).toBeOnTheScreen();
 
     await confirmWith("DELETE");

@@ -22,7 +22,7 @@ test.each([
   await tap("Drink", ...keys, "Save");
 
   expect(stored()[0].volumeMl).toBe(237);
-  expect(rows()).toEqual(["Water at 14:00, 8 fl oz"]);
+  expect(rows()).toEqual(["Today at 14:00, Water, 8 fl oz"]);
 });
 
 test("the keypad takes one decimal", async () => {
@@ -60,7 +60,7 @@ test("the default chips return with mL", async () => {
 test("saving without touching the amount keeps its mL", async () => {
   const { stored } = await inOunces([aVoid({ volumeMl: 250 })]);
 
-  await tap(/^Void at/, "Pad changed", "Save");
+  await tap(/, Void/, "Pad changed", "Save");
 
   expect(stored()).toMatchObject([{ volumeMl: 250, padChanged: true }]);
 });

@@ -1,0 +1,64 @@
+import { expect } from "@playwright/test";
+
+import { type Preview, test } from "./preview";
+
+/** Scrolls History down a screen at a time, as far as it has loaded, for about 1,500 rows. */
+async function scrollFarBack({ page }: Preview) {
+  await page.getByTestId("history").evaluate(async (list) => {
+    for (let screen = 0; screen < 170; screen++) {
+      list.scrollTop += 700;
+      await new Promise((resolve) => setTimeout(resolve, 30));
+    }
+  });
+  await page.waitForTimeout(500);
+}
+
+/** The sentence of the row at a height on the screen, or just under it. */
+function rowAt({ page }: Preview, y: number) {
+  return page.evaluate((top) => {
+    const rowUnder = (point: number) => document.elementFromPoint(200, point)?.closest("button");
+    return (rowUnder(top) ?? rowUnder(top + 20) ?? rowUnder(top + 60))?.ariaLabel ?? "";
+  }, y);
+}
+
+test.describe("far back in a long diary", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.start("20000");
+    await app.tap("History");
+    await scrollFarBack(app);
+  });
+
+  test("few rows are mounted", async ({ app }) => {
+    expect(await rowAt(app, 400)).toMatch(/(Nov|Dec) 2026/);
+    expect(await app.rows().count()).toBeLessThan(50);
+  });
+
+  test("an edit does not lose the place", async ({ app }) => {
+    const above = await rowAt(app, 220);
+
+    await app.tap(await rowAt(app, 500), "Save");
+
+    await expect.poll(() => rowAt(app, 220)).toBe(above);
+  });
+});
+
+test("a swipe deletes a row", async ({ app, page }) => {
+  await app.start("three-days");
+  await app.tap("History");
+  const row = app.control(/at 03:05, Void/);
+  const { y } = (await row.boundingBox())!;
+
+  await app.swipe({ x: 330, y: y + 20 }, { x: 100, y: y + 20 });
+
+  await expect(page.getByText("Void deleted")).toBeVisible();
+  await expect(row).toHaveCount(0);
+});
+
+test("the first entry of a new day is in view on return to History", async ({ app }) => {
+  await app.start("three-days");
+  await app.tap("History", /at 03:05, Void/, "Delete");
+
+  await app.tap("Log", "Void", "History");
+
+  await expect(app.control(/^Today at 20:4\d, Void/)).toBeInViewport({ ratio: 1 });
+});
