@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { type Amount, brokenLimit } from "./amount";
-import type { AmountState } from "./useAmount";
+import type { AmountStore } from "./useAmount";
 import { fromMl } from "../diary/units";
 import { t } from "../i18n/t";
 import { unitName } from "../i18n/volumes";
@@ -12,10 +12,10 @@ import { ErrorText } from "../ui/ErrorText";
 import { BLANK_LINE, Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 
-export function AmountDisplay({ amount: { store, limits } }: { amount: AmountState }) {
+export function AmountDisplay({ store }: { store: AmountStore }) {
   const shown = useStore(store);
-  const { text, unit } = shown;
-  const broken = brokenLimit(shown, limits);
+  const { text, unit, limitsMl } = shown;
+  const broken = brokenLimit(shown);
 
   // A screen reader's focus is on the key, so it would not notice the display change.
   useEffect(() => store.subscribe((changed) => announce(describe(changed))), [store]);
@@ -33,7 +33,9 @@ export function AmountDisplay({ amount: { store, limits } }: { amount: AmountSta
       {/* The message has a line of its own even when absent, so the keys never shift. */}
       {broken ? (
         <ErrorText
-          message={t(`amount.${broken}`, { volume: withUnit(fromMl(limits[broken], unit), shown) })}
+          message={t(`amount.${broken}`, {
+            volume: withUnit(fromMl(limitsMl[broken], unit), shown),
+          })}
         />
       ) : (
         <Text aria-hidden variant="label">

@@ -4,7 +4,7 @@ import { addPreset } from "./amount";
 import { AmountDisplay } from "./AmountDisplay";
 import { KIND_HUES } from "./appearance";
 import { Keypad } from "./Keypad";
-import type { AmountState } from "./useAmount";
+import type { AmountStore } from "./useAmount";
 import { type PresetKind, presetList } from "../diary/presets";
 import { t } from "../i18n/t";
 import { formatAmount, formatVolume } from "../i18n/volumes";
@@ -15,21 +15,20 @@ import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
-type Props = { amount: AmountState; presetKind?: PresetKind };
+type Props = { store: AmountStore; presetKind?: PresetKind };
 
 /** The display line, the preset chips of a kind, and the keypad. */
-export function AmountInput({ amount, presetKind }: Props) {
-  const { store } = amount;
+export function AmountInput({ store, presetKind }: Props) {
   return (
     <>
-      <AmountDisplay amount={amount} />
-      {presetKind && <PresetChips amount={amount} presetKind={presetKind} />}
+      <AmountDisplay store={store} />
+      {presetKind && <PresetChips store={store} presetKind={presetKind} />}
       <Keypad hasDecimalPoint={store.getState().unit === "floz"} onEdit={store.setState} />
     </>
   );
 }
 
-function PresetChips({ amount: { store, limits }, presetKind }: Required<Props>) {
+function PresetChips({ store, presetKind }: Required<Props>) {
   const colors = useColors();
   const presets = presetList(usePresets(), presetKind);
   const { unit } = store.getState();
@@ -41,7 +40,7 @@ function PresetChips({ amount: { store, limits }, presetKind }: Required<Props>)
         <Touchable
           key={id}
           label={t("amount.add", { volume: formatVolume(valueMl, unit) })}
-          onPress={() => store.setState((shown) => addPreset(shown, valueMl, limits))}
+          onPress={() => store.setState((shown) => addPreset(shown, valueMl))}
           style={[styles.chip, { backgroundColor: colors[`${hue}Tint`] }]}
         >
           <Text variant="strong" color={hue}>

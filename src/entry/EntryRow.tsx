@@ -1,4 +1,6 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { DRINK_ICONS, KIND_HUES, KIND_ICONS } from "./appearance";
 import { describeEntry } from "./describeEntry";
@@ -22,7 +24,7 @@ const LONG_PRESS_MS = 700;
 type Props = { entry: Entry; unit: VolumeUnit; onLongPress?: () => void };
 
 /** One line of the timeline. A tap opens the entry's sheet. */
-export function EntryRow({ entry, unit, onLongPress }: Props) {
+export const EntryRow = memo(function EntryRow({ entry, unit, onLongPress }: Props) {
   const colors = useColors();
   const surface = useCardSurface();
   const present = usePresent();
@@ -86,6 +88,11 @@ export function EntryRow({ entry, unit, onLongPress }: Props) {
       </View>
     </Touchable>
   );
+}, showsTheSame);
+
+/** Each read makes new entries, so a row compares their fields to know that it need not redraw. */
+export function showsTheSame({ entry: a, ...restOfA }: Props, { entry: b, ...restOfB }: Props) {
+  return shallow(a, b) && shallow(restOfA, restOfB);
 }
 
 const styles = StyleSheet.create({

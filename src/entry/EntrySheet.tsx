@@ -1,24 +1,19 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
-import { AmountInput } from "./AmountInput";
-import { type Draft, draftOf, finishDraft, isMovedIntoFuture } from "./draft";
-import { DrinkTypeGrid } from "./DrinkTypeGrid";
-import { SymptomFields } from "./SymptomFields";
+import { draftOf, finishDraft, isMovedIntoFuture } from "./draft";
+import { EntryFields } from "./EntryFields";
 import { useAmount } from "./useAmount";
 import { useDeleteEntry } from "./useDeleteEntry";
-import { WhenFields } from "./WhenFields";
 import type { Entry } from "../diary/entry";
-import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits, VOLUME_ML } from "../diary/limits";
+import { noteFits, VOLUME_ML } from "../diary/limits";
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../services/useDiaryWrite";
 import { announce } from "../ui/announce";
 import { Button } from "../ui/Button";
-import { ErrorText } from "../ui/ErrorText";
 import { Sheet } from "../ui/Sheet";
 import { useSheet } from "../ui/sheets";
-import { TextField } from "../ui/TextField";
 
 type Props = {
   entry: Entry;
@@ -34,12 +29,9 @@ export function EntrySheet({ entry, isNew }: Props) {
   const { close, whileOpen } = useSheet();
   const amount = useAmount(entry.kind === "leak" ? null : entry.volumeMl, VOLUME_ML);
   const [draft, setDraft] = useState(() => draftOf(entry));
-  const change = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));
-  const changeEntry = (changed: Entry) => change({ entry: changed });
 
   const isInFuture = isMovedIntoFuture(draft, clock);
-  const isNoteTooLong = !noteFits(draft.note);
-  const isInvalid = amount.isOutOfLimits || isInFuture || isNoteTooLong;
+  const isInvalid = amount.isOutOfLimits || isInFuture || !noteFits(draft.note);
   const isBlankDrink = entry.kind === "intake" && amount.isBlank;
 
   function save() {
@@ -67,25 +59,12 @@ export function EntrySheet({ entry, isNew }: Props) {
           : null
       }
     >
-      {draft.entry.kind === "intake" && (
-        <DrinkTypeGrid entry={draft.entry} onChange={changeEntry} />
-      )}
-      {entry.kind !== "leak" && <AmountInput amount={amount} presetKind={entry.kind} />}
-      {draft.entry.kind !== "intake" && (
-        <SymptomFields entry={draft.entry} onChange={changeEntry} />
-      )}
-
-      <WhenFields time={draft.time} onChange={(time) => change({ time })} />
-      {isInFuture && <ErrorText message={t("entry.future", { minutes: MAX_FUTURE_MIN })} />}
-
-      <TextField
-        label={t("entry.note")}
-        multiline
-        value={draft.note}
-        onChangeText={(note) => change({ note })}
-        error={isNoteTooLong ? t("entry.noteTooLong", { max: MAX_NOTE_LENGTH }) : null}
+      <EntryFields
+        draft={draft}
+        amountStore={amount.store}
+        isInFuture={isInFuture}
+        onChange={setDraft}
       />
-
       {!isNew && (
         <Button
           label={t("actions.delete")}

@@ -9,6 +9,7 @@ const TYPEABLE: Record<VolumeUnit, RegExp> = { ml: /^\d+$/, floz: /^\d+(\.\d?)?$
 /** The keypad's display line. It works in the unit shown, and becomes mL only at Save. */
 export type Amount = {
   unit: VolumeUnit;
+  limitsMl: Limits;
   text: string;
   /** False after a chip and on a prefilled amount, where the next key starts afresh. */
   isTyping: boolean;
@@ -16,9 +17,13 @@ export type Amount = {
   untouchedMl: number | null;
 };
 
-export function prefilledAmount(volumeMl: number | null, unit: VolumeUnit): Amount {
+export function prefilledAmount(
+  volumeMl: number | null,
+  unit: VolumeUnit,
+  limitsMl: Limits,
+): Amount {
   const text = volumeMl === null ? "" : String(fromMl(volumeMl, unit));
-  return { unit, text, isTyping: false, untouchedMl: volumeMl };
+  return { unit, limitsMl, text, isTyping: false, untouchedMl: volumeMl };
 }
 
 /** Types a digit or the decimal point. A key that does not fit is ignored. */
@@ -38,8 +43,8 @@ export function clear(amount: Amount): Amount {
 }
 
 /** A sum may pass the limit, so that the user sees why Save is blocked, but then grows no more. */
-export function addPreset(amount: Amount, presetMl: number, limits: Limits): Amount {
-  const added = brokenLimit(amount, limits) === "max" ? 0 : fromMl(presetMl, amount.unit);
+export function addPreset(amount: Amount, presetMl: number): Amount {
+  const added = brokenLimit(amount) === "max" ? 0 : fromMl(presetMl, amount.unit);
   const sum = roundToTenth(Number(amount.text) + added);
   return { ...showing(amount, String(sum)), isTyping: false };
 }
@@ -49,13 +54,13 @@ export function amountInMl({ text, unit, untouchedMl }: Amount): number | null {
   return untouchedMl ?? toMl(Number(text), unit);
 }
 
-export function brokenLimit(amount: Amount, limits: Limits): keyof Limits | null {
+export function brokenLimit(amount: Amount): keyof Limits | null {
   const volumeMl = amountInMl(amount);
   if (volumeMl === null) return null;
-  if (volumeMl < limits.min) return "min";
-  return volumeMl > limits.max ? "max" : null;
+  if (volumeMl < amount.limitsMl.min) return "min";
+  return volumeMl > amount.limitsMl.max ? "max" : null;
 }
 
-function showing({ unit }: Amount, text: string): Amount {
-  return { unit, text, isTyping: true, untouchedMl: null };
+function showing(amount: Amount, text: string): Amount {
+  return { ...amount, text, isTyping: true, untouchedMl: null };
 }

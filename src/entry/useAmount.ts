@@ -1,22 +1,21 @@
 import { useState } from "react";
-import { createStore, useStore } from "zustand";
+import { createStore, type StoreApi, useStore } from "zustand";
 
-import { amountInMl, brokenLimit, prefilledAmount } from "./amount";
+import { type Amount, amountInMl, brokenLimit, prefilledAmount } from "./amount";
 import type { Limits } from "../diary/limits";
 import { useSettings } from "../services/useDiaryRead";
+
+export type AmountStore = StoreApi<Amount>;
 
 /** A sheet's running amount. It lives in a store so that a key redraws the display line alone. */
 export function useAmount(volumeMl: number | null, limits: Limits) {
   const { volumeUnit } = useSettings();
-  const [store] = useState(() => createStore(() => prefilledAmount(volumeMl, volumeUnit)));
+  const [store] = useState(() => createStore(() => prefilledAmount(volumeMl, volumeUnit, limits)));
 
   return {
     store,
-    limits,
     isBlank: useStore(store, (amount) => amount.text === ""),
-    isOutOfLimits: useStore(store, (amount) => brokenLimit(amount, limits) !== null),
+    isOutOfLimits: useStore(store, (amount) => brokenLimit(amount) !== null),
     readMl: () => amountInMl(store.getState()),
   };
 }
-
-export type AmountState = ReturnType<typeof useAmount>;

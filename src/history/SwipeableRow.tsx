@@ -1,5 +1,5 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useLayoutEffect } from "react";
+import { memo, useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -7,7 +7,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import type { Entry } from "../diary/entry";
 import type { VolumeUnit } from "../diary/units";
-import { EntryRow } from "../entry/EntryRow";
+import { EntryRow, showsTheSame } from "../entry/EntryRow";
 import { useDeleteEntry } from "../entry/useDeleteEntry";
 import { Icon } from "../ui/Icon";
 import { useColors } from "../ui/theme";
@@ -16,8 +16,10 @@ import { radius, space } from "../ui/tokens";
 /** Far enough that an unsteady scroll deletes nothing. */
 const DELETE_DISTANCE = 120;
 
+type Props = { entry: Entry; unit: VolumeUnit };
+
 /** An entry's row that a swipe to the left or a long press deletes. */
-export function SwipeableRow({ entry, unit }: { entry: Entry; unit: VolumeUnit }) {
+export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
   const colors = useColors();
   const deleteEntry = useDeleteEntry();
   const remove = () => deleteEntry(entry);
@@ -53,7 +55,7 @@ export function SwipeableRow({ entry, unit }: { entry: Entry; unit: VolumeUnit }
       </GestureDetector>
     </View>
   );
-}
+}, showsTheSame);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.xs },

@@ -1,6 +1,5 @@
-import { useIsFocused } from "expo-router";
-import { useMemo, useState } from "react";
-import { useStore } from "zustand";
+import { useFocusEffect } from "expo-router";
+import { startTransition, useCallback, useMemo, useState } from "react";
 
 import { useDiaryStore } from "./OpenDiary";
 import type { DiaryRepository } from "../db/repository";
@@ -13,10 +12,15 @@ import type { Settings } from "../diary/settings";
  */
 export function useDiaryRead<Result>(read: (diary: DiaryRepository) => Result): Result {
   const store = useDiaryStore();
-  const isFocused = useIsFocused();
-  const [lastSeen, setLastSeen] = useState(store.getState);
-  const state = useStore(store, (latest) => (isFocused ? latest : lastSeen));
-  if (state !== lastSeen) setLastSeen(state);
+  const [state, setState] = useState(store.getState);
+
+  useFocusEffect(
+    useCallback(() => {
+      setState(store.getState());
+      // As a transition, so that the toast which confirms a write is drawn first.
+      return store.subscribe((latest) => startTransition(() => setState(latest)));
+    }, [store]),
+  );
 
   return useMemo(() => read(state.diary), [read, state]);
 }

@@ -25,7 +25,7 @@ export function PresetSheet({ valueMl, onSave }: Props) {
         onPress: save,
       }}
     >
-      <AmountInput amount={amount} />
+      <AmountInput store={amount.store} />
     </Sheet>
   );
 }

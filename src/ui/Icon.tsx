@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "./theme";
@@ -10,14 +11,14 @@ export type Hue = "accent" | "sage" | "amber" | "dusk";
 type Props = { glyph: LucideIcon; color?: ColorName; size?: number };
 
 /** Always decoration: the text or the control beside it carries the meaning. */
-export function Icon({ glyph: Glyph, color = "text", size = sizes.icon }: Props) {
+export const Icon = memo(function Icon({ glyph: Glyph, color = "text", size = sizes.icon }: Props) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 export function IconWell({ glyph, hue }: { glyph: LucideIcon; hue: Hue }) {
   const colors = useColors();

@@ -13,11 +13,11 @@ import {
 function press(keys, { unit = "ml", prefilledMl = null } = {}) {
   return keys.reduce(
     (amount, key) => {
-      if (typeof key === "number") return addPreset(amount, key, VOLUME_ML);
+      if (typeof key === "number") return addPreset(amount, key);
       if (key === "<") return backspace(amount);
       return key === "C" ? clear(amount) : typeKey(amount, key);
     },
-    prefilledAmount(prefilledMl, unit),
+    prefilledAmount(prefilledMl, unit, VOLUME_ML),
   );
 }
 
@@ -53,7 +53,7 @@ test.each([
   ["2000", null],
   ["2001", "max"],
 ])("%s mL breaks the limit: %s", (text, limit) => {
-  expect(brokenLimit(press([...text]), VOLUME_ML)).toBe(limit);
+  expect(brokenLimit(press([...text]))).toBe(limit);
 });
 
 describe("in ounces", () => {
@@ -86,6 +86,6 @@ describe("in ounces", () => {
     ["67.6", null],
     ["67.7", "max"],
   ])("%s breaks the limit: %s", (text, limit) => {
-    expect(brokenLimit(press([...text], { unit }), VOLUME_ML)).toBe(limit);
+    expect(brokenLimit(press([...text], { unit }))).toBe(limit);
   });
 });

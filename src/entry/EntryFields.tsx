@@ -1,0 +1,50 @@
+import { memo } from "react";
+
+import { AmountInput } from "./AmountInput";
+import type { Draft } from "./draft";
+import { DrinkTypeGrid } from "./DrinkTypeGrid";
+import { SymptomFields } from "./SymptomFields";
+import type { AmountStore } from "./useAmount";
+import { WhenFields } from "./WhenFields";
+import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits } from "../diary/limits";
+import { t } from "../i18n/t";
+import { ErrorText } from "../ui/ErrorText";
+import { TextField } from "../ui/TextField";
+
+type Props = {
+  draft: Draft;
+  amountStore: AmountStore;
+  isInFuture: boolean;
+  onChange: (edit: (draft: Draft) => Draft) => void;
+};
+
+/** The fields that an entry of the draft's kind has. */
+export const EntryFields = memo(function EntryFields({
+  draft,
+  amountStore,
+  isInFuture,
+  onChange,
+}: Props) {
+  const { entry } = draft;
+  const change = (changes: Partial<Draft>) => onChange((current) => ({ ...current, ...changes }));
+  const changeEntry = (changed: Draft["entry"]) => change({ entry: changed });
+
+  return (
+    <>
+      {entry.kind === "intake" && <DrinkTypeGrid entry={entry} onChange={changeEntry} />}
+      {entry.kind !== "leak" && <AmountInput store={amountStore} presetKind={entry.kind} />}
+      {entry.kind !== "intake" && <SymptomFields entry={entry} onChange={changeEntry} />}
+
+      <WhenFields time={draft.time} onChange={(time) => change({ time })} />
+      {isInFuture && <ErrorText message={t("entry.future", { minutes: MAX_FUTURE_MIN })} />}
+
+      <TextField
+        label={t("entry.note")}
+        multiline
+        value={draft.note}
+        onChangeText={(note) => change({ note })}
+        error={noteFits(draft.note) ? null : t("entry.noteTooLong", { max: MAX_NOTE_LENGTH })}
+      />
+    </>
+  );
+});
