@@ -5,7 +5,7 @@ export const VOID_LEAKS = ["none", ...LEAK_SIZES] as const;
 export const ENTRY_KINDS = ["void", "intake", "leak"] as const;
 
 export type DrinkType = (typeof DRINK_TYPES)[number];
-export type Urgency = (typeof URGENCIES)[number];
+type Urgency = (typeof URGENCIES)[number];
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** An instant, and the offset of the place where it happened: east-positive, so Tokyo is +540. */

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import type { Entry } from "../diary/entry";
 import { localTimeOf, toIsoDateTime } from "../diary/localTime";
 
-export const CSV_HEADER = "kind,local_datetime,type,volume_ml,urgency,leak,pad_changed,note";
+const CSV_HEADER = "kind,local_datetime,type,volume_ml,urgency,leak,pad_changed,note";
 
 /** Excel reads a file without this mark in a legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";

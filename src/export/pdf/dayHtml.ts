@@ -1,4 +1,4 @@
-import { type Html, html } from "./html";
+import { type Html, html, rowHtml, tableHtml } from "./html";
 import { splitIntoPages } from "./splitIntoPages";
 import type { DiaryDay } from "../../diary/days";
 import type { Entry } from "../../diary/entry";
@@ -30,32 +30,22 @@ export function dayHtml(
     ({ title, percent }) => html`<th style="width: ${percent}%">${t(title)}</th>`,
   );
 
-  return splitIntoPages(entries).map(
-    (page, index, pages) =>
-      html`<section>
-        <h2>${index === 0 ? date : t("pdf.continued", { date })}</h2>
-        <table>
-          <thead>
-            <tr>
-              ${headings}
-            </tr>
-          </thead>
-          <tbody>
-            ${page.map((entry) => rowHtml(entry, isAtNight(entry, night), clockStyle))}
-          </tbody>
-        </table>
-        ${index === pages.length - 1 ? totalsHtml(totals) : null}
-      </section>`,
-  );
+  return splitIntoPages(entries).map((page, index, pages) => {
+    const title = index === 0 ? date : t("pdf.continued", { date });
+    const rows = page.map((entry) => entryHtml(entry, isAtNight(entry, night), clockStyle));
+    const foot = index === pages.length - 1 ? totalsHtml(totals) : null;
+    return html`<section>
+      <h2>${title}</h2>
+      ${tableHtml(headings, rows)} ${foot}
+    </section>`;
+  });
 }
 
 /** A night row says so in words as well, because a shade can vanish in a photocopy. */
-function rowHtml(entry: Entry, isNight: boolean, clockStyle: ClockStyle): Html {
+function entryHtml(entry: Entry, isNight: boolean, clockStyle: ClockStyle): Html {
   const time = formatTime(localTimeOf(entry), clockStyle);
   const cells = [isNight ? t("chart.nightHour", { time }) : time, ...factsOf(entry), entry.note];
-  return html`<tr class="${isNight ? "night" : "day"}">
-    ${cells.map((cell) => html`<td>${cell}</td>`)}
-  </tr>`;
+  return rowHtml(cells, isNight ? "night" : "day");
 }
 
 /** Drink, voided, urgency, leak and pad. */

@@ -5,7 +5,7 @@ import type { ClockStyle } from "../../i18n/dates";
 import { t } from "../../i18n/t";
 import { type DayTable, summaryText } from "../summaryText";
 import { chartSvg } from "./chartSvg";
-import { type Html, html } from "./html";
+import { type Html, html, rowHtml, tableHtml } from "./html";
 
 /** Page one: what the image holds, with lines to write a name and a date of birth on. */
 export function summaryHtml(report: RangeReport, clockStyle: ClockStyle): Html {
@@ -23,7 +23,7 @@ export function summaryHtml(report: RangeReport, clockStyle: ClockStyle): Html {
     ${Object.values(figuresOf(report.stats, "ml")).map(groupHtml)}
     <p>${text.urgencyKey}</p>
     <p class="row band"><b>${series.bars}</b><b>${series.line}</b></p>
-    ${chartSvg(report, clockStyle)} ${text.dayTable && tableHtml(text.dayTable)}
+    ${chartSvg(report, clockStyle)} ${text.dayTable && dayTableHtml(text.dayTable)}
     <p><b>${text.fewestAndMost}</b></p>
     <p class="band">${text.disclaimer}</p>
   </section>`;
@@ -42,22 +42,8 @@ function groupHtml({ figures, notes }: FigureGroup, index: number): Html {
     <p>${notes?.join(" · ")}</p>`;
 }
 
-function tableHtml({ header, rows, key }: DayTable): Html {
+function dayTableHtml({ header, rows, key }: DayTable): Html[] {
   const headings = header.map((cell) => html`<th>${cell}</th>`);
-  const rowHtml = (cells: string[]) =>
-    html`<tr>
-      ${cells.map((cell) => html`<td>${cell}</td>`)}
-    </tr>`;
-
-  return html`<table>
-      <thead>
-        <tr>
-          ${headings}
-        </tr>
-      </thead>
-      <tbody>
-        ${rows.map(rowHtml)}
-      </tbody>
-    </table>
-    <p>${key}</p>`;
+  const dayRows = rows.map((cells) => rowHtml(cells));
+  return [tableHtml(headings, dayRows), html`<p>${key}</p>`];
 }

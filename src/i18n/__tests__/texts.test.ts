@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from "node:fs";
+
 import en from "../en.json";
 
 test("no text judges a figure", () => {
@@ -13,4 +15,21 @@ test("plurals work without Intl.PluralRules, which Hermes lacks", () => {
     "1 void",
     "1,200 voids",
   ]);
+});
+
+test("every text is used", () => {
+  const source = readdirSync("src", { recursive: true })
+    .filter((file) => /\.tsx?$/.test(file) && !file.includes("__tests__"))
+    .map((file) => readFileSync(`src/${file}`, "utf8"))
+    .join("\n");
+  // A key in the source may have holes, as `entry.kinds.${kind}` has.
+  const asked = [...source.matchAll(/["`](\w+\.[\w.${}()]+)["`]/g)].map(
+    ([, key]) => new RegExp(`^${key.replace(/\$\{.+?\}/g, "\\w+")}(_one|_other)?$`),
+  );
+  const keysOf = (texts, prefix = "") =>
+    Object.entries(texts).flatMap(([name, text]) =>
+      typeof text === "string" ? prefix + name : keysOf(text, `${prefix}${name}.`),
+    );
+
+  expect(keysOf(en).filter((key) => !asked.some((pattern) => pattern.test(key)))).toEqual([]);
 });

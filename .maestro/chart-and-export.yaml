@@ -1,0 +1,12 @@
+appId: app.rill.diary
+---
+- runFlow: start.yaml
+
+# A void and no drink is the diary that a chart is likeliest to fail on.
+- tapOn: "Void"
+- tapOn: "Chart"
+- assertVisible: "Bar chart of voids.*"
+- tapOn: "Export"
+- extendedWaitUntil:
+    visible: "Preview of the summary image.*"
+    timeout: 20000
