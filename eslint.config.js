@@ -73,7 +73,7 @@ module.exports = defineConfig([
       "import/order": [
         "error",
         {
-          groups: ["builtin", "external", ["parent", "sibling"]],
+          groups: ["builtin", "external", "parent", "sibling"],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },

@@ -2,9 +2,10 @@ import "./coveredScreens.css";
 
 import { registerRootComponent } from "expo";
 
+import { App } from "../src/App";
+
 import { openPreviewDiary } from "./previewDiary";
 import { previewServices } from "./previewServices";
-import { App } from "../src/App";
 
 void openPreviewDiary().then((openDiary) => {
   const services = { ...previewServices, openDiary };

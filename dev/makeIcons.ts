@@ -2,8 +2,9 @@ import { readFileSync } from "node:fs";
 
 import { chromium } from "@playwright/test";
 
-import { chromiumOptions } from "./chromium";
 import { palettes } from "../src/ui/tokens";
+
+import { chromiumOptions } from "./chromium";
 
 const { light, dark } = palettes;
 const mark = readFileSync("assets/icon-src/mark.svg", "utf8");

@@ -1,13 +1,14 @@
 import initSqlJs, { type Database } from "sql.js";
 import wasmUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
-import { previewServices } from "./previewServices";
-import { addEntries, sampleNamed } from "./samples/samples";
-import { sqlJsConnection } from "./sqlJsConnection";
 import type { SqlConnection } from "../src/db/connection";
 import { openSqlRepository } from "../src/db/sqlRepository";
 import { presentMoment } from "../src/services/Present";
 import type { Services } from "../src/services/services";
+
+import { previewServices } from "./previewServices";
+import { addEntries, sampleNamed } from "./samples/samples";
+import { sqlJsConnection } from "./sqlJsConnection";
 
 const FILE_NAME = "rill.db";
 

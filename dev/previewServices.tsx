@@ -1,10 +1,11 @@
 import { captureRef } from "react-native-view-shot";
 
 import { version } from "../package.json";
-import { DateTimeInput } from "./DateTimeInput";
 import type { ExportedFile, PickedFile, Services } from "../src/services/services";
 import { PickerSheet } from "../src/ui/PickerSheet";
 import { openSheet } from "../src/ui/sheets";
+
+import { DateTimeInput } from "./DateTimeInput";
 
 /** The nearest thing that a browser has to each of the phone's services. */
 export const previewServices: Omit<Services, "openDiary"> = {

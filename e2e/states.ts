@@ -1,8 +1,9 @@
 import initSqlJs from "sql.js";
 
-import type { Preview } from "./preview";
 import { sqlJsConnection } from "../dev/sqlJsConnection";
 import { openSqlRepository } from "../src/db/sqlRepository";
+
+import type { Preview } from "./preview";
 
 type Reach = (app: Preview) => Promise<unknown>;
 

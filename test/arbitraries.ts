@@ -1,6 +1,5 @@
 import * as fc from "fast-check";
 
-import { NOW } from "./entries";
 import type { DiaryContents } from "../src/db/repository";
 import {
   byInstant,
@@ -15,6 +14,8 @@ import { DAY_MS } from "../src/diary/localTime";
 import { isValidNight } from "../src/diary/night";
 import type { PresetKind } from "../src/diary/presets";
 import { VOLUME_UNITS } from "../src/diary/units";
+
+import { NOW } from "./entries";
 
 const PLAIN = { noNullPrototype: true };
 

@@ -1,6 +1,7 @@
-import { LONDON } from "./zones";
 import type { DiaryRepository } from "../src/db/repository";
 import type { DateTimeRequest, PickedFile, Services, Size } from "../src/services/services";
+
+import { LONDON } from "./zones";
 
 const CACHE = "file:///cache/";
 

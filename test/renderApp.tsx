@@ -1,11 +1,6 @@
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 
-import { ALL_TIME, localTime, NOW } from "./entries";
-import { fakeServices } from "./fakeServices";
-import { memoryRepository } from "./memoryRepository";
-import { settle, tap } from "./user";
-import { LONDON } from "./zones";
 import { addEntries } from "../dev/samples/samples";
 import { useChartSelection } from "../src/chart/useChartRange";
 import type { Entry, Moment } from "../src/diary/entry";
@@ -14,6 +9,12 @@ import type { Settings } from "../src/diary/settings";
 import { ServicesContext } from "../src/services/services";
 import { removeAllSheets } from "../src/ui/sheets";
 import { dismissAllToasts } from "../src/ui/toasts";
+
+import { ALL_TIME, localTime, NOW } from "./entries";
+import { fakeServices } from "./fakeServices";
+import { memoryRepository } from "./memoryRepository";
+import { settle, tap } from "./user";
+import { LONDON } from "./zones";
 
 type Options = {
   route?: string;

@@ -1,7 +1,8 @@
-import { generateDiary } from "./generateDiary";
-import { threeDays } from "./threeDays";
 import type { DiaryRepository } from "../../src/db/repository";
 import type { Entry, Moment } from "../../src/diary/entry";
+
+import { generateDiary } from "./generateDiary";
+import { threeDays } from "./threeDays";
 
 /** The diary that `?sample=` names: `three-days`, `month`, or a number of entries. */
 export function sampleNamed(name: string, now: Moment): Entry[] {

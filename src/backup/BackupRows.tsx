@@ -2,11 +2,6 @@ import FileDown from "lucide-react-native/icons/file-down";
 import FileUp from "lucide-react-native/icons/file-up";
 import { useState } from "react";
 
-import { previewRestore } from "./previewRestore";
-import { BadBackupError, readBackup } from "./readBackup";
-import { RefusalSheet } from "./RefusalSheet";
-import { RestoreSheet } from "./RestoreSheet";
-import { backupFileName, writeBackup } from "./writeBackup";
 import { useShare } from "../export/useShare";
 import { t } from "../i18n/t";
 import { useDiaryStore } from "../services/OpenDiary";
@@ -16,6 +11,12 @@ import { ActionRow } from "../ui/ActionRow";
 import { nextPaint } from "../ui/nextPaint";
 import { Progress } from "../ui/Progress";
 import { openSheet } from "../ui/sheets";
+
+import { previewRestore } from "./previewRestore";
+import { BadBackupError, readBackup } from "./readBackup";
+import { RefusalSheet } from "./RefusalSheet";
+import { RestoreSheet } from "./RestoreSheet";
+import { backupFileName, writeBackup } from "./writeBackup";
 
 export function SaveBackupRow() {
   const { writeTextFile } = useServices();

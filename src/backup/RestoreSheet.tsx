@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import type { previewRestore } from "./previewRestore";
 import type { DiaryContents } from "../db/repository";
 import { formatRange } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
@@ -14,6 +13,8 @@ import { Sheet } from "../ui/Sheet";
 import { useSheet } from "../ui/sheets";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
+
+import type { previewRestore } from "./previewRestore";
 
 type Props = { contents: DiaryContents; preview: ReturnType<typeof previewRestore> };
 

@@ -1,10 +1,11 @@
 import * as v from "valibot";
 
-import { BACKUP_VERSION, type BackupFile, backupSchema, labelSchema } from "./schema";
 import type { DiaryContents } from "../db/repository";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
 import type { PickedFile } from "../services/services";
+
+import { BACKUP_VERSION, type BackupFile, backupSchema, labelSchema } from "./schema";
 
 const MAX_FILE_MB = 128;
 const LISTS = ["voids", "intakes", "leaks", "presets"] as const;

@@ -1,7 +1,8 @@
-import { BACKUP_FORMAT, BACKUP_VERSION, type BackupFile } from "./schema";
 import type { DiaryRepository } from "../db/repository";
 import type { Entry } from "../diary/entry";
 import { type LocalDay, toIsoDate } from "../diary/localTime";
+
+import { BACKUP_FORMAT, BACKUP_VERSION, type BackupFile } from "./schema";
 
 export function backupFileName(today: LocalDay): string {
   return `${BACKUP_FORMAT}-${toIsoDate(today)}.json`;

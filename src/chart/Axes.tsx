@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { TICKS } from "./scale";
 import { formatHour } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
@@ -8,6 +7,8 @@ import { usePresent } from "../services/Present";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
 import { type ColorName, space } from "../ui/tokens";
+
+import { TICKS } from "./scale";
 
 const LABELLED_HOURS = [0, 6, 12, 18];
 

@@ -3,9 +3,6 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HourlyChart } from "./HourlyChart";
-import type { RangeReport } from "./readRange";
-import { seriesNames } from "./seriesNames";
 import type { VolumeUnit } from "../diary/units";
 import { formatNight } from "../i18n/dates";
 import { t } from "../i18n/t";
@@ -18,6 +15,10 @@ import { useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
+
+import { HourlyChart } from "./HourlyChart";
+import type { RangeReport } from "./readRange";
+import { seriesNames } from "./seriesNames";
 
 export function ChartCard({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
   const colors = useColors();

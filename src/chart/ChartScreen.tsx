@@ -1,5 +1,10 @@
 import { useCallback } from "react";
 
+import { ExportButton } from "../history/ExportButton";
+import { t } from "../i18n/t";
+import { useDiaryRead, useSettings } from "../services/useDiaryRead";
+import { Screen, ScreenBody } from "../ui/Screen";
+
 import { ChartCard } from "./ChartCard";
 import { FigureCard } from "./FigureCard";
 import { figuresOf } from "./figures";
@@ -7,10 +12,6 @@ import { HourByHour } from "./HourByHour";
 import { RangeControls } from "./RangeControls";
 import { readRange } from "./readRange";
 import { useChartRange } from "./useChartRange";
-import { ExportButton } from "../history/ExportButton";
-import { t } from "../i18n/t";
-import { useDiaryRead, useSettings } from "../services/useDiaryRead";
-import { Screen, ScreenBody } from "../ui/Screen";
 
 export function ChartScreen() {
   const chartRange = useChartRange();

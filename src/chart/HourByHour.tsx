@@ -3,8 +3,6 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { RangeReport } from "./readRange";
-import { seriesNames } from "./seriesNames";
 import type { HourBin } from "../diary/stats";
 import type { VolumeUnit } from "../diary/units";
 import { formatMinuteOfDay } from "../i18n/dates";
@@ -18,6 +16,9 @@ import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
+
+import type { RangeReport } from "./readRange";
+import { seriesNames } from "./seriesNames";
 
 /** The chart as text, for a screen reader and for anyone who wants the exact figures. */
 export function HourByHour({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {

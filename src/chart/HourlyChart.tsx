@@ -1,17 +1,18 @@
 import { useContext, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HourAxis, ValueAxis } from "./Axes";
-import { PlotBackground } from "./PlotBackground";
-import { PlotSeries } from "./PlotSeries";
-import type { RangeReport } from "./readRange";
-import { chartScale } from "./scale";
 import type { VolumeUnit } from "../diary/units";
 import { t } from "../i18n/t";
 import { unitName } from "../i18n/volumes";
 import { FixedScale } from "../ui/FixedScale";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
+
+import { HourAxis, ValueAxis } from "./Axes";
+import { PlotBackground } from "./PlotBackground";
+import { PlotSeries } from "./PlotSeries";
+import type { RangeReport } from "./readRange";
+import { chartScale } from "./scale";
 
 const PLOT_HEIGHT = 140;
 

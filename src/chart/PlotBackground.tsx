@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import { TICKS } from "./scale";
 import { DAY_MINUTES } from "../diary/localTime";
 import { nightBands, type NightWindow } from "../diary/night";
 import { useColors } from "../ui/theme";
+
+import { TICKS } from "./scale";
 
 /** The night bands, exact to the minute, and the rules. gifted-charts cannot shade bins. */
 export function PlotBackground({ night, zoom }: { night: NightWindow; zoom: number }) {

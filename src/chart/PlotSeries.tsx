@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 
-import { BAR_SHARE_OF_HOUR, type ChartScale } from "./scale";
 import { useColors } from "../ui/theme";
+
+import { BAR_SHARE_OF_HOUR, type ChartScale } from "./scale";
 
 type Props = {
   scale: ChartScale;

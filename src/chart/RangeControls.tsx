@@ -3,7 +3,6 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
-import type { ChartRange } from "./useChartRange";
 import { PERIODS } from "../diary/ranges";
 import { formatDay, formatRange, formatRelativeDay } from "../i18n/dates";
 import { t } from "../i18n/t";
@@ -15,6 +14,8 @@ import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
+
+import type { ChartRange } from "./useChartRange";
 
 export function RangeControls({ period, day, lastDay, range, goTo, step, setPeriod }: ChartRange) {
   const { today } = usePresent();

@@ -1,5 +1,6 @@
-import type { SqlConnection, SqlValue } from "./connection";
 import { byInstant, type Entry, ENTRY_KINDS, type EntryKind } from "../diary/entry";
+
+import type { SqlConnection, SqlValue } from "./connection";
 
 /** Must stay letter for letter the expression in the `by_local_time` indexes. */
 export const LOCAL_TIME = "occurredAt + tzOffsetMin * 60000";

@@ -1,6 +1,7 @@
-import type { SqlConnection } from "./connection";
 import type { Preset } from "../diary/presets";
 import type { Settings } from "../diary/settings";
+
+import type { SqlConnection } from "./connection";
 
 const SETTINGS_COLUMNS: (keyof Settings)[] = [
   "nightStartMin",

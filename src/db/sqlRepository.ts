@@ -1,12 +1,13 @@
+import { ENTRY_KINDS } from "../diary/entry";
+import { dayOf, type LocalDay, type LocalTime, localTimeAt } from "../diary/localTime";
+import { defaultPresets } from "../diary/presets";
+import { defaultSettings } from "../diary/settings";
+
 import { inTransaction, type SqlConnection } from "./connection";
 import { LOCAL_TIME, selectEntries, tableOf, upsertEntries } from "./entryTables";
 import { migrate } from "./migrate";
 import { replacePresets, selectPresets, selectSettings, updateSettings } from "./preferenceTables";
 import type { DiaryRepository, Direction } from "./repository";
-import { ENTRY_KINDS } from "../diary/entry";
-import { dayOf, type LocalDay, type LocalTime, localTimeAt } from "../diary/localTime";
-import { defaultPresets } from "../diary/presets";
-import { defaultSettings } from "../diary/settings";
 
 /** Brings the database up to date and returns the diary in it. Throws rather than reset a file. */
 export function openSqlRepository(db: SqlConnection): DiaryRepository {

@@ -2,8 +2,6 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { type Amount, brokenLimit } from "./amount";
-import type { AmountStore } from "./useAmount";
 import { fromMl } from "../diary/units";
 import { t } from "../i18n/t";
 import { unitName } from "../i18n/volumes";
@@ -11,6 +9,9 @@ import { announce } from "../ui/announce";
 import { ErrorText } from "../ui/ErrorText";
 import { BLANK_LINE, Text } from "../ui/Text";
 import { space } from "../ui/tokens";
+
+import { type Amount, brokenLimit } from "./amount";
+import type { AmountStore } from "./useAmount";
 
 export function AmountDisplay({ store }: { store: AmountStore }) {
   const shown = useStore(store);

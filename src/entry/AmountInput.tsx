@@ -1,10 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { addPreset } from "./amount";
-import { AmountDisplay } from "./AmountDisplay";
-import { KIND_HUES } from "./appearance";
-import { Keypad } from "./Keypad";
-import type { AmountStore } from "./useAmount";
 import { type PresetKind, presetList } from "../diary/presets";
 import { t } from "../i18n/t";
 import { formatAmount, formatVolume } from "../i18n/volumes";
@@ -14,6 +9,12 @@ import { useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
+
+import { addPreset } from "./amount";
+import { AmountDisplay } from "./AmountDisplay";
+import { KIND_HUES } from "./appearance";
+import { Keypad } from "./Keypad";
+import type { AmountStore } from "./useAmount";
 
 type Props = { store: AmountStore; presetKind?: PresetKind };
 

@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { DRINK_ICONS } from "./appearance";
 import { DRINK_TYPES, type IntakeEntry } from "../diary/entry";
 import { t } from "../i18n/t";
 import { Icon } from "../ui/Icon";
@@ -9,6 +8,8 @@ import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
+
+import { DRINK_ICONS } from "./appearance";
 
 type Props = { entry: IntakeEntry; onChange: (entry: IntakeEntry) => void };
 

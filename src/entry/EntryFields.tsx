@@ -1,15 +1,16 @@
 import { memo } from "react";
 
+import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits } from "../diary/limits";
+import { t } from "../i18n/t";
+import { ErrorText } from "../ui/ErrorText";
+import { TextField } from "../ui/TextField";
+
 import { AmountInput } from "./AmountInput";
 import type { Draft } from "./draft";
 import { DrinkTypeGrid } from "./DrinkTypeGrid";
 import { SymptomFields } from "./SymptomFields";
 import type { AmountStore } from "./useAmount";
 import { WhenFields } from "./WhenFields";
-import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits } from "../diary/limits";
-import { t } from "../i18n/t";
-import { ErrorText } from "../ui/ErrorText";
-import { TextField } from "../ui/TextField";
 
 type Props = {
   draft: Draft;

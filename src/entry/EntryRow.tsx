@@ -2,10 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
 
-import { DRINK_ICONS, KIND_HUES, KIND_ICONS } from "./appearance";
-import { describeEntry } from "./describeEntry";
-import { EntrySheet } from "./EntrySheet";
-import { useDeleteEntry } from "./useDeleteEntry";
 import type { Entry } from "../diary/entry";
 import type { VolumeUnit } from "../diary/units";
 import { t } from "../i18n/t";
@@ -17,6 +13,11 @@ import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
+
+import { DRINK_ICONS, KIND_HUES, KIND_ICONS } from "./appearance";
+import { describeEntry } from "./describeEntry";
+import { EntrySheet } from "./EntrySheet";
+import { useDeleteEntry } from "./useDeleteEntry";
 
 /** Longer than the usual 500, so that a slow tap is still a tap. */
 const LONG_PRESS_MS = 700;

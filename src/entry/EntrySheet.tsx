@@ -1,10 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
-import { draftOf, finishDraft, isMovedIntoFuture } from "./draft";
-import { EntryFields } from "./EntryFields";
-import { useAmount } from "./useAmount";
-import { useDeleteEntry } from "./useDeleteEntry";
 import type { Entry } from "../diary/entry";
 import { noteFits, VOLUME_ML } from "../diary/limits";
 import { t } from "../i18n/t";
@@ -14,6 +10,11 @@ import { announce } from "../ui/announce";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 import { useSheet } from "../ui/sheets";
+
+import { draftOf, finishDraft, isMovedIntoFuture } from "./draft";
+import { EntryFields } from "./EntryFields";
+import { useAmount } from "./useAmount";
+import { useDeleteEntry } from "./useDeleteEntry";
 
 type Props = {
   entry: Entry;

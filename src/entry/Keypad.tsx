@@ -2,13 +2,14 @@ import Delete from "lucide-react-native/icons/delete";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type Amount, backspace, clear, typeKey } from "./amount";
 import { t } from "../i18n/t";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { useCardSurface } from "../ui/theme";
 import { radius, size, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
+
+import { type Amount, backspace, clear, typeKey } from "./amount";
 
 const DIGIT_ROWS = ["123", "456", "789"];
 

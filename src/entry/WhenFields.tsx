@@ -1,7 +1,8 @@
-import { DayField, TimeField } from "./PickerFields";
 import { dayOf, type LocalTime, localTimeAt, minuteOf } from "../diary/localTime";
 import { t } from "../i18n/t";
 import { Wrap } from "../ui/Wrap";
+
+import { DayField, TimeField } from "./PickerFields";
 
 type Props = { time: LocalTime; onChange: (time: LocalTime) => void };
 

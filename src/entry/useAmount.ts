@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
-import { type Amount, amountInMl, brokenLimit, prefilledAmount } from "./amount";
 import type { Limits } from "../diary/limits";
 import { useSettings } from "../services/useDiaryRead";
+
+import { type Amount, amountInMl, brokenLimit, prefilledAmount } from "./amount";
 
 export type AmountStore = StoreApi<Amount>;
 

@@ -15,6 +15,7 @@ import { Screen, ScreenBody } from "../ui/Screen";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
 import { Warning } from "../ui/Warning";
+
 import { ImagePreview } from "./image/ImagePreview";
 import { useSummaryImage } from "./image/useSummaryImage";
 import { RangePicker } from "./RangePicker";

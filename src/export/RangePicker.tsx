@@ -1,4 +1,3 @@
-import type { ExportRange, RangeChoice } from "./useExportRange";
 import { moveEnd } from "../diary/ranges";
 import { EXPORT_RANGE_DAYS } from "../diary/settings";
 import { DayField } from "../entry/PickerFields";
@@ -7,6 +6,8 @@ import { t } from "../i18n/t";
 import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
+
+import type { ExportRange, RangeChoice } from "./useExportRange";
 
 export function RangePicker({ choice, range, choose, setCustom }: ExportRange) {
   const lastDays = EXPORT_RANGE_DAYS.map((days) => ({

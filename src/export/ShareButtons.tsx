@@ -2,8 +2,6 @@ import ImageIcon from "lucide-react-native/icons/image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { toCsv } from "./csv";
-import { exportFileName } from "./fileName";
 import type { RangeReport } from "../chart/readRange";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
@@ -13,6 +11,9 @@ import { Button } from "../ui/Button";
 import { size } from "../ui/tokens";
 import { Warning } from "../ui/Warning";
 import { Wrap } from "../ui/Wrap";
+
+import { toCsv } from "./csv";
+import { exportFileName } from "./fileName";
 import { diaryHtml, MAX_PDF_ENTRIES } from "./pdf/diaryHtml";
 import { paperOf } from "./pdf/paper";
 import { useShare } from "./useShare";

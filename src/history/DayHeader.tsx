@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import type { DayHeading } from "./readHistory";
 import type { Totals } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
 import { formatRelativeDay } from "../i18n/dates";
@@ -10,6 +9,8 @@ import { usePresent } from "../services/Present";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
+
+import type { DayHeading } from "./readHistory";
 
 export function DayHeader({ heading, unit }: { heading: DayHeading; unit: VolumeUnit }) {
   const { today } = usePresent();

@@ -5,11 +5,6 @@ import List from "lucide-react-native/icons/list";
 import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DayHeader } from "./DayHeader";
-import { ExportButton } from "./ExportButton";
-import type { HistoryItem } from "./readHistory";
-import { SwipeableRow } from "./SwipeableRow";
-import { useHistory } from "./useHistory";
 import type { LocalDay } from "../diary/localTime";
 import { formatDay } from "../i18n/dates";
 import { t } from "../i18n/t";
@@ -23,6 +18,12 @@ import { Screen } from "../ui/Screen";
 import { TextButton } from "../ui/TextButton";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
+
+import { DayHeader } from "./DayHeader";
+import { ExportButton } from "./ExportButton";
+import type { HistoryItem } from "./readHistory";
+import { SwipeableRow } from "./SwipeableRow";
+import { useHistory } from "./useHistory";
 
 export function HistoryScreen() {
   const history = useHistory();

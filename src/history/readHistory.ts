@@ -1,9 +1,10 @@
-import { hasDaysAfter, type Loaded, loadedRange } from "./pages";
 import type { DiaryRepository } from "../db/repository";
 import { groupByDay } from "../diary/days";
 import type { Entry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
 import type { Totals } from "../diary/totals";
+
+import { hasDaysAfter, type Loaded, loadedRange } from "./pages";
 
 export type DayHeading = { kind: "day"; id: string; day: LocalDay; totals: Totals };
 export type HistoryItem = DayHeading | Entry;

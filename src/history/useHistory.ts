@@ -1,10 +1,11 @@
 import { useCallback, useState } from "react";
 
-import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
-import { readHistory } from "./readHistory";
 import type { DiaryRepository } from "../db/repository";
 import type { LocalDay } from "../diary/localTime";
 import { useDiaryRead } from "../services/useDiaryRead";
+
+import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
+import { readHistory } from "./readHistory";
 
 /** History's list and the ways to move through it. */
 export function useHistory() {

@@ -1,10 +1,11 @@
 import { format } from "date-fns/format";
 
-import type en from "./en.json";
-import { t } from "./t";
 import { type LocalDay, type LocalTime, localTimeAt, toZonelessDate } from "../diary/localTime";
 import type { NightWindow } from "../diary/night";
 import type { DayRange } from "../diary/ranges";
+
+import type en from "./en.json";
+import { t } from "./t";
 
 /** Whether the phone shows a 12-hour or a 24-hour clock. */
 export type ClockStyle = 12 | 24;

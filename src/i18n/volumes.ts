@@ -1,6 +1,7 @@
+import { fromMl, type VolumeUnit } from "../diary/units";
+
 import { formatNumber } from "./numbers";
 import { t } from "./t";
-import { fromMl, type VolumeUnit } from "../diary/units";
 
 export function unitName(unit: VolumeUnit): string {
   return t(`units.${unit}`);

@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { useLogVoid } from "./useLogVoid";
 import { newEntry } from "../diary/entry";
 import { KIND_HUES, KIND_ICONS } from "../entry/appearance";
 import { EntrySheet } from "../entry/EntrySheet";
@@ -16,6 +15,8 @@ import { useCardSurface, useColors } from "../ui/theme";
 import { radius, size, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
+
+import { useLogVoid } from "./useLogVoid";
 
 const VOID_SHARE_OF_SCREEN = 0.19;
 

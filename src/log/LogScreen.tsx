@@ -2,14 +2,15 @@ import { useCallback } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LatestEntries } from "./LatestEntries";
-import { LogButtons } from "./LogButtons";
-import { readLog } from "./readLog";
-import { TodayCard, TodayHeader } from "./Today";
 import { usePresent } from "../services/Present";
 import { useDiaryRead } from "../services/useDiaryRead";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Page } from "../ui/Page";
+
+import { LatestEntries } from "./LatestEntries";
+import { LogButtons } from "./LogButtons";
+import { readLog } from "./readLog";
+import { TodayCard, TodayHeader } from "./Today";
 
 /** The Void button never moves: only what is under it scrolls. */
 export function LogScreen() {

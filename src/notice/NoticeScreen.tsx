@@ -3,13 +3,14 @@ import FileText from "lucide-react-native/icons/file-text";
 import Lock from "lucide-react-native/icons/lock";
 import { StyleSheet, View } from "react-native";
 
-import { NoticePage } from "./NoticePage";
 import { t } from "../i18n/t";
 import { useDiaryWrite } from "../services/useDiaryWrite";
 import { Card } from "../ui/Card";
 import { IconWell } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
+
+import { NoticePage } from "./NoticePage";
 
 const POINTS = [
   { key: "tap", icon: Droplet, hue: "accent" },

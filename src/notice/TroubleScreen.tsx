@@ -1,8 +1,9 @@
-import { NoticePage } from "./NoticePage";
 import { t } from "../i18n/t";
 import { useAnnouncement } from "../ui/announce";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
+
+import { NoticePage } from "./NoticePage";
 
 type Props = { trouble: "open" | "newer" | "crash"; onRetry: () => void };
 

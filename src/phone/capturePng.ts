@@ -2,8 +2,9 @@ import { File } from "expo-file-system";
 import { PixelRatio, Platform, type View } from "react-native";
 import { captureRef, releaseCapture } from "react-native-view-shot";
 
-import { createExport } from "./exportedFiles";
 import type { ExportedFile, Size } from "../services/services";
+
+import { createExport } from "./exportedFiles";
 
 /** Android can drop a capture without a word. */
 const TIMEOUT_MS = 15_000;

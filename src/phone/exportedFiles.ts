@@ -1,8 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
-import { clock } from "./clock";
 import type { ExportedFile } from "../services/services";
+
+import { clock } from "./clock";
 
 const EXPORTS_FOLDER = "exports";
 

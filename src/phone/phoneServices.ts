@@ -4,6 +4,8 @@ import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
 import { hide } from "expo-splash-screen";
 
+import type { Services } from "../services/services";
+
 import { capturePng } from "./capturePng";
 import { clock } from "./clock";
 import { openDiary } from "./database";
@@ -12,7 +14,6 @@ import { hapticTap } from "./hapticTap";
 import { pickDateTime } from "./pickDateTime";
 import { pickFile } from "./pickFile";
 import { printPdf } from "./printPdf";
-import type { Services } from "../services/services";
 
 export const phoneServices: Services = {
   appVersion: Constants.expoConfig?.version ?? "",

@@ -1,7 +1,8 @@
 import { printToFileAsync } from "expo-print";
 
-import { createExport } from "./exportedFiles";
 import type { ExportedFile, Size } from "../services/services";
+
+import { createExport } from "./exportedFiles";
 
 /** expo-print's own file has a random name, and Android may refuse to share it, so we write ours. */
 export async function printPdf(

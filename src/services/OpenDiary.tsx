@@ -1,8 +1,9 @@
 import { createContext, type ReactNode, useContext, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 
-import { type Services, useServices } from "./services";
 import type { DiaryRepository } from "../db/repository";
+
+import { type Services, useServices } from "./services";
 
 /** The state is replaced after each write, and that is what tells readers to read again. */
 type DiaryStore = StoreApi<{ diary: DiaryRepository }>;

@@ -2,11 +2,12 @@ import { createContext, type ReactNode, useContext, useEffect, useState } from "
 import { AppState } from "react-native";
 import { shallow } from "zustand/shallow";
 
-import { type Clock, useServices } from "./services";
 import type { Moment } from "../diary/entry";
 import { dayOf, type LocalDay, localTimeOf, MINUTE_MS } from "../diary/localTime";
 import type { ClockStyle } from "../i18n/dates";
 import { dismissExpiredToasts } from "../ui/toasts";
+
+import { type Clock, useServices } from "./services";
 
 export type Present = { today: LocalDay; clockStyle: ClockStyle };
 

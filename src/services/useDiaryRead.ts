@@ -1,10 +1,11 @@
 import { useFocusEffect } from "expo-router";
 import { startTransition, useCallback, useMemo, useState } from "react";
 
-import { useDiaryStore } from "./OpenDiary";
 import type { DiaryRepository } from "../db/repository";
 import type { Preset } from "../diary/presets";
 import type { Settings } from "../diary/settings";
+
+import { useDiaryStore } from "./OpenDiary";
 
 /**
  * Reads from the diary, and again when `read` changes or after a write. A screen that is out of

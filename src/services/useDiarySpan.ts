@@ -1,8 +1,9 @@
-import { usePresent } from "./Present";
-import { useDiaryRead } from "./useDiaryRead";
 import type { DiaryRepository } from "../db/repository";
 import type { LocalDay } from "../diary/localTime";
 import { type DayRange, lastReachableDay } from "../diary/ranges";
+
+import { usePresent } from "./Present";
+import { useDiaryRead } from "./useDiaryRead";
 
 export function useDiarySpan(): DayRange | null {
   return useDiaryRead(readSpan);

@@ -1,8 +1,9 @@
-import { useDiaryStore } from "./OpenDiary";
-import { useToast } from "./useToast";
 import type { DiaryRepository } from "../db/repository";
 import { t } from "../i18n/t";
 import { withdrawToast } from "../ui/toasts";
+
+import { useDiaryStore } from "./OpenDiary";
+import { useToast } from "./useToast";
 
 type Options = {
   /** Runs once the change is on disk. */

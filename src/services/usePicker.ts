@@ -1,8 +1,9 @@
+import { dayOf, type LocalDay, localTimeAt, minuteOf } from "../diary/localTime";
+import { t } from "../i18n/t";
+
 import { usePresent } from "./Present";
 import { useServices } from "./services";
 import { useToast } from "./useToast";
-import { dayOf, type LocalDay, localTimeAt, minuteOf } from "../diary/localTime";
-import { t } from "../i18n/t";
 
 const NOON = 12 * 60;
 

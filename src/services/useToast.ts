@@ -1,6 +1,7 @@
-import { useServices } from "./services";
 import { t } from "../i18n/t";
 import { showToast, type ToastContent } from "../ui/toasts";
+
+import { useServices } from "./services";
 
 export function useToast() {
   const { clock } = useServices();

@@ -1,7 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
 
-import { PresetRow } from "./PresetRow";
-import { PresetSheet } from "./PresetSheet";
 import { PRESETS_PER_KIND } from "../diary/limits";
 import { type Preset, type PresetKind, presetList, withList } from "../diary/presets";
 import type { VolumeUnit } from "../diary/units";
@@ -15,6 +13,9 @@ import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
 import { openSheet } from "../ui/sheets";
 import { Text } from "../ui/Text";
+
+import { PresetRow } from "./PresetRow";
+import { PresetSheet } from "./PresetSheet";
 
 /** One kind's presets, to edit, add to, delete from and reorder. */
 export function PresetSection({ kind, unit }: { kind: PresetKind; unit: VolumeUnit }) {

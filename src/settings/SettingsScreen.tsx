@@ -1,11 +1,6 @@
 import Moon from "lucide-react-native/icons/moon";
 import Trash from "lucide-react-native/icons/trash";
 
-import { About } from "./About";
-import { DeleteAllSheet } from "./DeleteAllSheet";
-import { NightSheet } from "./NightSheet";
-import { PresetSection } from "./PresetSection";
-import { UnitSection } from "./UnitSection";
 import { RestoreRow, SaveBackupRow } from "../backup/BackupRows";
 import { PRESET_KINDS } from "../diary/presets";
 import { formatNight } from "../i18n/dates";
@@ -17,6 +12,12 @@ import { Card } from "../ui/Card";
 import { Screen, ScreenBody } from "../ui/Screen";
 import { Section } from "../ui/Section";
 import { openSheet } from "../ui/sheets";
+
+import { About } from "./About";
+import { DeleteAllSheet } from "./DeleteAllSheet";
+import { NightSheet } from "./NightSheet";
+import { PresetSection } from "./PresetSection";
+import { UnitSection } from "./UnitSection";
 
 export function SettingsScreen() {
   const settings = useSettings();

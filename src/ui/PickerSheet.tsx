@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
 
+import { t } from "../i18n/t";
+
 import { Sheet } from "./Sheet";
 import { useSheet } from "./sheets";
-import { t } from "../i18n/t";
 
 type Props = {
   title: string;

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
+import { t } from "../i18n/t";
+
 import { Button, type ButtonProps } from "./Button";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 import { useColors } from "./theme";
 import { radius, space } from "./tokens";
-import { t } from "../i18n/t";
 
 type Props = {
   title: string | null;

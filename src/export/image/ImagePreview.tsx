@@ -1,7 +1,5 @@
 import { Image, StyleSheet, View } from "react-native";
 
-import { IMAGE_PIXELS } from "./SummaryPage";
-import type { SummaryImage } from "./useSummaryImage";
 import type { DayRange } from "../../diary/ranges";
 import { formatRange } from "../../i18n/dates";
 import { t } from "../../i18n/t";
@@ -10,6 +8,9 @@ import { Progress } from "../../ui/Progress";
 import { useColors } from "../../ui/theme";
 import { radius } from "../../ui/tokens";
 import { Warning } from "../../ui/Warning";
+
+import { IMAGE_PIXELS } from "./SummaryPage";
+import type { SummaryImage } from "./useSummaryImage";
 
 /** Shows the captured file itself, so that a blank one is seen before it is sent. */
 export function ImagePreview({ image, range }: { image: SummaryImage; range: DayRange }) {

@@ -12,6 +12,7 @@ import { Theme } from "../../ui/theme";
 import { palettes, space } from "../../ui/tokens";
 import { Wrap } from "../../ui/Wrap";
 import { summaryText } from "../summaryText";
+
 import { DayRows, FigureRow, Rule } from "./SummaryParts";
 
 export const IMAGE_PIXELS = { width: 1170, height: 2532 };

@@ -5,6 +5,7 @@ import type { RangeReport } from "../../chart/readRange";
 import { type ExportedFile, useServices } from "../../services/services";
 import { nextPaint } from "../../ui/nextPaint";
 import { exportFileName } from "../fileName";
+
 import { IMAGE_PIXELS, SummaryPage } from "./SummaryPage";
 
 /** A null file means that the capture failed. */

@@ -1,4 +1,3 @@
-import { type Html, html } from "./html";
 import type { RangeReport } from "../../chart/readRange";
 import { BAR_SHARE_OF_HOUR, chartScale, TICKS } from "../../chart/scale";
 import { nightBands } from "../../diary/night";
@@ -6,6 +5,8 @@ import { type ClockStyle, formatHour } from "../../i18n/dates";
 import { formatNumber } from "../../i18n/numbers";
 import { t } from "../../i18n/t";
 import { palettes } from "../../ui/tokens";
+
+import { type Html, html } from "./html";
 
 const { paper: colors } = palettes;
 

@@ -1,5 +1,3 @@
-import { type Html, html, rowHtml, tableHtml } from "./html";
-import { splitIntoPages } from "./splitIntoPages";
 import type { DiaryDay } from "../../diary/days";
 import type { Entry } from "../../diary/entry";
 import { localTimeOf } from "../../diary/localTime";
@@ -8,6 +6,9 @@ import type { Totals } from "../../diary/totals";
 import { type ClockStyle, formatDay, formatTime } from "../../i18n/dates";
 import { t } from "../../i18n/t";
 import { formatMeasured, formatVolume } from "../../i18n/volumes";
+
+import { type Html, html, rowHtml, tableHtml } from "./html";
+import { splitIntoPages } from "./splitIntoPages";
 
 const COLUMNS = [
   { title: "pdf.time", percent: 15 },

@@ -1,11 +1,12 @@
-import { dayHtml } from "./dayHtml";
-import { html } from "./html";
-import { stylesheet } from "./stylesheet";
-import { summaryHtml } from "./summaryHtml";
 import type { RangeReport } from "../../chart/readRange";
 import type { ClockStyle } from "../../i18n/dates";
 import { t } from "../../i18n/t";
 import type { Size } from "../../services/services";
+
+import { dayHtml } from "./dayHtml";
+import { html } from "./html";
+import { stylesheet } from "./stylesheet";
+import { summaryHtml } from "./summaryHtml";
 
 export const MAX_PDF_ENTRIES = 5000;
 

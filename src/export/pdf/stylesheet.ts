@@ -1,6 +1,7 @@
-import { type Html, html } from "./html";
 import type { Size } from "../../services/services";
 import { palettes } from "../../ui/tokens";
+
+import { type Html, html } from "./html";
 
 const { paper: colors } = palettes;
 

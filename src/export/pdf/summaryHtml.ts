@@ -4,6 +4,7 @@ import { seriesNames } from "../../chart/seriesNames";
 import type { ClockStyle } from "../../i18n/dates";
 import { t } from "../../i18n/t";
 import { type DayTable, summaryText } from "../summaryText";
+
 import { chartSvg } from "./chartSvg";
 import { type Html, html, rowHtml, tableHtml } from "./html";
 
