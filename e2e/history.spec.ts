@@ -2,14 +2,12 @@ import { expect } from "@playwright/test";
 
 import { type Preview, test } from "./preview";
 
-/** Scrolls History down a screen at a time, as far as it has loaded, for about 500 rows. */
+/** Scrolls History down a screen at a time, for about 500 rows. */
 async function scrollFarBack({ page }: Preview) {
-  await page.getByTestId("history").evaluate(async (list) => {
-    for (let screen = 0; screen < 50; screen++) {
-      list.scrollTop += 700;
-      await new Promise((resolve) => setTimeout(resolve, 30));
-    }
-  });
+  await page.mouse.move(200, 400);
+  while ((await page.getByTestId("history").evaluate((list) => list.scrollTop)) < 35_000) {
+    await page.mouse.wheel(0, 700);
+  }
   await page.waitForTimeout(500);
 }
 
@@ -36,7 +34,9 @@ test.describe("far back in a long diary", () => {
   test("an edit does not lose the place", async ({ app }) => {
     const above = await rowAt(app, 220);
 
-    await app.tap(await rowAt(app, 500), "Save");
+    await app.tap(await rowAt(app, 500));
+    await app.pick(/^Date/, "2027-01-06");
+    await app.page.getByRole("button", { name: /^Save/, disabled: false }).tap();
 
     await expect.poll(() => rowAt(app, 220)).toBe(above);
   });
@@ -52,6 +52,31 @@ test("a swipe deletes a row", async ({ app, page }) => {
 
   await expect(page.getByText("Void deleted")).toBeVisible();
   await expect(row).toHaveCount(0);
+});
+
+test("a long press that ends in a swipe deletes one entry, not two", async ({ app, page }) => {
+  await app.start("three-days");
+  await app.tap("History");
+  const { y } = await app.centerOf(/^Yesterday at 20:30/);
+
+  await app.swipe({ x: 330, y }, { x: 100, y }, { holdMs: 1200 });
+  await page.waitForTimeout(500);
+
+  expect(await page.getByText(/deleted$/).allTextContents()).toEqual(["Drink deleted"]);
+});
+
+test("a swipe with a mouse does not also open a sheet", async ({ app, page }) => {
+  await app.start("three-days");
+  await app.tap("History");
+  const { y } = await app.centerOf(/^Yesterday at 20:30/);
+
+  await page.mouse.move(330, y);
+  await page.mouse.down();
+  await page.mouse.move(100, y, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByText("Drink deleted")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
 test("the first entry of a new day is in view on return to History", async ({ app }) => {

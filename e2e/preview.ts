@@ -8,6 +8,8 @@ type Point = { x: number; y: number };
 
 /** The preview, driven as a user would: by the names of its controls. */
 export class Preview {
+  private lastTap: Point = { x: 0, y: 0 };
+
   constructor(readonly page: Page) {}
 
   async launch(sample?: string) {
@@ -51,13 +53,28 @@ export class Preview {
       .reduce((a, b) => a.or(b));
   }
 
-  async tap(...names: (string | RegExp)[]) {
-    for (const name of names) await this.control(name).tap();
+  /** Where a control is, once it has come to rest. */
+  async centerOf(name: string | RegExp): Promise<Point> {
+    await this.control(name).scrollIntoViewIfNeeded();
+    const { x, y, width, height } = (await this.control(name).boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
   }
 
-  async swipe(from: Point, to: Point) {
+  async tap(...names: (string | RegExp)[]) {
+    for (const name of names) {
+      const { x, y } = await this.centerOf(name);
+      // The app takes a quick second tap on one spot for a tremor.
+      if (Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < 40)
+        await this.page.waitForTimeout(500);
+      this.lastTap = { x, y };
+      await this.control(name).tap();
+    }
+  }
+
+  async swipe(from: Point, to: Point, { holdMs = 0 } = {}) {
     const devtools = await this.page.context().newCDPSession(this.page);
     await devtools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [from] });
+    await this.page.waitForTimeout(holdMs);
     for (let share = 0.1; share <= 1; share += 0.1) {
       const point = { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
       await devtools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });

@@ -46,7 +46,7 @@ export function aFile(content: string | Uint8Array) {
   const bytes = Buffer.from(content);
   return {
     sizeBytes: bytes.length,
-    read: jest.fn(async () => Uint8Array.from(bytes)),
+    read: jest.fn(async () => new Uint8Array(bytes)),
     discard: jest.fn(),
   };
 }

@@ -41,17 +41,25 @@ export function control(name: string | RegExp) {
 /** Presses each control in turn, by the name that a screen reader gives it. */
 export async function tap(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
-    fireEvent.press(control(name));
+    press(control(name));
     await settle();
   }
+}
+
+let lastPressAt = 0;
+
+/** Every press lands on the same spot, by default too long after the last to be a double tap. */
+export function press(view: ReturnType<typeof control>, { afterMs = 1000, x = 0 } = {}): void {
+  lastPressAt += afterMs;
+  fireEvent.press(view, { timeStamp: lastPressAt, nativeEvent: { pageX: x, pageY: 0 } });
 }
 
 /** Two presses with no frame between them. */
 export async function doubleTap(name: string | RegExp): Promise<void> {
   const target = control(name);
   act(() => {
-    fireEvent.press(target);
-    fireEvent.press(target);
+    press(target);
+    press(target, { afterMs: 0 });
   });
   await settle();
 }
@@ -98,5 +106,7 @@ function topOf(view: ReturnType<typeof control> | null): number {
 }
 
 export function announced(): string[] {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+  const { announceForAccessibility: android, announceForAccessibilityWithOptions: ios } =
+    jest.mocked(AccessibilityInfo);
+  return [...android.mock.calls, ...ios.mock.calls].map(([message]) => message);
 }

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { barHeights, summaryTexts } from "../../test/chart";
 import { at, aVoid } from "../../test/entries";
 import { renderApp } from "../../test/renderApp";
-import { control, returnAt, rows, tap, wait, waitAMoment } from "../../test/user";
+import { returnAt, rows, tap, wait, waitAMoment } from "../../test/user";
 import { LOS_ANGELES, NEW_YORK, TOKYO } from "../../test/zones";
 
 describe("a void logged in Tokyo on 2 June 01:00, read in Los Angeles on 1 June", () => {
@@ -79,22 +79,35 @@ test("an edit that leaves the time alone keeps the instant, even one in the futu
 });
 
 test("a time five minutes ahead can be saved", async () => {
-  const { pick } = await renderApp();
+  const { pick, stored } = await renderApp();
   await tap("Leak");
 
   await pick(/^Time/, "14:05");
+  await tap("Save");
 
-  expect(control("Save")).toBeEnabled();
+  expect(stored()).toHaveLength(1);
 });
 
 test("a time further ahead is refused with a message", async () => {
-  const { pick } = await renderApp();
+  const { pick, stored } = await renderApp();
   await tap("Leak");
 
   await pick(/^Time/, "14:06");
 
   expect(screen.getByText("The time can't be more than 5 minutes in the future")).toBeOnTheScreen();
-  expect(control("Save")).toBeDisabled();
+  await tap("Save");
+  expect(stored()).toEqual([]);
+});
+
+test("a time that was too far ahead can be saved once it has come", async () => {
+  const { pick, stored } = await renderApp();
+  await tap("Leak");
+  await pick(/^Time/, "14:08");
+
+  await returnAt(at("2027-01-07 14:20"));
+  await tap("Save");
+
+  expect(stored()).toHaveLength(1);
 });
 
 describe.each([

@@ -4,7 +4,7 @@ import { useState } from "react";
 
 import { useShare } from "../export/useShare";
 import { t } from "../i18n/t";
-import { useDiaryStore } from "../services/OpenDiary";
+import { useDiary } from "../services/OpenDiary";
 import { usePresent } from "../services/Present";
 import { useServices } from "../services/services";
 import { ActionRow } from "../ui/ActionRow";
@@ -20,7 +20,7 @@ import { backupFileName, writeBackup } from "./writeBackup";
 
 export function SaveBackupRow() {
   const { writeTextFile } = useServices();
-  const { diary } = useDiaryStore().getState();
+  const diary = useDiary();
   const { today } = usePresent();
   const { share, preparing } = useShare();
 
@@ -42,7 +42,7 @@ export function SaveBackupRow() {
 
 export function RestoreRow() {
   const { pickFile } = useServices();
-  const { diary } = useDiaryStore().getState();
+  const diary = useDiary();
   const [isChecking, setIsChecking] = useState(false);
 
   async function checkFile() {

@@ -50,6 +50,11 @@ export function ChartCard({ report, unit }: { report: RangeReport; unit: VolumeU
           </View>
         </Touchable>
       </Wrap>
+      {report.entries.length === 0 && (
+        <Text variant="strong" centered>
+          {t("chart.empty")}
+        </Text>
+      )}
       <View
         accessible
         role="img"
@@ -57,11 +62,6 @@ export function ChartCard({ report, unit }: { report: RangeReport; unit: VolumeU
       >
         <HourlyChart report={report} unit={unit} showsIntake={showsIntake} />
       </View>
-      {report.entries.length === 0 && (
-        <Text color="textSoft" centered>
-          {t("chart.empty")}
-        </Text>
-      )}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 
-import { ExportButton } from "../history/ExportButton";
 import { t } from "../i18n/t";
 import { useDiaryRead, useSettings } from "../services/useDiaryRead";
+import { ExportButton } from "../ui/ExportButton";
 import { Screen, ScreenBody } from "../ui/Screen";
 
 import { ChartCard } from "./ChartCard";

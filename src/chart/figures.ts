@@ -26,7 +26,7 @@ function frequency(stats: Stats): FigureGroup {
     voids: t("counts.voids", { count: stats.voids }),
     days: t("counts.days", { count: stats.daysCovered }),
   };
-  const hasGaps = stats.days.length > 0 && stats.days.length < stats.daysCovered;
+  const hasGaps = stats.days.length < stats.daysCovered;
 
   return {
     figures: [
@@ -87,12 +87,12 @@ function balance(stats: Stats, unit: VolumeUnit): FigureGroup {
 }
 
 function symptoms(stats: Stats): FigureGroup {
-  const counts = ["leaks", "padChanges", "strongUrges"] as const;
   return {
-    figures: counts.map((count) => ({
-      title: t(`stats.${count}`),
-      value: formatNumber(stats[count]),
-    })),
+    figures: [
+      { title: t("stats.leaks"), value: formatNumber(stats.leaks) },
+      { title: t("stats.padChanges"), value: formatNumber(stats.padChanges) },
+      { title: t("stats.strongUrges"), value: formatNumber(stats.strongUrges) },
+    ],
   };
 }
 

@@ -22,14 +22,13 @@ export function totalsOf(entries: readonly Entry[], night: NightWindow): Totals 
   const voids = entries.filter((entry) => entry.kind === "void");
   const drinks = entries.filter((entry) => entry.kind === "intake");
   const voidsAndLeaks = entries.filter((entry) => entry.kind !== "intake");
-  const nightVoids = voids.filter((entry) => isAtNight(entry, night));
   const voidedMl = measuredVolumes(voids);
   const intakeMl = measuredVolumes(drinks);
 
   return {
     voids: voids.length,
-    dayVoids: voids.length - nightVoids.length,
-    nightVoids: nightVoids.length,
+    dayVoids: voids.filter((entry) => !isAtNight(entry, night)).length,
+    nightVoids: voids.filter((entry) => isAtNight(entry, night)).length,
     measuredVoids: voidedMl.length,
     totalMeasuredVoidMl: sum(voidedMl),
     maxVoidMl: voidedMl.length > 0 ? voidedMl.reduce((a, b) => Math.max(a, b)) : null,

@@ -19,7 +19,10 @@ export function AmountDisplay({ store }: { store: AmountStore }) {
   const broken = brokenLimit(shown);
 
   // A screen reader's focus is on the key, so it would not notice the display change.
-  useEffect(() => store.subscribe((changed) => announce(describe(changed))), [store]);
+  useEffect(
+    () => store.subscribe((changed) => announce(describe(changed), { interrupt: true })),
+    [store],
+  );
 
   return (
     <View>
@@ -34,7 +37,7 @@ export function AmountDisplay({ store }: { store: AmountStore }) {
       {/* The message has a line of its own even when absent, so the keys never shift. */}
       {broken ? (
         <ErrorText
-          message={t(`amount.${broken}`, {
+          message={t(`amount.limits.${broken}`, {
             volume: withUnit(fromMl(limitsMl[broken], unit), shown),
           })}
         />

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { DRINK_TYPES, type IntakeEntry } from "../diary/entry";
 import { t } from "../i18n/t";
 import { Icon } from "../ui/Icon";
+import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
@@ -16,6 +17,7 @@ type Props = { entry: IntakeEntry; onChange: (entry: IntakeEntry) => void };
 export function DrinkTypeGrid({ entry, onChange }: Props) {
   const colors = useColors();
   const surface = useCardSurface();
+  const minWidth = useIsTextLarge() ? "47%" : "30%";
 
   return (
     <Wrap role="radiogroup" aria-label={t("entry.type")}>
@@ -29,7 +31,12 @@ export function DrinkTypeGrid({ entry, onChange }: Props) {
             label={name}
             aria-checked={isChosen}
             onPress={() => onChange({ ...entry, type })}
-            style={[styles.tile, surface, isChosen && { backgroundColor: colors.sage }]}
+            style={[
+              styles.tile,
+              { minWidth },
+              surface,
+              isChosen && { backgroundColor: colors.sage },
+            ]}
           >
             <Icon glyph={DRINK_ICONS[type]} color={isChosen ? "onAccent" : "sage"} />
             <Text variant="label" color={isChosen ? "onAccent" : "text"}>
@@ -45,7 +52,6 @@ export function DrinkTypeGrid({ entry, onChange }: Props) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: "30%",
     alignItems: "center",
     padding: space.sm,
     borderRadius: radius.md,

@@ -1,6 +1,6 @@
 import { memo } from "react";
 
-import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits } from "../diary/limits";
+import { MAX_NOTE_LENGTH, noteFits } from "../diary/limits";
 import { t } from "../i18n/t";
 import { ErrorText } from "../ui/ErrorText";
 import { TextField } from "../ui/TextField";
@@ -15,7 +15,7 @@ import { WhenFields } from "./WhenFields";
 type Props = {
   draft: Draft;
   amountStore: AmountStore;
-  isInFuture: boolean;
+  timeError: string | null;
   onChange: (edit: (draft: Draft) => Draft) => void;
 };
 
@@ -23,7 +23,7 @@ type Props = {
 export const EntryFields = memo(function EntryFields({
   draft,
   amountStore,
-  isInFuture,
+  timeError,
   onChange,
 }: Props) {
   const { entry } = draft;
@@ -37,7 +37,7 @@ export const EntryFields = memo(function EntryFields({
       {entry.kind !== "intake" && <SymptomFields entry={entry} onChange={changeEntry} />}
 
       <WhenFields time={draft.time} onChange={(time) => change({ time })} />
-      {isInFuture && <ErrorText message={t("entry.future", { minutes: MAX_FUTURE_MIN })} />}
+      {timeError && <ErrorText message={timeError} />}
 
       <TextField
         label={t("entry.note")}

@@ -7,7 +7,6 @@ import type { VolumeUnit } from "../diary/units";
 import { t } from "../i18n/t";
 import { usePresent } from "../services/Present";
 import { IconWell } from "../ui/Icon";
-import { openSheet } from "../ui/sheets";
 import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
@@ -16,16 +15,20 @@ import { Wrap } from "../ui/Wrap";
 
 import { DRINK_ICONS, KIND_HUES, KIND_ICONS } from "./appearance";
 import { describeEntry } from "./describeEntry";
-import { EntrySheet } from "./EntrySheet";
 import { useDeleteEntry } from "./useDeleteEntry";
 
 /** Longer than the usual 500, so that a slow tap is still a tap. */
 const LONG_PRESS_MS = 700;
 
-type Props = { entry: Entry; unit: VolumeUnit; onLongPress?: () => void };
+type Props = {
+  entry: Entry;
+  unit: VolumeUnit;
+  onPress: (entry: Entry) => void;
+  onLongPress?: () => void;
+};
 
-/** One line of the timeline. A tap opens the entry's sheet. */
-export const EntryRow = memo(function EntryRow({ entry, unit, onLongPress }: Props) {
+/** One line of the timeline. */
+export const EntryRow = memo(function EntryRow({ entry, unit, onPress, onLongPress }: Props) {
   const colors = useColors();
   const surface = useCardSurface();
   const present = usePresent();
@@ -36,7 +39,7 @@ export const EntryRow = memo(function EntryRow({ entry, unit, onLongPress }: Pro
   return (
     <Touchable
       label={sentence}
-      onPress={() => openSheet(<EntrySheet entry={entry} />)}
+      onPress={() => onPress(entry)}
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_MS}
       accessibilityActions={[{ name: "delete", label: t("actions.delete") }]}
@@ -92,7 +95,10 @@ export const EntryRow = memo(function EntryRow({ entry, unit, onLongPress }: Pro
 }, showsTheSame);
 
 /** Each read makes new entries, so a row compares their fields to know that it need not redraw. */
-export function showsTheSame({ entry: a, ...restOfA }: Props, { entry: b, ...restOfB }: Props) {
+export function showsTheSame(
+  { entry: a, ...restOfA }: { entry: Entry },
+  { entry: b, ...restOfB }: { entry: Entry },
+) {
   return shallow(a, b) && shallow(restOfA, restOfB);
 }
 

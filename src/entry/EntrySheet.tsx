@@ -6,12 +6,13 @@ import { noteFits, VOLUME_ML } from "../diary/limits";
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useToast } from "../services/useToast";
 import { announce } from "../ui/announce";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 import { useSheet } from "../ui/sheets";
 
-import { draftOf, finishDraft, isMovedIntoFuture } from "./draft";
+import { draftOf, finishDraft, timeError } from "./draft";
 import { EntryFields } from "./EntryFields";
 import { useAmount } from "./useAmount";
 import { useDeleteEntry } from "./useDeleteEntry";
@@ -26,16 +27,20 @@ type Props = {
 export function EntrySheet({ entry, isNew }: Props) {
   const { clock } = useServices();
   const write = useDiaryWrite();
+  const toast = useToast();
   const deleteEntry = useDeleteEntry();
   const { close, whileOpen } = useSheet();
   const amount = useAmount(entry.kind === "leak" ? null : entry.volumeMl, VOLUME_ML);
   const [draft, setDraft] = useState(() => draftOf(entry));
 
-  const isInFuture = isMovedIntoFuture(draft, clock);
-  const isInvalid = amount.isOutOfLimits || isInFuture || !noteFits(draft.note);
+  const isInvalid = amount.isOutOfLimits || !noteFits(draft.note);
   const isBlankDrink = entry.kind === "intake" && amount.isBlank;
 
   function save() {
+    // Checked now and not by disabling Save, since a time that was too far ahead may have come.
+    const error = timeError(draft, clock);
+    if (error) return toast.showError(error);
+
     write((diary) => diary.saveEntry(finishDraft(draft, amount.readMl(), clock)), {
       onSaved() {
         close();
@@ -63,7 +68,7 @@ export function EntrySheet({ entry, isNew }: Props) {
       <EntryFields
         draft={draft}
         amountStore={amount.store}
-        isInFuture={isInFuture}
+        timeError={timeError(draft, clock)}
         onChange={setDraft}
       />
       {!isNew && (

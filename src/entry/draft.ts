@@ -1,6 +1,8 @@
 import type { Entry } from "../diary/entry";
+import { MAX_FUTURE_MIN } from "../diary/limits";
 import { type LocalTime, localTimeOf } from "../diary/localTime";
 import { isTooFarAhead, retime } from "../diary/retime";
+import { t } from "../i18n/t";
 import type { Clock } from "../services/services";
 
 /** An entry under edit. Its time and note stay as the user gave them until Save. */
@@ -11,9 +13,10 @@ export function draftOf(entry: Entry): Draft {
 }
 
 /** The limit is on a time that the user sets, not on one that the entry already had. */
-export function isMovedIntoFuture({ entry, time }: Draft, clock: Clock): boolean {
+export function timeError({ entry, time }: Draft, clock: Clock): string | null {
   const { occurredAt } = retime(entry, time, clock.zone);
-  return occurredAt !== entry.occurredAt && isTooFarAhead(occurredAt, clock.now());
+  const isRefused = occurredAt !== entry.occurredAt && isTooFarAhead(occurredAt, clock.now());
+  return isRefused ? t("entry.future", { minutes: MAX_FUTURE_MIN }) : null;
 }
 
 export function finishDraft(

@@ -1,3 +1,4 @@
+import { type FigureGroup, figuresOf } from "../chart/figures";
 import type { RangeReport } from "../chart/readRange";
 import type { DiaryDay } from "../diary/days";
 import { type Entry, URGENCIES } from "../diary/entry";
@@ -16,7 +17,7 @@ import { t } from "../i18n/t";
 
 const MAX_DAY_ROWS = 7;
 
-/** What the summary says around its figures and chart, in the image and in the PDF alike. */
+/** What the summary says around its chart, in the image and in the PDF alike. */
 export function summaryText({ range, night, stats }: RangeReport, clockStyle: ClockStyle) {
   const first = stats.days[0]?.entries[0];
   const last = stats.days.at(-1)?.entries.at(-1);
@@ -28,7 +29,6 @@ export function summaryText({ range, night, stats }: RangeReport, clockStyle: Cl
     first && last
       ? t("summary.firstAndLast", { first: when(first), last: when(last) })
       : t("chart.empty");
-  const levels = URGENCIES.map((level) => `${level} ${t(`entry.urgencies.${level}`)}`);
   const fitsDayRows = stats.daysCovered <= MAX_DAY_ROWS;
 
   return {
@@ -41,9 +41,21 @@ export function summaryText({ range, night, stats }: RangeReport, clockStyle: Cl
     night: t("summary.night", { night: formatNight(night, clockStyle) }),
     dayTable: fitsDayRows ? dayTable(stats) : null,
     fewestAndMost: fitsDayRows ? null : fewestAndMost(stats.days),
-    urgencyKey: t("summary.urgencyKey", { levels: levels.join(", ") }),
+    figureGroups: stats.days.length > 0 ? figureGroups(stats) : [],
     disclaimer: t("summary.disclaimer"),
   };
+}
+
+/** Chart's figures, with the words for each urgency, which a clinician has not seen in the app. */
+function figureGroups(stats: Stats): FigureGroup[] {
+  const { frequency, voidSizes, balance, symptoms } = figuresOf(stats, "ml");
+  const levels = URGENCIES.map((level) => `${level} ${t(`entry.urgencies.${level}`)}`).join(", ");
+  return [
+    frequency,
+    voidSizes,
+    balance,
+    { ...symptoms, notes: [t("summary.urgencyKey", { levels })] },
+  ];
 }
 
 export type DayTable = { header: string[]; rows: string[][]; key: string };

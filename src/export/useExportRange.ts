@@ -17,7 +17,11 @@ export function useExportRange() {
   const span = useDiarySpan();
   const write = useDiaryWrite();
   const [choice, setChoice] = useState<RangeChoice>(lastExportRangeDays);
-  const [custom, setCustom] = useState(useChartRange().range);
+  const chart = useChartRange();
+  const [custom, setCustom] = useState({
+    ...chart.range,
+    last: Math.min(chart.range.last, chart.lastDay),
+  });
 
   function rangeOfChoice(): DayRange {
     if (choice === "custom") return custom;

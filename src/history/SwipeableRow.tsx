@@ -7,6 +7,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import type { Entry } from "../diary/entry";
 import type { VolumeUnit } from "../diary/units";
+import { editEntry } from "../entry/editEntry";
 import { EntryRow, showsTheSame } from "../entry/EntryRow";
 import { useDeleteEntry } from "../entry/useDeleteEntry";
 import { Icon } from "../ui/Icon";
@@ -25,16 +26,25 @@ export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
   const remove = () => deleteEntry(entry);
   const swiped = useSharedValue(0);
 
-  // The list hands a deleted entry's row to the next entry, which must not arrive half swiped.
-  useLayoutEffect(() => swiped.set(0), [entry.id, swiped]);
+  // The list hands a deleted entry's row to another entry, even while a finger is on it. That entry
+  // must neither arrive half swiped nor be deleted by a swipe that began on the first.
+  const { id } = entry;
+  const touchedId = useSharedValue(id);
+  useLayoutEffect(() => swiped.set(0), [id, swiped]);
+
+  function editUnlessSwiped() {
+    if (swiped.get() === 0) editEntry(entry);
+  }
 
   const swipe = Gesture.Pan()
-    .withTestId(`swipe-${entry.id}`)
+    .withTestId(`swipe-${id}`)
     .activeOffsetX(-16)
     .failOffsetY([-12, 12])
+    .onBegin(() => touchedId.set(id))
     .onUpdate(({ translationX }) => swiped.set(Math.max(0, -translationX)))
     .onEnd(({ translationX }, completed) => {
-      if (completed && -translationX >= DELETE_DISTANCE) scheduleOnRN(remove);
+      const isFarEnough = -translationX >= DELETE_DISTANCE;
+      if (completed && isFarEnough && touchedId.get() === id) scheduleOnRN(remove);
       swiped.set(withTiming(0));
     });
 
@@ -50,7 +60,7 @@ export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
       </Animated.View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={rowStyle}>
-          <EntryRow entry={entry} unit={unit} onLongPress={remove} />
+          <EntryRow entry={entry} unit={unit} onPress={editUnlessSwiped} onLongPress={remove} />
         </Animated.View>
       </GestureDetector>
     </View>

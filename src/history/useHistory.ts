@@ -1,35 +1,44 @@
 import { useCallback, useState } from "react";
 
-import type { DiaryRepository } from "../db/repository";
 import type { LocalDay } from "../diary/localTime";
+import { formatDay } from "../i18n/dates";
+import { t } from "../i18n/t";
+import { useDiary } from "../services/OpenDiary";
 import { useDiaryRead } from "../services/useDiaryRead";
+import { useToast } from "../services/useToast";
 
 import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
 import { readHistory } from "./readHistory";
 
 /** History's list and the ways to move through it. */
 export function useHistory() {
+  const diary = useDiary();
+  const toast = useToast();
   const [loaded, setLoaded] = useState(latestPage);
   // Counts the jumps, after each of which the list starts again from its top.
   const [jumps, setJumps] = useState(0);
+  const list = useDiaryRead(useCallback((current) => readHistory(current, loaded), [loaded]));
 
-  const read = useCallback(
-    (diary: DiaryRepository) => {
-      function jump(page: Loaded) {
-        setLoaded(page);
-        setJumps((count) => count + 1);
-      }
-      return {
-        ...readHistory(diary, loaded),
-        loadEarlier: () => setLoaded(withEarlierPage(diary, loaded)),
-        loadLater: () => setLoaded(withLaterPage(diary, loaded)),
-        hasEntriesOn: (day: LocalDay) => diary.dayReached(day, "earlier", 1) === day,
-        jumpTo: (day: LocalDay) => jump(pageAt(diary, day)),
-        jumpToLatest: () => jump(latestPage),
-      };
-    },
-    [loaded],
-  );
+  function jump(page: Loaded) {
+    setLoaded(page);
+    setJumps(jumps + 1);
+  }
 
-  return { ...useDiaryRead(read), jumps };
+  function jumpTo(day: LocalDay) {
+    jump(pageAt(diary, day));
+    if (diary.dayReached(day, "earlier", 1) !== day) {
+      toast.show(t("history.nothingOn", { date: formatDay(day, "dayMonthYear") }));
+    }
+  }
+
+  return {
+    ...list,
+    jumps,
+    jumpTo,
+    jumpToLatest: () => jump(latestPage),
+    loadEarlier: () => setLoaded(withEarlierPage(diary, loaded)),
+    loadLater: () => setLoaded(withLaterPage(diary, loaded)),
+  };
 }
+
+export type History = ReturnType<typeof useHistory>;

@@ -4,7 +4,7 @@ import { formatNumber } from "./numbers";
 import { t } from "./t";
 
 export function unitName(unit: VolumeUnit): string {
-  return t(`units.${unit}`);
+  return t(`units.names.${unit}`);
 }
 
 /** The number alone: 1,700 or 57.5 */

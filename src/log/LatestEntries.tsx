@@ -6,6 +6,7 @@ import type { Entry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
 import type { VolumeUnit } from "../diary/units";
 import { KIND_ICONS } from "../entry/appearance";
+import { editEntry } from "../entry/editEntry";
 import { EntryRow } from "../entry/EntryRow";
 import { formatRelativeDay } from "../i18n/dates";
 import { t } from "../i18n/t";
@@ -32,7 +33,7 @@ export function LatestEntries({ entries, today, unit }: Props) {
                   {formatRelativeDay(day, today, "weekdayShort")}
                 </Text>
               )}
-              <EntryRow entry={entry} unit={unit} />
+              <EntryRow entry={entry} unit={unit} onPress={editEntry} />
             </Fragment>
           );
         })}

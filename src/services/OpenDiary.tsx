@@ -31,6 +31,11 @@ export function useDiaryStore(): DiaryStore {
   return store;
 }
 
+/** For a read in an event handler. What a screen shows comes from `useDiaryRead`. */
+export function useDiary(): DiaryRepository {
+  return useDiaryStore().getState().diary;
+}
+
 function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown } {
   try {
     const diary = services.openDiary();

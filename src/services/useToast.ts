@@ -7,8 +7,8 @@ export function useToast() {
   const { clock } = useServices();
 
   return {
-    show(message: string, actions?: ToastContent["actions"]): void {
-      showToast({ message, actions }, clock.now());
+    show(message: string, actions?: ToastContent["actions"], about?: string): void {
+      showToast({ message, actions, about }, clock.now());
     },
 
     showError(message: string, retry?: () => void): void {

@@ -22,7 +22,7 @@ export function NightSheet({ night }: { night: NightWindow }) {
 
   return (
     <Sheet
-      title={t("chart.night")}
+      title={t("settings.night")}
       confirm={{ label: t("actions.save"), disabled: !isValid, onPress: save }}
     >
       <Text color="textSoft" centered>

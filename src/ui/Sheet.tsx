@@ -3,17 +3,18 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native"
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useAnnouncement } from "./announce";
 import { Button, type ButtonProps } from "./Button";
 import { useIsTextLarge } from "./LargeText";
 import { SheetBody } from "./SheetBody";
-import { SheetHeader, SheetTitle } from "./SheetHeader";
+import { SheetHeader } from "./SheetHeader";
 import { useSheet } from "./sheets";
+import { SheetTitle } from "./SheetTitle";
 import { useColors } from "./theme";
 import { ToastStack } from "./ToastStack";
 import { radius, space } from "./tokens";
 import { useAndroidBack } from "./useAndroidBack";
 import { useSheetMotion } from "./useSheetMotion";
+import { useSteadyPress } from "./useSteadyPress";
 
 type Props = {
   title: string;
@@ -37,8 +38,8 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
   const cancel = isBusy ? undefined : close;
   const { drag, panelStyle, scrimStyle } = useSheetMotion(isOpen, cancel);
 
+  const pressBackdrop = useSteadyPress(cancel);
   useAndroidBack(isOnTop, () => cancel?.());
-  useAnnouncement(title);
 
   return (
     <>
@@ -49,7 +50,7 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
           testID="backdrop"
           aria-hidden
           tabIndex={-1}
-          onPress={cancel}
+          onPress={pressBackdrop}
           style={styles.fill}
         />
       </Animated.View>
@@ -65,11 +66,7 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
           style={[
             styles.panel,
             tall && styles.fill,
-            {
-              backgroundColor: colors.page,
-              borderColor: colors.track,
-              paddingBottom: insets.bottom,
-            },
+            { backgroundColor: colors.page, borderColor: colors.track },
             panelStyle,
           ]}
         >
@@ -80,17 +77,18 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
             onCancel={cancel}
           />
           <View style={styles.body}>
-            <SheetBody>
+            <SheetBody bottomInset={alternative ? 0 : insets.bottom}>
               {isTextLarge && <SheetTitle title={title} />}
               {children}
             </SheetBody>
-            {isOnTop && <ToastStack style={styles.toasts} />}
+            {/* An Undo here would lie over the sheet's first controls, and be hit by mistake. */}
+            {isOnTop && <ToastStack errorsOnly style={styles.toasts} />}
           </View>
           {alternative && (
             <Button
               {...alternative}
               onPress={whileOpen(alternative.onPress)}
-              style={styles.alternative}
+              style={[styles.alternative, { marginBottom: space.sm + insets.bottom }]}
             />
           )}
         </Animated.View>
@@ -110,5 +108,5 @@ const styles = StyleSheet.create({
   },
   body: { flexGrow: 1, flexShrink: 1 },
   toasts: { top: 0 },
-  alternative: { marginHorizontal: space.lg, marginVertical: space.sm },
+  alternative: { marginHorizontal: space.lg, marginTop: space.sm },
 });

@@ -3,8 +3,10 @@ import { Keyboard, ScrollView, StyleSheet } from "react-native";
 
 import { space } from "./tokens";
 
+type Props = { bottomInset: number; children: ReactNode };
+
 /** A sheet's text field comes last, so holding the end in view keeps it above the keyboard. */
-export function SheetBody({ children }: { children: ReactNode }) {
+export function SheetBody({ bottomInset, children }: Props) {
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -22,9 +24,11 @@ export function SheetBody({ children }: { children: ReactNode }) {
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      // Scrolling away puts the keyboard down, so that nothing pulls the user back to the end.
+      onScrollBeginDrag={Keyboard.dismiss}
       onLayout={followKeyboard}
       onContentSizeChange={followKeyboard}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: space.lg + bottomInset }]}
     >
       {children}
     </ScrollView>
@@ -32,5 +36,5 @@ export function SheetBody({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
+  content: { paddingHorizontal: space.lg, gap: space.sm },
 });

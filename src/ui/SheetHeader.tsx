@@ -4,7 +4,7 @@ import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { t } from "../i18n/t";
 
 import { Button, type ButtonProps } from "./Button";
-import { Text } from "./Text";
+import { SheetTitle } from "./SheetTitle";
 import { TextButton } from "./TextButton";
 import { useColors } from "./theme";
 import { radius, space } from "./tokens";
@@ -31,14 +31,6 @@ export function SheetHeader({ title, confirm, drag, onCancel }: Props) {
         </View>
       </View>
     </GestureDetector>
-  );
-}
-
-export function SheetTitle({ title }: { title: string }) {
-  return (
-    <Text role="heading" variant="heading" centered>
-      {title}
-    </Text>
   );
 }
 

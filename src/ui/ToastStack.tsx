@@ -12,9 +12,11 @@ import { Wrap } from "./Wrap";
 
 const RISE = FadeInDown.duration(durationMs.slide);
 
+type Props = { errorsOnly?: boolean; style: StyleProp<ViewStyle> };
+
 /** Floats over its parent, at the `top` or `bottom` that `style` gives. */
-export function ToastStack({ style }: { style: StyleProp<ViewStyle> }) {
-  const toasts = useToasts((state) => state.toasts);
+export function ToastStack({ errorsOnly, style }: Props) {
+  const toasts = useToasts((state) => state.toasts).filter(({ isError }) => isError || !errorsOnly);
 
   return (
     <View style={[styles.stack, style]}>

@@ -8,8 +8,10 @@ import {
 } from "react-native";
 
 import { size } from "./tokens";
+import { useSteadyPress } from "./useSteadyPress";
 
-type Props = Omit<PressableProps, "style" | "children"> & {
+type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
+  onPress: (() => void) | undefined;
   /** What a screen reader calls it. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -28,12 +30,14 @@ export function Touchable({
   style,
   ...rest
 }: Props) {
+  const press = useSteadyPress(onPress);
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

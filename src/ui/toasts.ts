@@ -6,6 +6,8 @@ import { durationMs } from "./tokens";
 export type ToastContent = {
   message: string;
   isError?: boolean;
+  /** The id of the thing that its actions act on. */
+  about?: string;
   /** Pressing one dismisses the toast. */
   actions?: { label: string; run?: () => void }[];
 };
@@ -42,6 +44,10 @@ export function dismissExpiredToasts(now: number): void {
 /** For a message that is no longer true. A toast that offers an action is left alone. */
 export function withdrawToast(message: string): void {
   dismissToasts((toast) => !toast.actions && toast.message === message);
+}
+
+export function dismissToastsAbout(id: string): void {
+  dismissToasts(({ about }) => about === id);
 }
 
 export function dismissAllToasts(): void {

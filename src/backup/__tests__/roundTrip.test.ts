@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import * as fc from "fast-check";
 
 import { anyContents } from "../../../test/arbitraries";
-import { ALL_TIME } from "../../../test/entries";
+import { ALL_TIME, times } from "../../../test/entries";
 import { aFile } from "../../../test/fakeServices";
 import { fixtureDiary } from "../../../test/fixtures/fixtureDiary";
 import { openSqlDiary } from "../../../test/sqlite";
@@ -27,6 +27,17 @@ test("backup, Delete all and restore give back any diary, field for field", asyn
       expect(diary.settings()).toMatchObject(contents.settings);
     }),
   );
+});
+
+test("200,000 entries restore", async () => {
+  const backup = JSON.parse(version1);
+  const voids = times(200_000, (index) => ({ ...backup.voids[0], id: String(index) }));
+  const file = aFile(JSON.stringify({ ...backup, voids, intakes: [], leaks: [] }));
+  const { diary } = await openSqlDiary();
+
+  diary.restore(await readBackup(file));
+
+  expect(diary.countEntries()).toBe(200_000);
 });
 
 describe("a backup of version 1", () => {

@@ -26,10 +26,10 @@ test.each([-240, -300])("an edit within the repeated hour stays at offset %i", (
   expect(moved).toEqual(at("2025-11-02 01:45", offset));
 });
 
-test("picking the same minute again keeps the seconds", () => {
+test.each(["01:00:00", "01:00:59"])("a time of %s leaves 01:00:42 as it is", (time) => {
   const moment = at("2025-06-02 01:00:42", -240);
 
-  expect(retime(moment, localTime("2025-06-02 01:00"), NEW_YORK)).toEqual(moment);
+  expect(retime(moment, localTime(`2025-06-02 ${time}`), NEW_YORK)).toEqual(moment);
 });
 
 test("five minutes ahead passes, and a millisecond more does not", () => {

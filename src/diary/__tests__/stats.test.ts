@@ -19,6 +19,12 @@ test("the mean of 250 and 251 is 251", () => {
   expect(stats.avgVoidMl).toBe(251);
 });
 
+test("501 mL over two days is 251 a day", () => {
+  const entries = [aDrink({ ...at("2027-01-06 09:00"), volumeMl: 501 }), aVoid()];
+
+  expect(summarize(entries, defaultNight).intakePerDayMl).toBe(251);
+});
+
 test("an empty range covers one day, so that nothing is divided by zero", () => {
   expect(summarize([], defaultNight)).toMatchObject({ daysCovered: 1, voidsPerDay: 0 });
 });

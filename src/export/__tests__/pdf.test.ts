@@ -37,7 +37,7 @@ test("a day has the columns of a clinic's form", () => {
 
 test.each([
   [
-    "09:00| | 160 mL| couldn't wait| Moderate| Changed| Bus|",
+    "09:00| | 160 mL| Couldn't wait| Moderate| Changed| Bus|",
     aVoid({ volumeMl: 160, urgency: 4, leak: "moderate", padChanged: true, note: "Bus" }),
   ],
   ["03:05, night| | not measured| | | | |", aVoid(at("2027-01-07 03:05"))],

@@ -1,7 +1,6 @@
-import type { Ref } from "react";
+import { Fragment, type Ref } from "react";
 import { PixelRatio, View } from "react-native";
 
-import { figuresOf } from "../../chart/figures";
 import { HourlyChart } from "../../chart/HourlyChart";
 import type { RangeReport } from "../../chart/readRange";
 import { seriesNames } from "../../chart/seriesNames";
@@ -28,7 +27,6 @@ type Props = { ref: Ref<View>; report: RangeReport; onDrawn: () => void };
  */
 export function SummaryPage({ ref, report, onDrawn }: Props) {
   const text = summaryText(report, usePresent().clockStyle);
-  const figures = figuresOf(report.stats, "ml");
   const series = seriesNames(report.range);
   const density = PixelRatio.get();
   const zoom = PIXELS_PER_STEP / density;
@@ -37,7 +35,8 @@ export function SummaryPage({ ref, report, onDrawn }: Props) {
     height: IMAGE_PIXELS.height / density,
     padding: space.lg * zoom,
     backgroundColor: palettes.paper.page,
-    justifyContent: "space-between",
+    gap: space.xs * zoom,
+    justifyContent: report.entries.length > 0 ? "space-between" : "flex-start",
   } as const;
 
   return (
@@ -51,11 +50,12 @@ export function SummaryPage({ ref, report, onDrawn }: Props) {
             <Text variant="pageBody">{text.night}</Text>
           </View>
           <Rule zoom={zoom} />
-          <FigureRow group={figures.frequency} />
-          <FigureRow group={figures.voidSizes} />
-          <FigureRow group={figures.balance} />
-          <FigureRow group={{ ...figures.symptoms, notes: [text.urgencyKey] }} />
-          <Rule zoom={zoom} />
+          {text.figureGroups.map((group, index) => (
+            <Fragment key={index}>
+              <FigureRow group={group} />
+              <Rule zoom={zoom} />
+            </Fragment>
+          ))}
           <View>
             <Wrap spread>
               <Text variant="pageLabel">{series.bars}</Text>

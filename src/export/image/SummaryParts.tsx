@@ -6,7 +6,7 @@ import { palettes } from "../../ui/tokens";
 import type { DayTable } from "../summaryText";
 
 /** Date, daytime, night, voided, intake, leaks. */
-const COLUMN_SHARES = [44, 49, 37, 95, 95, 38];
+const COLUMN_SHARES = [48, 52, 37, 95, 93, 35];
 
 export function Rule({ zoom }: { zoom: number }) {
   return <View style={[styles.rule, { height: zoom }]} />;
@@ -46,7 +46,7 @@ export function DayRows({ table, zoom }: { table: DayTable; zoom: number }) {
             <Text
               key={column}
               variant={row === 0 ? "pageLabel" : "pageBody"}
-              style={{ flex: COLUMN_SHARES[column], textAlign: column === 0 ? "left" : "right" }}
+              style={{ flex: COLUMN_SHARES[column] }}
             >
               {cell}
             </Text>

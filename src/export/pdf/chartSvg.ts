@@ -45,7 +45,7 @@ export function chartSvg({ stats, night }: RangeReport, clockStyle: ClockStyle):
   );
   const axisNames = [
     label(t("chart.voidsAxis"), LEFT - 6, TOP - 12, "end"),
-    label(t("units.ml"), RIGHT + 6, TOP - 12, "start"),
+    label(t("units.names.ml"), RIGHT + 6, TOP - 12, "start"),
     label(t("pdf.hourAxis"), xAt(12), BOTTOM + 32, "middle"),
   ];
 

@@ -14,10 +14,10 @@ const COLUMNS = [
   { title: "pdf.time", percent: 15 },
   { title: "pdf.drink", percent: 19 },
   { title: "pdf.voided", percent: 13 },
-  { title: "entry.urgency", percent: 12 },
+  { title: "entry.urgency", percent: 14 },
   { title: "entry.leak", percent: 10 },
   { title: "pdf.pad", percent: 9 },
-  { title: "pdf.note", percent: 22 },
+  { title: "pdf.note", percent: 20 },
 ] as const;
 
 /** One day as a clinic's paper form lays it out, with its totals at the foot. */
@@ -58,7 +58,7 @@ function factsOf(entry: Entry): (string | null)[] {
   return [
     null,
     entry.kind === "void" ? amountOf(entry) : null,
-    entry.urgency === null ? null : t(`entry.urgencies.${entry.urgency}`),
+    entry.urgency === null ? null : t(`entry.urgencyBadges.${entry.urgency}`),
     entry.leak === "none" ? null : t(`entry.leaks.${entry.leak}`),
     entry.padChanged ? t("pdf.changed") : null,
   ];

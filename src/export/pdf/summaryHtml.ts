@@ -1,4 +1,4 @@
-import { type FigureGroup, figuresOf, valueWithUnit } from "../../chart/figures";
+import { type FigureGroup, valueWithUnit } from "../../chart/figures";
 import type { RangeReport } from "../../chart/readRange";
 import { seriesNames } from "../../chart/seriesNames";
 import type { ClockStyle } from "../../i18n/dates";
@@ -21,8 +21,7 @@ export function summaryHtml(report: RangeReport, clockStyle: ClockStyle): Html {
       <p class="blank">${t("pdf.name")}</p>
       <p class="blank">${t("pdf.birthDate")}</p>
     </div>
-    ${Object.values(figuresOf(report.stats, "ml")).map(groupHtml)}
-    <p>${text.urgencyKey}</p>
+    ${text.figureGroups.map(groupHtml)}
     <p class="row band"><b>${series.bars}</b><b>${series.line}</b></p>
     ${chartSvg(report, clockStyle)} ${text.dayTable && dayTableHtml(text.dayTable)}
     <p><b>${text.fewestAndMost}</b></p>

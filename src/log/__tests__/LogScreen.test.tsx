@@ -73,6 +73,22 @@ test("Add details takes its toast away, with the Undo", async () => {
   expect(screen.queryByText("Undo")).toBeNull();
 });
 
+test("a void's toast goes when its row is opened, so it cannot bring back the unedited void", async () => {
+  await renderApp();
+
+  await tap("Void", /, Void/, "Add 200 mL", "Save");
+
+  expect(screen.queryByText("Add details")).toBeNull();
+});
+
+test("a void's Undo does not lie over the drink's sheet", async () => {
+  await renderApp();
+
+  await tap("Void", "Drink");
+
+  expect(screen.queryByText("Undo")).toBeNull();
+});
+
 test("Drink tapped twice opens one sheet", async () => {
   await renderApp();
 

@@ -160,12 +160,15 @@ describe("picking a file", () => {
     return copy;
   }
 
-  test("offers files of any type", async () => {
+  test("offers any type, and asks for a copy only where the system makes none", async () => {
     choose("");
 
     await phone.pickFile();
 
-    expect(getDocumentAsync).toHaveBeenCalledWith({ type: "*/*", copyToCacheDirectory: true });
+    expect(getDocumentAsync).toHaveBeenCalledWith({
+      type: "*/*",
+      copyToCacheDirectory: Platform.select({ ios: false, android: true }),
+    });
   });
 
   test("gives the size and the bytes", async () => {

@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import Share from "lucide-react-native/icons/share";
 
 import { t } from "../i18n/t";
-import { Button } from "../ui/Button";
+
+import { Button } from "./Button";
 
 export function ExportButton() {
   return (

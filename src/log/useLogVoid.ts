@@ -1,13 +1,12 @@
 import { useRef } from "react";
 
 import { type Entry, newEntry } from "../diary/entry";
-import { EntrySheet } from "../entry/EntrySheet";
+import { editEntry } from "../entry/editEntry";
 import { t } from "../i18n/t";
 import { presentMoment } from "../services/Present";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../services/useDiaryWrite";
 import { useToast } from "../services/useToast";
-import { openSheet } from "../ui/sheets";
 
 /** A second tap this soon is a tremor or a double tap, not a second trip. */
 const SAME_TAP_MS = 1000;
@@ -25,10 +24,11 @@ export function useLogVoid() {
 
   function confirm(entry: Entry) {
     hapticTap();
-    toast.show(t("log.voidLogged"), [
+    const actions = [
       { label: t("actions.undo"), run: () => undo(entry) },
-      { label: t("log.addDetails"), run: () => openSheet(<EntrySheet entry={entry} />) },
-    ]);
+      { label: t("log.addDetails"), run: () => editEntry(entry) },
+    ];
+    toast.show(t("log.voidLogged"), actions, entry.id);
   }
 
   return function logVoid(): void {

@@ -1,0 +1,35 @@
+import { useEffect, useRef } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+
+import { announce } from "./announce";
+import { useSheet } from "./sheets";
+import { Text } from "./Text";
+import { durationMs } from "./tokens";
+
+/** Names a sheet, and tells a screen reader once the sheet has arrived. */
+export function SheetTitle({ title }: { title: string }) {
+  const view = useRef<View>(null);
+  const { isOnTop } = useSheet();
+
+  useEffect(() => {
+    if (!isOnTop) return;
+    const timer = setTimeout(() => {
+      // TalkBack leaves a hidden screen by itself. VoiceOver has to be moved.
+      if (Platform.OS !== "ios") announce(title);
+      else if (view.current) AccessibilityInfo.sendAccessibilityEvent(view.current, "focus");
+    }, durationMs.slide);
+    return () => clearTimeout(timer);
+  }, [isOnTop, title]);
+
+  return (
+    <View ref={view} accessible role="heading" style={styles.title}>
+      <Text variant="heading" centered>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});
