@@ -69,6 +69,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "import/order": [
         "error",

@@ -24,11 +24,12 @@ export async function openPreviewDiary(): Promise<Services["openDiary"]> {
   const connection = savingTo(file, new SQL.Database(new Uint8Array(stored)));
 
   const sample = new URLSearchParams(location.search).get("sample");
-  if (sample)
+  if (sample) {
     addEntries(
       openSqlRepository(connection),
       sampleNamed(sample, presentMoment(previewServices.clock)),
     );
+  }
 
   return () => openSqlRepository(connection);
 }

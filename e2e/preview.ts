@@ -64,8 +64,9 @@ export class Preview {
     for (const name of names) {
       const { x, y } = await this.centerOf(name);
       // The app takes a quick second tap on one spot for a tremor.
-      if (Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < 40)
+      if (Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < 40) {
         await this.page.waitForTimeout(500);
+      }
       this.lastTap = { x, y };
       await this.control(name).tap();
     }

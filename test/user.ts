@@ -33,8 +33,9 @@ export async function waitAMoment(): Promise<void> {
 
 export function control(name: string | RegExp) {
   const [match, ...others] = screen.getAllByLabelText(name).filter((view) => view.props.onClick);
-  if (!match || others.length > 0)
+  if (!match || others.length > 0) {
     throw new Error(`There is not exactly one control named ${name}`);
+  }
   return match;
 }
 

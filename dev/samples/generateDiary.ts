@@ -41,10 +41,12 @@ function randomEntry(moment: Moment, isNight: boolean, random: () => number): En
   const volumeMl = chance(0.85) ? 100 + Math.floor(random() * 30) * 10 : null;
   const urgency = chance(0.6) ? oneOf(URGENCIES) : null;
 
-  if (!isNight && chance(0.4))
+  if (!isNight && chance(0.4)) {
     return { kind: "intake", ...base, type: oneOf(DRINK_TYPES), volumeMl };
-  if (chance(0.08))
+  }
+  if (chance(0.08)) {
     return { kind: "leak", ...base, leak: oneOf(LEAK_SIZES), urgency, padChanged: chance(0.5) };
+  }
   const leak = chance(0.08) ? oneOf(LEAK_SIZES) : "none";
   return { kind: "void", ...base, volumeMl, urgency, leak, padChanged: chance(0.05) };
 }

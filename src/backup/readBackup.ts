@@ -92,8 +92,9 @@ function invalid(path: unknown[], reason: string): BadBackupError {
 function describePlace(path: unknown[]): string {
   const [key, index, field] = path;
   const list = LISTS.find((name) => name === key);
-  if (!list || typeof index !== "number")
+  if (!list || typeof index !== "number") {
     return t("backup.places.field", { field: path.join(".") });
+  }
 
   const record = t(`backup.places.${list}`, { number: formatNumber(index + 1) });
   return field ? t("backup.places.recordField", { record, field: String(field) }) : record;

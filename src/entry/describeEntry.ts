@@ -38,8 +38,9 @@ function badgesOf(entry: Entry): string[] {
   const badges: string[] = [];
   if (entry.kind === "leak") badges.push(t(`entry.leaks.${entry.leak}`));
   if (entry.urgency !== null) badges.push(t(`entry.urgencyBadges.${entry.urgency}`));
-  if (entry.kind === "void" && entry.leak !== "none")
+  if (entry.kind === "void" && entry.leak !== "none") {
     badges.push(t(`entry.leakBadges.${entry.leak}`));
+  }
   if (entry.padChanged) badges.push(t("entry.padChanged"));
   return badges;
 }

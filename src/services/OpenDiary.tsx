@@ -20,8 +20,9 @@ export function OpenDiary({ renderFailure, children }: Props) {
   const services = useServices();
   const [attempt, setAttempt] = useState(() => tryToOpen(services));
 
-  if ("error" in attempt)
+  if ("error" in attempt) {
     return renderFailure(attempt.error, () => setAttempt(tryToOpen(services)));
+  }
   return <DiaryContext value={attempt.store}>{children}</DiaryContext>;
 }
 

@@ -56,6 +56,7 @@ export function dismissAllToasts(): void {
 
 function dismissToasts(shouldGo: (toast: Toast) => boolean): void {
   const { toasts } = useToasts.getState();
-  if (toasts.some(shouldGo))
+  if (toasts.some(shouldGo)) {
     useToasts.setState({ toasts: toasts.filter((toast) => !shouldGo(toast)) });
+  }
 }

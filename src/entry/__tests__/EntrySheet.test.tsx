@@ -25,8 +25,9 @@ describe("a void's sheet", () => {
     await tap(/, Void/);
 
     expect(screen.getByLabelText("Amount, 320 mL")).toBeOnTheScreen();
-    for (const name of ["Urgency 0, none", "Full", "Pad changed"])
+    for (const name of ["Urgency 0, none", "Full", "Pad changed"]) {
       expect(control(name)).toBeChecked();
+    }
     expect(screen.getByDisplayValue("Late")).toBeOnTheScreen();
   });
 

@@ -36,6 +36,14 @@ describe("the range", () => {
     expect(screen.getByText("1–31 December 2026")).toBeOnTheScreen();
   });
 
+  test("under Custom claims no day that has not come", async () => {
+    await renderApp({ route: "/chart" });
+
+    await tap("Month", "Export", "Custom");
+
+    expect(screen.getByText("1–7 January 2027")).toBeOnTheScreen();
+  });
+
   test("under Custom cannot be reversed", async () => {
     const { pick } = await renderExport([]);
     await tap("Custom");

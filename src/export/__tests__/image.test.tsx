@@ -45,6 +45,13 @@ describe("of the three-day sample", () => {
   });
 });
 
+test("an empty range says so, and gives no figures", async () => {
+  await renderWeek([]);
+
+  expect(summaryTexts()).toContain("No entries in this range.");
+  expect(summaryTexts()).not.toContain("Voids per day");
+});
+
 test("a covered day without entries has a row of dashes", async () => {
   await renderWeek([aVoid(at("2027-01-01 09:00")), aVoid()]);
 

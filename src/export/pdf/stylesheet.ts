@@ -46,7 +46,6 @@ export function stylesheet(paper: Size): Html {
     table {
       width: 100%;
       border-collapse: collapse;
-      table-layout: fixed;
     }
     tr {
       break-inside: avoid;
@@ -57,6 +56,10 @@ export function stylesheet(paper: Size): Html {
       border: 1px solid ${colors.outline};
       text-align: left;
       vertical-align: top;
+      white-space: nowrap;
+    }
+    td:last-child {
+      white-space: normal;
       overflow-wrap: anywhere;
     }
     th {
