@@ -13,6 +13,8 @@ import type { DiaryRepository, Direction } from "./repository";
 export function openSqlRepository(db: SqlConnection): DiaryRepository {
   // Without this, a deleted note stays readable in the file's free pages.
   db.exec("PRAGMA secure_delete = ON");
+  // Up to 16 MB, so that a long restore keeps the index of ids in memory.
+  db.exec("PRAGMA cache_size = -16000");
   migrate(db);
   // A damaged file fails on its first real read, which should be here and not in a screen.
   selectSettings(db);

@@ -12,14 +12,24 @@ const NEWLINE = "\r\n";
 /** papaparse's own pattern misses a formula that has a line break in it. */
 const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
 
+const OPTIONS = {
+  newline: NEWLINE,
+  quotes: CSV_HEADER.split(",").map((column) => column === "note"),
+  escapeFormulae: STARTS_A_FORMULA,
+};
+
+/** Written a batch at a time, so that years of rows and cells are never in memory together. */
+const BATCH_SIZE = 500;
+
 /** The entries as a spreadsheet, in the order given. */
 export function toCsv(entries: readonly Entry[]): string {
-  const rows = Papa.unparse(entries.map(toRow), {
-    newline: NEWLINE,
-    quotes: CSV_HEADER.split(",").map((column) => column === "note"),
-    escapeFormulae: STARTS_A_FORMULA,
-  });
-  return BYTE_ORDER_MARK + CSV_HEADER + NEWLINE + (rows && rows + NEWLINE);
+  const parts = [BYTE_ORDER_MARK, CSV_HEADER, NEWLINE];
+  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
+    const rows = entries.slice(start, start + BATCH_SIZE).map(toRow);
+    // A join makes one flat string, where + would keep every piece that papaparse added.
+    parts.push([Papa.unparse(rows, OPTIONS), NEWLINE].join(""));
+  }
+  return parts.join("");
 }
 
 function toRow(entry: Entry) {

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import Papa from "papaparse";
 
 import { anyNote } from "../../../test/arbitraries";
-import { aDrink, aLeak, at, aVoid } from "../../../test/entries";
+import { aDrink, aLeak, at, aVoid, times } from "../../../test/entries";
 import { toCsv } from "../csv";
 
 const HEADER = "\uFEFFkind,local_datetime,type,volume_ml,urgency,leak,pad_changed,note\r\n";
@@ -42,6 +42,14 @@ test.each(["=1+1", "+1", "-1", "@SUM(A1)", "\tx", "\rx", "=1+\n1"])(
     expect(noteCellOf(note)).toBe(`'${note}`);
   },
 );
+
+test("a long diary has each of its rows once, in order", () => {
+  const notes = times(1001, String);
+
+  const { data } = Papa.parse(toCsv(notes.map((note) => aVoid({ note }))));
+
+  expect(data.slice(1, -1).map((row) => row[7])).toEqual(notes);
+});
 
 test("any note survives", () => {
   fc.assert(
