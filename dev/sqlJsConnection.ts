@@ -17,9 +17,9 @@ export function sqlJsConnection(db: Database): SqlConnection {
     exec: (sql) => void db.exec(sql),
 
     run: (sql, paramLists) =>
-      withStatement(sql, (statement) =>
-        paramLists.forEach((params) => statement.run(bindable(params))),
-      ),
+      withStatement(sql, (statement) => {
+        for (const params of paramLists) statement.run(bindable(params));
+      }),
 
     all: <Row>(sql: string, params: SqlValue[] = []) =>
       withStatement(sql, (statement) => {

@@ -25,10 +25,11 @@ export async function readBackup(file: Omit<PickedFile, "discard">): Promise<Dia
   }
   const { voids, intakes, leaks, presets, settings } = validate(parse(decode(await file.read())));
 
+  // The checked records are fresh copies already, and a long diary should not be copied again.
   const entries = [
-    ...voids.map((record) => ({ kind: "void" as const, ...record })),
-    ...intakes.map((record) => ({ kind: "intake" as const, ...record })),
-    ...leaks.map((record) => ({ kind: "leak" as const, ...record })),
+    ...voids.map((record) => Object.assign(record, { kind: "void" as const })),
+    ...intakes.map((record) => Object.assign(record, { kind: "intake" as const })),
+    ...leaks.map((record) => Object.assign(record, { kind: "leak" as const })),
   ];
   return { entries, presets, settings };
 }

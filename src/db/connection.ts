@@ -6,7 +6,7 @@ export interface SqlConnection {
   /** Runs statements that take no parameters. */
   exec(sql: string): void;
   /** Prepares one statement and runs it once for each list of parameters. */
-  run(sql: string, paramLists: SqlValue[][]): void;
+  run(sql: string, paramLists: Iterable<SqlValue[]>): void;
   all<Row>(sql: string, params?: SqlValue[]): Row[];
 }
 

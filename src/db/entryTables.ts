@@ -51,6 +51,11 @@ export function upsertEntries(
   db.run(
     `INSERT INTO ${tableOf(kind)} (${columns.join()}) VALUES (${columns.map(() => "?").join()})
      ON CONFLICT (id) DO UPDATE SET ${updates.join()} WHERE ${replaceIf}`,
-    entries.map((entry) => columns.map((name) => entry[name] ?? null)),
+    valuesOf(entries, columns),
   );
+}
+
+/** One entry at a time, so that a long restore does not hold a second copy of them all. */
+function* valuesOf(entries: Record<string, SqlValue>[], columns: string[]) {
+  for (const entry of entries) yield columns.map((name) => entry[name] ?? null);
 }
