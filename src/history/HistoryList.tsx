@@ -2,8 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import type { LocalDay } from "../diary/localTime";
 import { t } from "../i18n/t";
-import { useDiarySpan } from "../services/useDiarySpan";
 import { TextButton } from "../ui/TextButton";
 import { space } from "../ui/tokens";
 
@@ -12,12 +12,13 @@ import type { HistoryItem } from "./readHistory";
 import { SwipeableRow } from "./SwipeableRow";
 import type { History } from "./useHistory";
 
-export function HistoryList({ history }: { history: History }) {
+type Props = { history: History; latestDay: LocalDay | undefined };
+
+export function HistoryList({ history, latestDay }: Props) {
   const { items, unit, hasLater, loadEarlier, loadLater } = history;
 
   // The list holds its place as rows come and go, which at the very top would hide a new day above
   // it. So there, and only there, a new latest day starts the list afresh.
-  const latestDay = useDiarySpan()?.last;
   const [isAtTop, setIsAtTop] = useState(true);
   const [latestDaySeenAtTop, setLatestDaySeenAtTop] = useState(latestDay);
   if (isAtTop && latestDaySeenAtTop !== latestDay) setLatestDaySeenAtTop(latestDay);

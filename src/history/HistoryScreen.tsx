@@ -3,8 +3,10 @@ import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import List from "lucide-react-native/icons/list";
 import { StyleSheet } from "react-native";
 
+import { lastReachableDay } from "../diary/ranges";
 import { t } from "../i18n/t";
-import { useLastReachableDay } from "../services/useDiarySpan";
+import { usePresent } from "../services/Present";
+import { useDiarySpan } from "../services/useDiarySpan";
 import { usePicker } from "../services/usePicker";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -19,7 +21,8 @@ import { useHistory } from "./useHistory";
 
 export function HistoryScreen() {
   const history = useHistory();
-  const lastDay = useLastReachableDay();
+  const span = useDiarySpan();
+  const lastDay = lastReachableDay(usePresent().today, span);
   const { pickDay } = usePicker();
   const { topDay, jumpTo } = history;
 
@@ -51,7 +54,7 @@ export function HistoryScreen() {
         />
       )}
       {history.items.length > 0 ? (
-        <HistoryList key={history.jumps} history={history} />
+        <HistoryList key={history.jumps} history={history} latestDay={span?.last} />
       ) : (
         <ScreenBody>
           <EmptyState icon={List} message={t("history.empty")} />
