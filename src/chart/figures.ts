@@ -1,4 +1,5 @@
 import type { Stats } from "../diary/stats";
+import { type VolumeTotal, volumeTotalsOf } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
 import { formatNumber, formatRate } from "../i18n/numbers";
 import { t } from "../i18n/t";
@@ -62,8 +63,9 @@ function voidSizes(stats: Stats, unit: VolumeUnit): FigureGroup {
 
 /** Each total says how many entries it holds, so that missing amounts do not read as a deficit. */
 function balance(stats: Stats, unit: VolumeUnit): FigureGroup {
-  const total = (volumeMl: number, measured: number, count: number) => ({
-    ...volume(measured > 0 ? volumeMl : null, unit),
+  const { intake, voided } = volumeTotalsOf(stats);
+  const total = ({ volumeMl, measured, count }: VolumeTotal) => ({
+    ...volume(volumeMl, unit),
     note: formatMeasured(measured, count),
   });
   const intakePerDay = t("stats.intakePerDay", {
@@ -73,14 +75,8 @@ function balance(stats: Stats, unit: VolumeUnit): FigureGroup {
 
   return {
     figures: [
-      {
-        title: t("stats.totalIntake"),
-        ...total(stats.totalIntakeMl, stats.measuredDrinks, stats.drinks),
-      },
-      {
-        title: t("stats.totalVoided"),
-        ...total(stats.totalMeasuredVoidMl, stats.measuredVoids, stats.voids),
-      },
+      { title: t("stats.totalIntake"), ...total(intake) },
+      { title: t("stats.totalVoided"), ...total(voided) },
     ],
     notes: stats.measuredDrinks > 0 && stats.daysCovered > 1 ? [intakePerDay] : undefined,
   };

@@ -1,5 +1,5 @@
 import { ENTRY_KINDS } from "../diary/entry";
-import { dayOf, type LocalDay, type LocalTime, localTimeAt } from "../diary/localTime";
+import { dayOf, endOf, type LocalTime, localTimeAt } from "../diary/localTime";
 import { defaultPresets } from "../diary/presets";
 import { defaultSettings } from "../diary/settings";
 
@@ -92,10 +92,6 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
       }
     },
   };
-}
-
-function endOf(day: LocalDay): LocalTime {
-  return localTimeAt(day + 1) - 1;
 }
 
 /** The day of the last of up to `count` entries from `start`, read from the indexes alone. */

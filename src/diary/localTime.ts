@@ -23,6 +23,11 @@ export function localTimeAt(day: LocalDay, minuteOfDay = 0): LocalTime {
   return day * DAY_MS + minuteOfDay * MINUTE_MS;
 }
 
+/** A day's last millisecond. */
+export function endOf(day: LocalDay): LocalTime {
+  return localTimeAt(day + 1) - 1;
+}
+
 export function dayOf(time: LocalTime): LocalDay {
   return Math.floor(time / DAY_MS);
 }

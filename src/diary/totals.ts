@@ -41,6 +41,20 @@ export function totalsOf(entries: readonly Entry[], night: NightWindow): Totals 
   };
 }
 
+/** A sum of volumes, and how many of its entries were measured. With none, there is no sum. */
+export type VolumeTotal = { volumeMl: number | null; measured: number; count: number };
+
+export function volumeTotalsOf(totals: Totals): { voided: VolumeTotal; intake: VolumeTotal } {
+  return {
+    voided: volumeTotal(totals.totalMeasuredVoidMl, totals.measuredVoids, totals.voids),
+    intake: volumeTotal(totals.totalIntakeMl, totals.measuredDrinks, totals.drinks),
+  };
+}
+
+function volumeTotal(sumMl: number, measured: number, count: number): VolumeTotal {
+  return { volumeMl: measured > 0 ? sumMl : null, measured, count };
+}
+
 function measuredVolumes(entries: { volumeMl: number | null }[]): number[] {
   return entries.map((entry) => entry.volumeMl).filter((volumeMl) => volumeMl !== null);
 }

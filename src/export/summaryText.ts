@@ -4,6 +4,7 @@ import type { DiaryDay } from "../diary/days";
 import { type Entry, URGENCIES } from "../diary/entry";
 import { dayOf, localTimeOf } from "../diary/localTime";
 import type { Stats } from "../diary/stats";
+import { type VolumeTotal, volumeTotalsOf } from "../diary/totals";
 import {
   type ClockStyle,
   formatDay,
@@ -81,18 +82,19 @@ function dayTable({ days, daysCovered }: Stats): DayTable | null {
 }
 
 function dayCells({ totals }: DiaryDay): string[] {
+  const { voided, intake } = volumeTotalsOf(totals);
   return [
     formatNumber(totals.dayVoids),
     formatNumber(totals.nightVoids),
-    volumeCell(totals.totalMeasuredVoidMl, totals.measuredVoids, totals.voids),
-    volumeCell(totals.totalIntakeMl, totals.measuredDrinks, totals.drinks),
+    volumeCell(voided),
+    volumeCell(intake),
     formatNumber(totals.leaks),
   ];
 }
 
-function volumeCell(volumeMl: number, measured: number, total: number): string {
-  const amount = measured > 0 ? formatNumber(volumeMl) : t("app.noValue");
-  return measured < total ? t("summary.partly", { amount, measured, total }) : amount;
+function volumeCell({ volumeMl, measured, count }: VolumeTotal): string {
+  const amount = volumeMl === null ? t("app.noValue") : formatNumber(volumeMl);
+  return measured < count ? t("summary.partly", { amount, measured, total: count }) : amount;
 }
 
 /** A day without entries was not logged, so it does not count as a day without voids. */

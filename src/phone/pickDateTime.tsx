@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Platform, StyleSheet, useColorScheme } from "react-native";
 
-import { localTimeAt } from "../diary/localTime";
+import { endOf } from "../diary/localTime";
 import type { DateTimeRequest } from "../services/services";
 import { PickerSheet } from "../ui/PickerSheet";
 import { openSheet } from "../ui/sheets";
@@ -42,7 +42,7 @@ function pickerProps({ mode, value, lastDay, onPick }: DateTimeRequest) {
     mode,
     timeZoneName: "UTC",
     value: new Date(value),
-    maximumDate: lastDay === undefined ? undefined : new Date(localTimeAt(lastDay + 1) - 1),
+    maximumDate: lastDay === undefined ? undefined : new Date(endOf(lastDay)),
     onValueChange: (_event: unknown, date: Date) => onPick(date.getTime()),
   };
 }

@@ -2,7 +2,7 @@ import type { DiaryDay } from "../../diary/days";
 import type { Entry } from "../../diary/entry";
 import { localTimeOf } from "../../diary/localTime";
 import { isAtNight, type NightWindow } from "../../diary/night";
-import type { Totals } from "../../diary/totals";
+import { type Totals, type VolumeTotal, volumeTotalsOf } from "../../diary/totals";
 import { type ClockStyle, formatDay, formatTime } from "../../i18n/dates";
 import { t } from "../../i18n/t";
 import { formatMeasured, formatVolume } from "../../i18n/volumes";
@@ -69,8 +69,9 @@ function amountOf({ volumeMl }: { volumeMl: number | null }): string {
 }
 
 function totalsHtml(totals: Totals): Html {
-  const total = (volumeMl: number, measured: number, count: number) => ({
-    volume: formatVolume(measured > 0 ? volumeMl : null, "ml"),
+  const { voided, intake } = volumeTotalsOf(totals);
+  const total = ({ volumeMl, measured, count }: VolumeTotal) => ({
+    volume: formatVolume(volumeMl, "ml"),
     measured: formatMeasured(measured, count),
   });
 
@@ -83,10 +84,7 @@ function totalsHtml(totals: Totals): Html {
     t("counts.leaks", { count: totals.leaks }),
     t("counts.padChanges", { count: totals.padChanges }),
   ];
-  const volumes = [
-    t("pdf.voidedTotal", total(totals.totalMeasuredVoidMl, totals.measuredVoids, totals.voids)),
-    t("pdf.intakeTotal", total(totals.totalIntakeMl, totals.measuredDrinks, totals.drinks)),
-  ];
+  const volumes = [t("pdf.voidedTotal", total(voided)), t("pdf.intakeTotal", total(intake))];
   return html`<p><b>${t("pdf.totals")}</b> ${counts.join(" · ")}</p>
     <p>${volumes.join(" · ")}</p>`;
 }
