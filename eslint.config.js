@@ -1,26 +1,31 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
-/** A folder of src/ imports only from those after it. */
+/** A folder of src/ imports only from the layers after its own, so no screen imports another. */
 const LAYERS = [
-  "phone",
-  "settings",
-  "backup",
-  "export",
-  "chart",
-  "history",
-  "log",
-  "notice",
-  "entry",
-  "services",
-  "db",
-  "ui",
-  "i18n",
-  "diary",
-].map((folder) => `./src/${folder}`);
+  ["phone"],
+  ["log", "history", "chart", "export", "settings", "notice"],
+  ["backup"],
+  ["report"],
+  ["entry"],
+  ["store"],
+  ["services"],
+  ["db"],
+  ["ui"],
+  ["i18n"],
+  ["diary"],
+].map((layer) => layer.map((folder) => `./src/${folder}`));
+
+const LAYER_ZONES = LAYERS.flatMap((layer, depth) => {
+  const aboveOrBeside = LAYERS.slice(0, depth + 1).flat();
+  return layer.map((target) => ({
+    target,
+    from: aboveOrBeside.filter((other) => other !== target),
+  }));
+}).filter(({ from }) => from.length > 0);
 
 const ZONES = [
-  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
+  ...LAYER_ZONES,
   {
     target: ["./app", "./src/*.tsx"],
     from: "./src/phone",
@@ -28,6 +33,32 @@ const ZONES = [
   },
   { target: ["./app", "./src", "./index.tsx"], from: ["./dev", "./test", "./bench", "./e2e"] },
 ];
+
+const PACKAGE_ROOTS = ["lucide-react-native", "date-fns", "@expo-google-fonts/nunito"].map(
+  (name) => ({
+    name,
+    allowTypeImports: true,
+    message: "Metro does not shake trees, so import the one file that you need.",
+  }),
+);
+
+const BEHIND_SERVICES = {
+  group: [
+    "@react-native-community/datetimepicker",
+    "expo-constants",
+    "expo-crypto",
+    "expo-document-picker",
+    "expo-file-system",
+    "expo-haptics",
+    "expo-localization",
+    "expo-print",
+    "expo-sharing",
+    "expo-splash-screen",
+    "expo-sqlite",
+    "react-native-view-shot",
+  ],
+  message: "Only src/phone imports this. Ask `Services` for it.",
+};
 
 const NOT_IN_HERMES = "Hermes does not have this.";
 const ITERATOR =
@@ -100,17 +131,15 @@ module.exports = defineConfig([
           message: "Rill makes no network calls.",
         })),
       ],
-      "no-restricted-imports": [
-        "error",
-        ...["lucide-react-native", "date-fns", "@expo-google-fonts/nunito"].map((name) => ({
-          name,
-          allowTypeImports: true,
-          message: "Metro does not shake trees, so import the one file that you need.",
-        })),
-      ],
+      "no-restricted-imports": ["error", { paths: PACKAGE_ROOTS, patterns: [BEHIND_SERVICES] }],
       "@typescript-eslint/no-explicit-any": "error",
       ...forbid(HERMES_SYNTAX, ONE_CLOCK, ONE_PALETTE, ONE_SOURCE_OF_TEXT),
     },
   },
+  {
+    files: ["src/phone/**"],
+    rules: { "no-restricted-imports": ["error", { paths: PACKAGE_ROOTS }] },
+  },
+  { files: ["src/phone/reportError.ts"], rules: { "no-console": "off" } },
   { files: ["src/phone/clock.ts", "src/ui/tokens.ts"], rules: forbid(HERMES_SYNTAX) },
 ]);

@@ -1,9 +1,10 @@
 import { registerRootComponent } from "expo";
-import { preventAutoHideAsync } from "expo-splash-screen";
 
 import { App } from "./src/App";
 import { phoneServices } from "./src/phone/phoneServices";
+import { holdSplash } from "./src/phone/splash";
+import { routes } from "./src/routes";
 
-void preventAutoHideAsync();
+holdSplash();
 
-registerRootComponent(() => <App services={phoneServices} />);
+registerRootComponent(() => <App services={phoneServices} routes={routes} />);

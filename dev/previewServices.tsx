@@ -2,8 +2,8 @@ import { captureRef } from "react-native-view-shot";
 
 import { version } from "../package.json";
 import type { ExportedFile, PickedFile, Services } from "../src/services/services";
-import { PickerSheet } from "../src/ui/PickerSheet";
-import { openSheet } from "../src/ui/sheets";
+import { PickerSheet } from "../src/ui/sheet/PickerSheet";
+import { openSheet } from "../src/ui/sheet/sheets";
 
 import { DateTimeInput } from "./DateTimeInput";
 
@@ -18,6 +18,7 @@ export const previewServices: Omit<Services, "openDiary"> = {
   },
   newId: () => crypto.randomUUID(),
   region: () => new Intl.Locale(navigator.language).region ?? null,
+  reportError: (error) => console.error(error),
 
   // A browser has no haptics or splash, and its downloads are the user's own.
   hapticTap() {},

@@ -4,12 +4,10 @@ import { Nunito_600SemiBold } from "@expo-google-fonts/nunito/600SemiBold";
 import { Nunito_800ExtraBold } from "@expo-google-fonts/nunito/800ExtraBold";
 import { useFonts } from "expo-font";
 import { ExpoRoot } from "expo-router";
-import { useEffect } from "react";
+import { type ComponentProps, useEffect } from "react";
 
 import { type Services, ServicesContext } from "./services/services";
 import { fonts } from "./ui/tokens";
-
-const routes = require.context("../app");
 
 const FONT_FILES = {
   [fonts.light]: Nunito_300Light,
@@ -18,7 +16,9 @@ const FONT_FILES = {
   [fonts.extraBold]: Nunito_800ExtraBold,
 };
 
-export function App({ services }: { services: Services }) {
+type Props = { services: Services; routes: ComponentProps<typeof ExpoRoot>["context"] };
+
+export function App({ services, routes }: Props) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   // The diary in the system's font is better than no diary.
   const isReady = areFontsLoaded || fontError !== null;

@@ -6,14 +6,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { NewerDatabaseError } from "./db/migrate";
-import { useSweepExports } from "./export/useSweepExports";
 import { TroubleScreen } from "./notice/TroubleScreen";
-import { OpenDiary } from "./services/OpenDiary";
 import { FollowPresent } from "./services/Present";
-import { useSettings } from "./services/useDiaryRead";
+import { useSweepExports } from "./services/useSweepExports";
+import { OpenDiary } from "./store/OpenDiary";
+import { useSettings } from "./store/usePreferences";
 import { MeasureText } from "./ui/LargeText";
-import { SheetHost } from "./ui/SheetHost";
-import { removeAllSheets } from "./ui/sheets";
+import { SheetHost } from "./ui/sheet/SheetHost";
+import { removeAllSheets } from "./ui/sheet/sheets";
 import { Theme, useColors } from "./ui/theme";
 
 /** What every screen stands on: the theme, the open diary, the clock and the sheets. */

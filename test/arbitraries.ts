@@ -5,6 +5,8 @@ import {
   byInstant,
   DRINK_TYPES,
   type Entry,
+  type EntryKind,
+  type EntryOf,
   LEAK_SIZES,
   URGENCIES,
   VOID_LEAKS,
@@ -53,8 +55,8 @@ export function anyEntry(id: fc.Arbitrary<string> = fc.uuid()): fc.Arbitrary<Ent
   const volumeMl = fc.option(fc.integer(VOLUME_ML));
   const symptoms = { urgency: fc.option(fc.constantFrom(...URGENCIES)), padChanged: fc.boolean() };
 
-  return fc.oneof(
-    fc.record(
+  const byKind: { [Kind in EntryKind]: fc.Arbitrary<EntryOf<Kind>> } = {
+    void: fc.record(
       {
         kind: fc.constant("void"),
         ...base,
@@ -64,15 +66,16 @@ export function anyEntry(id: fc.Arbitrary<string> = fc.uuid()): fc.Arbitrary<Ent
       },
       PLAIN,
     ),
-    fc.record(
+    intake: fc.record(
       { kind: fc.constant("intake"), ...base, volumeMl, type: fc.constantFrom(...DRINK_TYPES) },
       PLAIN,
     ),
-    fc.record(
+    leak: fc.record(
       { kind: fc.constant("leak"), ...base, ...symptoms, leak: fc.constantFrom(...LEAK_SIZES) },
       PLAIN,
     ),
-  );
+  };
+  return fc.oneof(...Object.values(byKind));
 }
 
 export const anyEntries = fc

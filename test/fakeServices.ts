@@ -4,6 +4,7 @@ import type { DateTimeRequest, PickedFile, Services, Size } from "../src/service
 import { LONDON } from "./zones";
 
 const CACHE = "file:///cache/";
+const BUGS = [TypeError, ReferenceError, RangeError];
 
 /** Services that record what the app asks of the phone. Each can be told to fail. */
 export function fakeServices(diary: DiaryRepository) {
@@ -25,6 +26,10 @@ export function fakeServices(diary: DiaryRepository) {
     region: jest.fn(() => "GB"),
     hapticTap: jest.fn(),
     hideSplash: jest.fn(),
+    // A failure that a test arranges is a plain Error. These are bugs, and logging one fails the test.
+    reportError: jest.fn((error: unknown) => {
+      if (BUGS.some((bug) => error instanceof bug)) console.error(error);
+    }),
     pickDateTime: jest.fn<void, [DateTimeRequest]>(),
     pickFile: jest.fn<Promise<PickedFile | null>, []>(),
     writeTextFile: jest.fn(store),

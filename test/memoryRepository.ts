@@ -1,6 +1,6 @@
 import type { DiaryRepository } from "../src/db/repository";
 import { entryDay, spanOf } from "../src/diary/days";
-import { byInstant, type Entry } from "../src/diary/entry";
+import { byInstant, entriesOfKind, type Entry, entryKey } from "../src/diary/entry";
 import { defaultPresets, PRESET_KINDS, presetList } from "../src/diary/presets";
 import { defaultSettings } from "../src/diary/settings";
 
@@ -11,7 +11,6 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
   let settings = defaultSettings;
   let shouldFail = false;
 
-  const keyOf = ({ kind, id }: Entry) => `${kind} ${id}`;
   const inOrder = () => [...entries.values()].sort(byInstant);
 
   function write(change: () => unknown): void {
@@ -43,14 +42,14 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
     },
     countEntries: () => entries.size,
     updateTimes(kind) {
-      const ofKind = inOrder().filter((entry) => entry.kind === kind);
+      const ofKind = entriesOfKind(inOrder(), kind);
       return new Map(ofKind.map(({ id, updatedAt }) => [id, updatedAt]));
     },
     presets: () => PRESET_KINDS.flatMap((kind) => presetList(presets, kind)),
     settings: () => ({ ...settings }),
 
-    saveEntry: (entry) => write(() => entries.set(keyOf(entry), entry)),
-    deleteEntry: (entry) => write(() => entries.delete(keyOf(entry))),
+    saveEntry: (entry) => write(() => entries.set(entryKey(entry), entry)),
+    deleteEntry: (entry) => write(() => entries.delete(entryKey(entry))),
     savePreferences: (changes) =>
       write(() => {
         settings = { ...settings, ...changes.settings };
@@ -59,8 +58,8 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
     restore: (contents) =>
       write(() => {
         for (const entry of contents.entries) {
-          const stored = entries.get(keyOf(entry));
-          if (!stored || entry.updatedAt > stored.updatedAt) entries.set(keyOf(entry), entry);
+          const stored = entries.get(entryKey(entry));
+          if (!stored || entry.updatedAt > stored.updatedAt) entries.set(entryKey(entry), entry);
         }
         settings = { ...settings, ...contents.settings };
         presets = contents.presets;

@@ -2,13 +2,12 @@ import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 
 import { addEntries } from "../dev/samples/samples";
-import { useChartSelection } from "../src/chart/useChartRange";
 import type { Entry, Moment } from "../src/diary/entry";
 import type { Zone } from "../src/diary/retime";
 import type { Settings } from "../src/diary/settings";
 import { ServicesContext } from "../src/services/services";
-import { removeAllSheets } from "../src/ui/sheets";
-import { dismissAllToasts } from "../src/ui/toasts";
+import { removeAllSheets } from "../src/ui/sheet/sheets";
+import { dismissAllToasts } from "../src/ui/toast/toasts";
 
 import { ALL_TIME, localTime, NOW } from "./entries";
 import { fakeServices } from "./fakeServices";
@@ -38,7 +37,6 @@ export async function renderApp({
   jest.useFakeTimers({ now: now.occurredAt });
   removeAllSheets();
   dismissAllToasts();
-  useChartSelection.setState(useChartSelection.getInitialState());
 
   const diary = memoryRepository();
   addEntries(diary, entries);

@@ -2,11 +2,11 @@ import { generateDiary } from "../../dev/samples/generateDiary";
 import { addEntries } from "../../dev/samples/samples";
 import { aVoid, day, days, NOW } from "../../test/entries";
 import { openSqlDiary } from "../../test/sqlite";
-import { readRange } from "../chart/readRange";
 import { openSqlRepository } from "../db/sqlRepository";
 import { latestPage, pageAt, withEarlierPage, withLaterPage } from "../history/pages";
 import { readHistory } from "../history/readHistory";
 import { readLog } from "../log/readLog";
+import { readRange } from "../report/readRange";
 
 /** Each step of SQLite's plan for each statement that an action runs. */
 async function plansOf(action) {

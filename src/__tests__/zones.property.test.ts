@@ -4,11 +4,11 @@ import { anyContents } from "../../test/arbitraries";
 import { day } from "../../test/entries";
 import { memoryRepository } from "../../test/memoryRepository";
 import { inMachineZone } from "../../test/zones";
-import { readRange } from "../chart/readRange";
 import { periodRange } from "../diary/ranges";
 import { toCsv } from "../export/csv";
 import { diaryHtml } from "../export/pdf/diaryHtml";
 import { paperOf } from "../export/pdf/paper";
+import { readRange } from "../report/readRange";
 
 const anyZone = fc.constantFrom("America/Los_Angeles", "Asia/Kathmandu", "Pacific/Kiritimati");
 

@@ -2,15 +2,15 @@ import FileDown from "lucide-react-native/icons/file-down";
 import FileUp from "lucide-react-native/icons/file-up";
 import { useState } from "react";
 
-import { useShare } from "../export/useShare";
 import { t } from "../i18n/t";
-import { useDiary } from "../services/OpenDiary";
 import { usePresent } from "../services/Present";
 import { useServices } from "../services/services";
+import { useShare } from "../services/useShare";
+import { useDiary } from "../store/OpenDiary";
 import { ActionRow } from "../ui/ActionRow";
 import { nextPaint } from "../ui/nextPaint";
 import { Progress } from "../ui/Progress";
-import { openSheet } from "../ui/sheets";
+import { openSheet } from "../ui/sheet/sheets";
 
 import { previewRestore } from "./previewRestore";
 import { BadBackupError, readBackup } from "./readBackup";

@@ -1,7 +1,7 @@
 import { t } from "../i18n/t";
 import { Card } from "../ui/Card";
-import { Sheet } from "../ui/Sheet";
-import { useSheet } from "../ui/sheets";
+import { Sheet } from "../ui/sheet/Sheet";
+import { useSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { Warning } from "../ui/Warning";
 

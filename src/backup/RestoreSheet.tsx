@@ -4,13 +4,13 @@ import type { DiaryContents } from "../db/repository";
 import { formatRange } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
-import { useDiaryWrite } from "../services/useDiaryWrite";
 import { useToast } from "../services/useToast";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Card } from "../ui/Card";
 import { nextPaint } from "../ui/nextPaint";
 import { Progress } from "../ui/Progress";
-import { Sheet } from "../ui/Sheet";
-import { useSheet } from "../ui/sheets";
+import { Sheet } from "../ui/sheet/Sheet";
+import { useSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
 
@@ -29,10 +29,10 @@ export function RestoreSheet({ contents, preview }: Props) {
     setIsRestoring(true);
     await nextPaint();
     write((diary) => diary.restore(contents), {
-      errorMessage: t("backup.restoreFailed"),
+      failure: "restore",
       onSaved() {
         close();
-        toast.show(t("backup.restored"));
+        toast.show("restored", t("backup.restored"));
       },
     });
     setIsRestoring(false);

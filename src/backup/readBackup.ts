@@ -1,14 +1,16 @@
 import * as v from "valibot";
 
 import type { DiaryContents } from "../db/repository";
+import { type Entry, ENTRY_KINDS } from "../diary/entry";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
 import type { PickedFile } from "../services/services";
 
-import { BACKUP_VERSION, type BackupFile, backupSchema, labelSchema } from "./schema";
+import { BACKUP_VERSION, listName } from "./format";
+import { type BackupFile, backupSchema, labelSchema } from "./schema";
 
 const MAX_FILE_MB = 128;
-const LISTS = ["voids", "intakes", "leaks", "presets"] as const;
+const LISTS = [...ENTRY_KINDS.map(listName), "presets"] as const;
 
 /** The CSV's header, also after a spreadsheet has quoted it or changed its separator. */
 const LOOKS_LIKE_OUR_CSV = /^"?kind\W+local_datetime/m;
@@ -23,15 +25,12 @@ export async function readBackup(file: Omit<PickedFile, "discard">): Promise<Dia
   if (file.sizeBytes > MAX_FILE_MB * 2 ** 20) {
     throw new BadBackupError(t("backup.problems.tooLarge", { max: MAX_FILE_MB }));
   }
-  const { voids, intakes, leaks, presets, settings } = validate(parse(decode(await file.read())));
-
-  // The checked records are fresh copies already, and a long diary should not be copied again.
-  const entries = [
-    ...voids.map((record) => Object.assign(record, { kind: "void" as const })),
-    ...intakes.map((record) => Object.assign(record, { kind: "intake" as const })),
-    ...leaks.map((record) => Object.assign(record, { kind: "leak" as const })),
-  ];
-  return { entries, presets, settings };
+  const backup = validate(parse(decode(await file.read())));
+  const entries = ENTRY_KINDS.flatMap((kind) =>
+    // The checked records are fresh copies already, and a long diary should not be copied again.
+    backup[listName(kind)].map((record) => Object.assign(record, { kind }) as Entry),
+  );
+  return { entries, presets: backup.presets, settings: backup.settings };
 }
 
 function decode(bytes: Uint8Array): string {

@@ -1,6 +1,13 @@
 import * as v from "valibot";
 
-import { DRINK_TYPES, LEAK_SIZES, URGENCIES, VOID_LEAKS } from "../diary/entry";
+import {
+  DRINK_TYPES,
+  type EntryKind,
+  type FieldsOf,
+  LEAK_SIZES,
+  URGENCIES,
+  VOID_LEAKS,
+} from "../diary/entry";
 import {
   type Limits,
   MAX_NOTE_LENGTH,
@@ -15,8 +22,7 @@ import { type Preset, PRESET_KINDS, presetList } from "../diary/presets";
 import { VOLUME_UNITS } from "../diary/units";
 import { t } from "../i18n/t";
 
-export const BACKUP_FORMAT = "rill-backup";
-export const BACKUP_VERSION = 1;
+import { BACKUP_FORMAT, BACKUP_VERSION, type ListName } from "./format";
 
 /** The instants whose date, at any offset, has a four-digit year. */
 const INSTANT: Limits = {
@@ -76,6 +82,12 @@ const entry = {
   updatedAt: instant,
 };
 
+const entryLists = {
+  voids: listOf({ ...entry, volumeMl, urgency, leak: oneOf(VOID_LEAKS), padChanged }),
+  intakes: listOf({ ...entry, type: oneOf(DRINK_TYPES), volumeMl }),
+  leaks: listOf({ ...entry, leak: oneOf(LEAK_SIZES), urgency, padChanged }),
+} satisfies { [Kind in EntryKind as ListName<Kind>]: v.GenericSchema<unknown, FieldsOf<Kind>[]> };
+
 /** Enough to tell a Rill backup of any version from other JSON. */
 export const labelSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
@@ -85,9 +97,7 @@ export const labelSchema = v.object({
 export const backupSchema = record({
   format: v.literal(BACKUP_FORMAT),
   version: oneOf([BACKUP_VERSION]),
-  voids: listOf({ ...entry, volumeMl, urgency, leak: oneOf(VOID_LEAKS), padChanged }),
-  intakes: listOf({ ...entry, type: oneOf(DRINK_TYPES), volumeMl }),
-  leaks: listOf({ ...entry, leak: oneOf(LEAK_SIZES), urgency, padChanged }),
+  ...entryLists,
   presets: v.pipe(
     listOf({
       id,

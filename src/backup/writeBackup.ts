@@ -1,8 +1,24 @@
 import type { DiaryRepository } from "../db/repository";
-import type { Entry } from "../diary/entry";
+import { entriesOfKind, type Entry, ENTRY_KINDS, type PerField } from "../diary/entry";
 import { type LocalDay, toIsoDate } from "../diary/localTime";
 
-import { BACKUP_FORMAT, BACKUP_VERSION, type BackupFile } from "./schema";
+import { BACKUP_FORMAT, BACKUP_VERSION, listName } from "./format";
+
+const SHARED = {
+  id: true,
+  occurredAt: true,
+  tzOffsetMin: true,
+  note: true,
+  createdAt: true,
+  updatedAt: true,
+} as const;
+
+/** Spelt out, so that a new field cannot reach the file without a new version of the format. */
+const WRITTEN: PerField<true> = {
+  void: { ...SHARED, volumeMl: true, urgency: true, leak: true, padChanged: true },
+  intake: { ...SHARED, type: true, volumeMl: true },
+  leak: { ...SHARED, leak: true, urgency: true, padChanged: true },
+};
 
 export function backupFileName(today: LocalDay): string {
   return `${BACKUP_FORMAT}-${toIsoDate(today)}.json`;
@@ -13,20 +29,22 @@ export function writeBackup(diary: DiaryRepository): string {
   const span = diary.span();
   const entries = span ? diary.entriesIn(span) : [];
   const { nightStartMin, nightEndMin, volumeUnit } = diary.settings();
+  const lists = ENTRY_KINDS.map((kind) => [
+    listName(kind),
+    entriesOfKind(entries, kind).map(recordOf),
+  ]);
 
-  const backup: BackupFile = {
+  return JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    voids: entries.filter((entry) => entry.kind === "void").map(withoutKind),
-    intakes: entries.filter((entry) => entry.kind === "intake").map(withoutKind),
-    leaks: entries.filter((entry) => entry.kind === "leak").map(withoutKind),
+    ...Object.fromEntries(lists),
     presets: diary.presets(),
     settings: { nightStartMin, nightEndMin, volumeUnit },
-  };
-  return JSON.stringify(backup);
+  });
 }
 
-/** In the file, the list that a record is in gives its kind. */
-function withoutKind<OneKind extends Entry>({ kind, ...record }: OneKind) {
-  return record;
+function recordOf(entry: Entry) {
+  return Object.fromEntries(
+    Object.entries(entry).filter(([field]) => field in WRITTEN[entry.kind]),
+  );
 }

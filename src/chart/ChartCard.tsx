@@ -7,6 +7,9 @@ import type { VolumeUnit } from "../diary/units";
 import { formatNight } from "../i18n/dates";
 import { t } from "../i18n/t";
 import { unitName } from "../i18n/volumes";
+import { HourlyChart } from "../report/HourlyChart";
+import type { RangeReport } from "../report/readRange";
+import { seriesNames } from "../report/seriesNames";
 import { usePresent } from "../services/Present";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -15,10 +18,6 @@ import { useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
-
-import { HourlyChart } from "./HourlyChart";
-import type { RangeReport } from "./readRange";
-import { seriesNames } from "./seriesNames";
 
 export function ChartCard({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
   const colors = useColors();

@@ -1,26 +1,27 @@
-import { useCallback } from "react";
-
 import { t } from "../i18n/t";
-import { useDiaryRead, useSettings } from "../services/useDiaryRead";
-import { ExportButton } from "../ui/ExportButton";
+import { ExportButton } from "../report/ExportButton";
+import { figuresOf } from "../report/figures";
+import { useReport } from "../report/useReport";
+import { useSettings } from "../store/usePreferences";
 import { Screen, ScreenBody } from "../ui/Screen";
 
 import { ChartCard } from "./ChartCard";
 import { FigureCard } from "./FigureCard";
-import { figuresOf } from "./figures";
 import { HourByHour } from "./HourByHour";
 import { RangeControls } from "./RangeControls";
-import { readRange } from "./readRange";
 import { useChartRange } from "./useChartRange";
 
 export function ChartScreen() {
   const chartRange = useChartRange();
-  const { range } = chartRange;
-  const report = useDiaryRead(useCallback((diary) => readRange(diary, range), [range]));
+  const { range, lastDay } = chartRange;
+  const report = useReport(range);
   const unit = useSettings().volumeUnit;
 
   return (
-    <Screen title={t("tabs.chart")} trailing={<ExportButton />}>
+    <Screen
+      title={t("tabs.chart")}
+      trailing={<ExportButton range={{ ...range, last: Math.min(range.last, lastDay) }} />}
+    >
       <ScreenBody>
         <RangeControls {...chartRange} />
         <ChartCard report={report} unit={unit} />

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
+import { type FigureGroup, valueWithUnit } from "../report/figures";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
-
-import { type FigureGroup, valueWithUnit } from "./figures";
 
 export function FigureCard({ group: { figures, notes } }: { group: FigureGroup }) {
   return (

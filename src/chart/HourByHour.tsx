@@ -8,7 +8,9 @@ import type { VolumeUnit } from "../diary/units";
 import { formatMinuteOfDay } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
-import { formatVolume } from "../i18n/volumes";
+import { formatWithUnit } from "../i18n/volumes";
+import type { RangeReport } from "../report/readRange";
+import { seriesNames } from "../report/seriesNames";
 import { usePresent } from "../services/Present";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -16,9 +18,6 @@ import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
-
-import type { RangeReport } from "./readRange";
-import { seriesNames } from "./seriesNames";
 
 /** The chart as text, for a screen reader and for anyone who wants the exact figures. */
 export function HourByHour({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
@@ -53,7 +52,7 @@ function HourRow({ hour, bin, unit }: { hour: number; bin: HourBin; unit: Volume
   const time = formatMinuteOfDay(hour * 60, usePresent().clockStyle);
   const when = bin.isNight ? t("chart.nightHour", { time }) : time;
   const voids = t("chart.hourVoids", { count: bin.voids, amount: formatNumber(bin.voids) });
-  const intake = t("history.intake", { volume: formatVolume(bin.intakeMl, unit) });
+  const intake = t("history.intake", { volume: formatWithUnit(bin.intakeMl, unit) });
   const figures = bin.intakeMl > 0 ? `${voids}, ${intake}` : voids;
 
   return (

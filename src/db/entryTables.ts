@@ -1,24 +1,30 @@
-import { byInstant, type Entry, ENTRY_KINDS, type EntryKind } from "../diary/entry";
+import { byInstant, type Entry, ENTRY_KINDS, type EntryKind, type PerField } from "../diary/entry";
 
 import type { SqlConnection, SqlValue } from "./connection";
 
 /** Must stay letter for letter the expression in the `by_local_time` indexes. */
 export const LOCAL_TIME = "occurredAt + tzOffsetMin * 60000";
 
-const SHARED_COLUMNS = [
-  "id",
-  "occurredAt",
-  "tzOffsetMin",
-  "note",
-  "createdAt",
-  "updatedAt",
-] as const;
+const SHARED_COLUMNS = {
+  id: "text",
+  occurredAt: "integer",
+  tzOffsetMin: "integer",
+  note: "text",
+  createdAt: "integer",
+  updatedAt: "integer",
+} as const;
 
 /** Columns are named as the entry's fields are. */
-const COLUMNS: { [Kind in EntryKind]: (keyof Extract<Entry, { kind: Kind }>)[] } = {
-  void: [...SHARED_COLUMNS, "volumeMl", "urgency", "leak", "padChanged"],
-  intake: [...SHARED_COLUMNS, "type", "volumeMl"],
-  leak: [...SHARED_COLUMNS, "leak", "urgency", "padChanged"],
+const COLUMNS: PerField<"text" | "integer" | "flag"> = {
+  void: {
+    ...SHARED_COLUMNS,
+    volumeMl: "integer",
+    urgency: "integer",
+    leak: "text",
+    padChanged: "flag",
+  },
+  intake: { ...SHARED_COLUMNS, type: "text", volumeMl: "integer" },
+  leak: { ...SHARED_COLUMNS, leak: "text", urgency: "integer", padChanged: "flag" },
 };
 
 export function tableOf(kind: EntryKind): string {
@@ -27,14 +33,22 @@ export function tableOf(kind: EntryKind): string {
 
 /** Applies the same clauses to each entry table, and merges what they give by instant. */
 export function selectEntries(db: SqlConnection, clauses: string, params: SqlValue[]): Entry[] {
-  const entries = ENTRY_KINDS.flatMap((kind) =>
-    db.all<Entry>(`SELECT '${kind}' AS kind, * FROM ${tableOf(kind)} ${clauses}`, params),
-  );
-  for (const entry of entries) {
+  return ENTRY_KINDS.flatMap((kind) => selectKind(db, kind, clauses, params)).sort(byInstant);
+}
+
+function selectKind(
+  db: SqlConnection,
+  kind: EntryKind,
+  clauses: string,
+  params: SqlValue[],
+): Entry[] {
+  const sql = `SELECT '${kind}' AS kind, * FROM ${tableOf(kind)} ${clauses}`;
+  const rows = db.all<Entry & Record<string, SqlValue>>(sql, params);
+  for (const [name, type] of Object.entries(COLUMNS[kind])) {
     // SQLite has no booleans, and gave 0 or 1.
-    if (entry.kind !== "intake") entry.padChanged = Boolean(entry.padChanged);
+    if (type === "flag") rows.forEach((row) => (row[name] = Boolean(row[name])));
   }
-  return entries.sort(byInstant);
+  return rows;
 }
 
 /** Inserts entries of one kind. One whose id is taken replaces the stored row if `replaceIf`. */
@@ -44,7 +58,7 @@ export function upsertEntries(
   entries: Record<string, SqlValue>[],
   replaceIf = "TRUE",
 ): void {
-  const columns = COLUMNS[kind];
+  const columns = Object.keys(COLUMNS[kind]);
   const updates = columns
     .filter((name) => name !== "id")
     .map((name) => `${name} = excluded.${name}`);

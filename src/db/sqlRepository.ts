@@ -1,4 +1,4 @@
-import { ENTRY_KINDS } from "../diary/entry";
+import { entriesOfKind, ENTRY_KINDS } from "../diary/entry";
 import { dayOf, endOf, type LocalTime, localTimeAt } from "../diary/localTime";
 import { defaultPresets } from "../diary/presets";
 import { defaultSettings } from "../diary/settings";
@@ -70,8 +70,7 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
     restore({ entries, presets, settings }) {
       inTransaction(db, () => {
         for (const kind of ENTRY_KINDS) {
-          const ofKind = entries.filter((entry) => entry.kind === kind);
-          upsertEntries(db, kind, ofKind, "excluded.updatedAt > updatedAt");
+          upsertEntries(db, kind, entriesOfKind(entries, kind), "excluded.updatedAt > updatedAt");
         }
         replacePresets(db, presets);
         updateSettings(db, settings);

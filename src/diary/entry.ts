@@ -2,11 +2,9 @@ export const DRINK_TYPES = ["water", "coffee", "tea", "soda", "alcohol", "soup"]
 export const URGENCIES = [0, 1, 2, 3, 4] as const;
 export const LEAK_SIZES = ["drops", "moderate", "full"] as const;
 export const VOID_LEAKS = ["none", ...LEAK_SIZES] as const;
-export const ENTRY_KINDS = ["void", "intake", "leak"] as const;
 
 export type DrinkType = (typeof DRINK_TYPES)[number];
 type Urgency = (typeof URGENCIES)[number];
-export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** An instant, and the offset of the place where it happened: east-positive, so Tokyo is +540. */
 export type Moment = { occurredAt: number; tzOffsetMin: number };
@@ -41,19 +39,58 @@ export type LeakEntry = EntryBase & {
 };
 
 export type Entry = VoidEntry | IntakeEntry | LeakEntry;
+export type EntryKind = Entry["kind"];
+export type EntryOf<Kind extends EntryKind> = Extract<Entry, { kind: Kind }>;
+
+/** An entry as a table or a backup's list holds it, where its place gives its kind. */
+export type FieldsOf<Kind extends EntryKind> = Omit<EntryOf<Kind>, "kind">;
+
+/** A table that does not compile until it has a value for every field of every kind. */
+export type PerField<Value> = { [Kind in EntryKind]: Record<keyof FieldsOf<Kind>, Value> };
+
+export type EntryWithVolume = Extract<Entry, { volumeMl: unknown }>;
+export type EntryWithSymptoms = Extract<Entry, { urgency: unknown }>;
+
+const UNANSWERED: { [Kind in EntryKind]: Omit<EntryOf<Kind>, keyof EntryBase> } = {
+  void: { kind: "void", volumeMl: null, urgency: null, leak: "none", padChanged: false },
+  intake: { kind: "intake", type: "water", volumeMl: null },
+  leak: { kind: "leak", leak: "drops", urgency: null, padChanged: false },
+};
+
+export const ENTRY_KINDS = Object.values(UNANSWERED).map(({ kind }) => kind);
 
 /** An entry as it is before the user has said anything about it. */
 export function newEntry(kind: EntryKind, id: string, moment: Moment): Entry {
   const { occurredAt } = moment;
   const base = { id, ...moment, note: null, createdAt: occurredAt, updatedAt: occurredAt };
-  switch (kind) {
-    case "void":
-      return { kind, ...base, volumeMl: null, urgency: null, leak: "none", padChanged: false };
-    case "intake":
-      return { kind, ...base, type: "water", volumeMl: null };
-    case "leak":
-      return { kind, ...base, leak: "drops", urgency: null, padChanged: false };
-  }
+  return { ...UNANSWERED[kind], ...base };
+}
+
+export function isVoid(entry: Entry): entry is VoidEntry {
+  return entry.kind === "void";
+}
+
+export function isDrink(entry: Entry): entry is IntakeEntry {
+  return entry.kind === "intake";
+}
+
+/** Its kind takes an amount, whether or not this one was measured. */
+export function hasVolume(entry: Entry): entry is EntryWithVolume {
+  return "volumeMl" in entry;
+}
+
+/** Its kind takes an urgency, a leak and a pad change. */
+export function hasSymptoms(entry: Entry): entry is EntryWithSymptoms {
+  return "urgency" in entry;
+}
+
+export function entriesOfKind(entries: readonly Entry[], kind: EntryKind): Entry[] {
+  return entries.filter((entry) => entry.kind === kind);
+}
+
+/** Names one entry among all. An id alone is unique only within its kind. */
+export function entryKey({ kind, id }: Entry): string {
+  return `${kind} ${id}`;
 }
 
 /** Earliest first. The id settles a tie, so that the order never depends on the storage. */

@@ -51,3 +51,9 @@ export function toIsoDateTime(time: LocalTime): string {
 export function toIsoDate(day: LocalDay): string {
   return toIsoDateTime(localTimeAt(day)).slice(0, 10);
 }
+
+/** Null unless the text is a date as `toIsoDate` writes it. */
+export function fromIsoDate(text: string): LocalDay | null {
+  const day = dayOf(Date.parse(`${text}T00:00:00Z`));
+  return Number.isInteger(day) && toIsoDate(day) === text ? day : null;
+}

@@ -1,4 +1,4 @@
-import type { Entry } from "./entry";
+import { type Entry, hasSymptoms, isDrink, isVoid } from "./entry";
 import { isAtNight, type NightWindow } from "./night";
 
 const STRONG_URGENCY = 3;
@@ -19,9 +19,9 @@ export type Totals = {
 };
 
 export function totalsOf(entries: readonly Entry[], night: NightWindow): Totals {
-  const voids = entries.filter((entry) => entry.kind === "void");
-  const drinks = entries.filter((entry) => entry.kind === "intake");
-  const voidsAndLeaks = entries.filter((entry) => entry.kind !== "intake");
+  const voids = entries.filter(isVoid);
+  const drinks = entries.filter(isDrink);
+  const voidsAndLeaks = entries.filter(hasSymptoms);
   const voidedMl = measuredVolumes(voids);
   const intakeMl = measuredVolumes(drinks);
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 
-import { type PresetKind, presetList } from "../diary/presets";
+import type { PresetKind } from "../diary/presets";
 import { t } from "../i18n/t";
-import { formatAmount, formatVolume } from "../i18n/volumes";
-import { usePresets } from "../services/useDiaryRead";
+import { formatAmount, formatWithUnit } from "../i18n/volumes";
+import { usePresets } from "../store/usePreferences";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
@@ -31,7 +31,7 @@ export function AmountInput({ store, presetKind }: Props) {
 
 function PresetChips({ store, presetKind }: Required<Props>) {
   const colors = useColors();
-  const presets = presetList(usePresets(), presetKind);
+  const presets = usePresets(presetKind);
   const { unit } = store.getState();
   const hue = KIND_HUES[presetKind];
 
@@ -40,7 +40,7 @@ function PresetChips({ store, presetKind }: Required<Props>) {
       {presets.map(({ id, valueMl }) => (
         <Touchable
           key={id}
-          label={t("amount.add", { volume: formatVolume(valueMl, unit) })}
+          label={t("amount.add", { volume: formatWithUnit(valueMl, unit) })}
           onPress={() => store.setState((shown) => addPreset(shown, valueMl))}
           style={[styles.chip, { backgroundColor: colors[`${hue}Tint`] }]}
         >

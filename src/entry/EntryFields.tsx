@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import { hasSymptoms, hasVolume, isDrink } from "../diary/entry";
 import { MAX_NOTE_LENGTH, noteFits } from "../diary/limits";
 import { t } from "../i18n/t";
 import { ErrorText } from "../ui/ErrorText";
@@ -32,9 +33,9 @@ export const EntryFields = memo(function EntryFields({
 
   return (
     <>
-      {entry.kind === "intake" && <DrinkTypeGrid entry={entry} onChange={changeEntry} />}
-      {entry.kind !== "leak" && <AmountInput store={amountStore} presetKind={entry.kind} />}
-      {entry.kind !== "intake" && <SymptomFields entry={entry} onChange={changeEntry} />}
+      {isDrink(entry) && <DrinkTypeGrid entry={entry} onChange={changeEntry} />}
+      {hasVolume(entry) && <AmountInput store={amountStore} presetKind={entry.kind} />}
+      {hasSymptoms(entry) && <SymptomFields entry={entry} onChange={changeEntry} />}
 
       <WhenFields time={draft.time} onChange={(time) => change({ time })} />
       {timeError && <ErrorText message={timeError} />}

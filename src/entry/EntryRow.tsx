@@ -6,14 +6,14 @@ import type { Entry } from "../diary/entry";
 import type { VolumeUnit } from "../diary/units";
 import { t } from "../i18n/t";
 import { usePresent } from "../services/Present";
-import { IconWell } from "../ui/Icon";
+import { IconTile } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
-import { DRINK_ICONS, KIND_HUES, KIND_ICONS } from "./appearance";
+import { iconOf, KIND_HUES } from "./appearance";
 import { describeEntry } from "./describeEntry";
 import { useDeleteEntry } from "./useDeleteEntry";
 
@@ -56,10 +56,7 @@ export const EntryRow = memo(function EntryRow({ entry, unit, onPress, onLongPre
         {time}
       </Text>
       <View style={[styles.card, surface]}>
-        <IconWell
-          glyph={entry.kind === "intake" ? DRINK_ICONS[entry.type] : KIND_ICONS[entry.kind]}
-          hue={hue}
-        />
+        <IconTile glyph={iconOf(entry)} hue={hue} />
         <View style={styles.content}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>

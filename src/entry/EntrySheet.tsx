@@ -1,16 +1,16 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
-import type { Entry } from "../diary/entry";
+import { type Entry, hasVolume, isDrink } from "../diary/entry";
 import { noteFits, VOLUME_ML } from "../diary/limits";
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
-import { useDiaryWrite } from "../services/useDiaryWrite";
 import { useToast } from "../services/useToast";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 import { announce } from "../ui/announce";
 import { Button } from "../ui/Button";
-import { Sheet } from "../ui/Sheet";
-import { useSheet } from "../ui/sheets";
+import { Sheet } from "../ui/sheet/Sheet";
+import { useSheet } from "../ui/sheet/sheets";
 
 import { draftOf, finishDraft, timeError } from "./draft";
 import { EntryFields } from "./EntryFields";
@@ -30,16 +30,16 @@ export function EntrySheet({ entry, isNew }: Props) {
   const toast = useToast();
   const deleteEntry = useDeleteEntry();
   const { close, whileOpen } = useSheet();
-  const amount = useAmount(entry.kind === "leak" ? null : entry.volumeMl, VOLUME_ML);
+  const amount = useAmount(hasVolume(entry) ? entry.volumeMl : null, VOLUME_ML);
   const [draft, setDraft] = useState(() => draftOf(entry));
 
   const isInvalid = amount.isOutOfLimits || !noteFits(draft.note);
-  const isBlankDrink = entry.kind === "intake" && amount.isBlank;
+  const isBlankDrink = isDrink(entry) && amount.isBlank;
 
   function save() {
     // Checked now and not by disabling Save, since a time that was too far ahead may have come.
     const error = timeError(draft, clock);
-    if (error) return toast.showError(error);
+    if (error) return toast.showError("future", error);
 
     write((diary) => diary.saveEntry(finishDraft(draft, amount.readMl(), clock)), {
       onSaved() {
@@ -52,7 +52,7 @@ export function EntrySheet({ entry, isNew }: Props) {
   return (
     <Sheet
       title={t(`entry.kinds.${entry.kind}`)}
-      tall={entry.kind !== "leak"}
+      tall={hasVolume(entry)}
       confirm={{ label: t("actions.save"), disabled: isInvalid || isBlankDrink, onPress: save }}
       alternative={
         isBlankDrink

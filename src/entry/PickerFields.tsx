@@ -7,8 +7,8 @@ import type { LocalDay } from "../diary/localTime";
 import { formatMinuteOfDay, formatRelativeDay } from "../i18n/dates";
 import { t } from "../i18n/t";
 import { usePresent } from "../services/Present";
-import { useLastReachableDay } from "../services/useDiarySpan";
 import { usePicker } from "../services/usePicker";
+import { useLastReachableDay } from "../store/useDiarySpan";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { useCardSurface } from "../ui/theme";
@@ -33,7 +33,7 @@ export function DayField({ label, value, onChange }: Props<LocalDay>) {
 }
 
 /** The value is in minutes after midnight. */
-export function TimeField({ label, value, onChange }: Props<number>) {
+export function MinuteField({ label, value, onChange }: Props<number>) {
   const { clockStyle } = usePresent();
   const { pickMinute } = usePicker();
 

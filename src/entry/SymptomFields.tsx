@@ -1,32 +1,21 @@
-import { LEAK_SIZES, type LeakEntry, URGENCIES, VOID_LEAKS, type VoidEntry } from "../diary/entry";
+import {
+  type EntryWithSymptoms,
+  LEAK_SIZES,
+  URGENCIES,
+  VOID_LEAKS,
+  type VoidEntry,
+} from "../diary/entry";
 import { t } from "../i18n/t";
 import { Section } from "../ui/Section";
 import { Segmented } from "../ui/Segmented";
 import { Toggle } from "../ui/Toggle";
 
-type Props = { entry: VoidEntry | LeakEntry; onChange: (entry: VoidEntry | LeakEntry) => void };
+type Props = { entry: EntryWithSymptoms; onChange: (entry: EntryWithSymptoms) => void };
 
-/** Urgency, leak and pad. A leak on its own leads with its size, which cannot be "none". */
 export function SymptomFields({ entry, onChange }: Props) {
   return (
     <>
-      {entry.kind === "leak" && (
-        <LeakField
-          label={t("entry.leakSize")}
-          sizes={LEAK_SIZES}
-          value={entry.leak}
-          onSelect={(leak) => onChange({ ...entry, leak })}
-        />
-      )}
-      <UrgencyField entry={entry} onChange={onChange} />
-      {entry.kind === "void" && (
-        <LeakField
-          label={t("entry.leak")}
-          sizes={VOID_LEAKS}
-          value={entry.leak}
-          onSelect={(leak) => onChange({ ...entry, leak })}
-        />
-      )}
+      <UrgencyAndLeak entry={entry} onChange={onChange} />
       <Toggle
         label={t("entry.padChanged")}
         isOn={entry.padChanged}
@@ -34,6 +23,36 @@ export function SymptomFields({ entry, onChange }: Props) {
       />
     </>
   );
+}
+
+/** A leak on its own leads with its size, which cannot be "none". */
+function UrgencyAndLeak({ entry, onChange }: Props) {
+  switch (entry.kind) {
+    case "void":
+      return (
+        <>
+          <UrgencyField entry={entry} onChange={onChange} />
+          <LeakField
+            label={t("entry.leak")}
+            sizes={VOID_LEAKS}
+            value={entry.leak}
+            onSelect={(leak) => onChange({ ...entry, leak })}
+          />
+        </>
+      );
+    case "leak":
+      return (
+        <>
+          <LeakField
+            label={t("entry.leakSize")}
+            sizes={LEAK_SIZES}
+            value={entry.leak}
+            onSelect={(leak) => onChange({ ...entry, leak })}
+          />
+          <UrgencyField entry={entry} onChange={onChange} />
+        </>
+      );
+  }
 }
 
 function UrgencyField({ entry, onChange }: Props) {

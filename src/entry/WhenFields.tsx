@@ -2,7 +2,7 @@ import { dayOf, type LocalTime, localTimeAt, minuteOf } from "../diary/localTime
 import { t } from "../i18n/t";
 import { Wrap } from "../ui/Wrap";
 
-import { DayField, TimeField } from "./PickerFields";
+import { DayField, MinuteField } from "./PickerFields";
 
 type Props = { time: LocalTime; onChange: (time: LocalTime) => void };
 
@@ -18,7 +18,7 @@ export function WhenFields({ time, onChange }: Props) {
         value={day}
         onChange={(picked) => onChange(localTimeAt(picked, minute))}
       />
-      <TimeField
+      <MinuteField
         label={t("entry.time")}
         value={minute}
         onChange={(picked) => onChange(localTimeAt(day, picked))}

@@ -8,7 +8,7 @@ import Leaf from "lucide-react-native/icons/leaf";
 import Soup from "lucide-react-native/icons/soup";
 import Wine from "lucide-react-native/icons/wine";
 
-import type { DrinkType, EntryKind } from "../diary/entry";
+import { type DrinkType, type Entry, type EntryKind, isDrink } from "../diary/entry";
 import type { Hue } from "../ui/Icon";
 
 export const KIND_HUES = { void: "accent", intake: "sage", leak: "amber" } satisfies Record<
@@ -30,3 +30,7 @@ export const DRINK_ICONS: Record<DrinkType, LucideIcon> = {
   alcohol: Wine,
   soup: Soup,
 };
+
+export function iconOf(entry: Entry): LucideIcon {
+  return isDrink(entry) ? DRINK_ICONS[entry.type] : KIND_ICONS[entry.kind];
+}

@@ -1,4 +1,4 @@
-import type { Entry } from "../diary/entry";
+import { type Entry, hasVolume } from "../diary/entry";
 import { MAX_FUTURE_MIN } from "../diary/limits";
 import { type LocalTime, localTimeOf } from "../diary/localTime";
 import { isTooFarAhead, retime } from "../diary/retime";
@@ -25,7 +25,7 @@ export function finishDraft(
   clock: Clock,
 ): Entry {
   return {
-    ...(entry.kind === "leak" ? entry : { ...entry, volumeMl }),
+    ...(hasVolume(entry) ? { ...entry, volumeMl } : entry),
     ...retime(entry, time, clock.zone),
     // SQLite on iOS would drop whatever follows a pasted NUL.
     note: note.replaceAll("\0", "").trim() || null,

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
 import type { Limits } from "../diary/limits";
-import { useSettings } from "../services/useDiaryRead";
+import { useSettings } from "../store/usePreferences";
 
 import { type Amount, amountInMl, brokenLimit, prefilledAmount } from "./amount";
 

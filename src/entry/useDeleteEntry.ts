@@ -1,7 +1,7 @@
-import type { Entry } from "../diary/entry";
+import { type Entry, entryKey } from "../diary/entry";
 import { t } from "../i18n/t";
-import { useDiaryWrite } from "../services/useDiaryWrite";
 import { useToast } from "../services/useToast";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 
 /** Deletes at once, with a toast whose Undo puts back the same entry. */
 export function useDeleteEntry() {
@@ -9,15 +9,15 @@ export function useDeleteEntry() {
   const toast = useToast();
 
   function putBack(entry: Entry) {
-    write((diary) => diary.saveEntry(entry), { errorMessage: t("errors.undo"), canRetry: true });
+    write((diary) => diary.saveEntry(entry), { failure: "undo", retryFor: entry });
   }
 
   return function deleteEntry(entry: Entry, onDeleted?: () => void): void {
     write((diary) => diary.deleteEntry(entry), {
-      errorMessage: t("errors.delete"),
+      failure: "delete",
       onSaved() {
         onDeleted?.();
-        toast.show(t(`entry.deleted.${entry.kind}`), [
+        toast.show(entryKey(entry), t(`entry.deleted.${entry.kind}`), [
           { label: t("actions.undo"), run: () => putBack(entry) },
         ]);
       },

@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { useCallback, useDeferredValue } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { readRange } from "../chart/readRange";
-import type { DiaryRepository } from "../db/repository";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
-import { useDiaryRead } from "../services/useDiaryRead";
+import { useReport } from "../report/useReport";
+import { useDiaryRevision } from "../store/useDiaryRevision";
 import { IconButton } from "../ui/IconButton";
 import { Progress } from "../ui/Progress";
 import { Screen, ScreenBody } from "../ui/Screen";
@@ -27,7 +26,7 @@ export function ExportScreen() {
   const exportRange = useExportRange();
   // Reading years of entries takes a moment, so the choice shows first and the report follows.
   const range = useDeferredValue(exportRange.range);
-  const report = useDiaryRead(useCallback((diary) => readRange(diary, range), [range]));
+  const report = useReport(range);
   const image = useSummaryImage(report);
 
   const back = <IconButton label={t("actions.back")} icon={ArrowLeft} onPress={goBack} />;
@@ -60,7 +59,7 @@ export function ExportScreen() {
 
 /** Says so when the range leaves entries out. */
 function Coverage({ count }: { count: number }) {
-  const total = useDiaryRead(countEntries);
+  const total = useEntryCount();
 
   if (count === 0) return <Warning message={t("export.empty")} />;
   if (count === total) return null;
@@ -71,7 +70,10 @@ function Coverage({ count }: { count: number }) {
   );
 }
 
-const countEntries = (diary: DiaryRepository) => diary.countEntries();
+function useEntryCount(): number {
+  const diary = useDiaryRevision();
+  return useMemo(() => diary.countEntries(), [diary]);
+}
 
 /** A link can open Export with nothing under it. */
 function goBack() {

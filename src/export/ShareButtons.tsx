@@ -2,11 +2,12 @@ import ImageIcon from "lucide-react-native/icons/image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { RangeReport } from "../chart/readRange";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
+import type { RangeReport } from "../report/readRange";
 import { usePresent } from "../services/Present";
 import { type ExportedFile, useServices } from "../services/services";
+import { useShare } from "../services/useShare";
 import { Button } from "../ui/Button";
 import { size } from "../ui/tokens";
 import { Warning } from "../ui/Warning";
@@ -16,7 +17,6 @@ import { toCsv } from "./csv";
 import { exportFileName } from "./fileName";
 import { diaryHtml, MAX_PDF_ENTRIES } from "./pdf/diaryHtml";
 import { paperOf } from "./pdf/paper";
-import { useShare } from "./useShare";
 
 type Props = { report: RangeReport; image: ExportedFile | null };
 

@@ -1,5 +1,3 @@
-import { type FigureGroup, figuresOf } from "../chart/figures";
-import type { RangeReport } from "../chart/readRange";
 import type { DiaryDay } from "../diary/days";
 import { type Entry, URGENCIES } from "../diary/entry";
 import { dayOf, localTimeOf } from "../diary/localTime";
@@ -15,6 +13,8 @@ import {
 } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
+import { type FigureGroup, figuresOf } from "../report/figures";
+import type { RangeReport } from "../report/readRange";
 
 const MAX_DAY_ROWS = 7;
 

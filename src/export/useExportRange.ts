@@ -1,12 +1,12 @@
 import { useMemo, useState } from "react";
 
-import { useChartRange } from "../chart/useChartRange";
 import { type DayRange, daysEndingOn } from "../diary/ranges";
 import type { Settings } from "../diary/settings";
+import { useHandedRange } from "../report/exportRoute";
 import { usePresent } from "../services/Present";
-import { useSettings } from "../services/useDiaryRead";
-import { useDiarySpan } from "../services/useDiarySpan";
-import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useDiarySpan } from "../store/useDiarySpan";
+import { useDiaryWrite } from "../store/useDiaryWrite";
+import { useSettings } from "../store/usePreferences";
 
 export type RangeChoice = Settings["lastExportRangeDays"] | "custom" | "all";
 
@@ -17,11 +17,8 @@ export function useExportRange() {
   const span = useDiarySpan();
   const write = useDiaryWrite();
   const [choice, setChoice] = useState<RangeChoice>(lastExportRangeDays);
-  const chart = useChartRange();
-  const [custom, setCustom] = useState({
-    ...chart.range,
-    last: Math.min(chart.range.last, chart.lastDay),
-  });
+  const handed = useHandedRange();
+  const [custom, setCustom] = useState(handed ?? daysEndingOn(today, 1));
 
   function rangeOfChoice(): DayRange {
     if (choice === "custom") return custom;

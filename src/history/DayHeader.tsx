@@ -4,7 +4,7 @@ import type { Totals } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
 import { formatRelativeDay } from "../i18n/dates";
 import { t } from "../i18n/t";
-import { formatMeasured, formatVolume } from "../i18n/volumes";
+import { formatMeasured, formatWithUnit } from "../i18n/volumes";
 import { usePresent } from "../services/Present";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
@@ -36,7 +36,7 @@ function describeTotals(totals: Totals, unit: VolumeUnit): string {
 
 function describeIntake({ drinks, measuredDrinks, totalIntakeMl }: Totals, unit: VolumeUnit) {
   if (measuredDrinks === 0) return t("counts.drinks", { count: drinks });
-  const volume = formatVolume(totalIntakeMl, unit);
+  const volume = formatWithUnit(totalIntakeMl, unit);
   if (measuredDrinks === drinks) return t("history.intake", { volume });
   return t("history.intakePartly", { volume, measured: formatMeasured(measuredDrinks, drinks) });
 }

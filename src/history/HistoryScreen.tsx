@@ -5,12 +5,12 @@ import { StyleSheet } from "react-native";
 
 import { lastReachableDay } from "../diary/ranges";
 import { t } from "../i18n/t";
+import { ExportButton } from "../report/ExportButton";
 import { usePresent } from "../services/Present";
-import { useDiarySpan } from "../services/useDiarySpan";
 import { usePicker } from "../services/usePicker";
+import { useDiarySpan } from "../store/useDiarySpan";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
-import { ExportButton } from "../ui/ExportButton";
 import { IconButton } from "../ui/IconButton";
 import { Screen, ScreenBody } from "../ui/Screen";
 import { space } from "../ui/tokens";

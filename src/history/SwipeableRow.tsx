@@ -32,10 +32,6 @@ export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
   const touchedId = useSharedValue(id);
   useLayoutEffect(() => swiped.set(0), [id, swiped]);
 
-  function editUnlessSwiped() {
-    if (swiped.get() === 0) editEntry(entry);
-  }
-
   const swipe = Gesture.Pan()
     .withTestId(`swipe-${id}`)
     .activeOffsetX(-16)
@@ -58,9 +54,9 @@ export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
       <Animated.View style={[styles.bin, { backgroundColor: colors.danger }, binStyle]}>
         <Icon glyph={Trash} color="onAccent" />
       </Animated.View>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
+      <GestureDetector gesture={swipe}>
         <Animated.View style={rowStyle}>
-          <EntryRow entry={entry} unit={unit} onPress={editUnlessSwiped} onLongPress={remove} />
+          <EntryRow entry={entry} unit={unit} onPress={editEntry} onLongPress={remove} />
         </Animated.View>
       </GestureDetector>
     </View>

@@ -1,23 +1,22 @@
-import { useCallback, useState } from "react";
+import { useMemo, useState } from "react";
 
 import type { LocalDay } from "../diary/localTime";
 import { formatDay } from "../i18n/dates";
 import { t } from "../i18n/t";
-import { useDiary } from "../services/OpenDiary";
-import { useDiaryRead } from "../services/useDiaryRead";
 import { useToast } from "../services/useToast";
+import { useDiaryRevision } from "../store/useDiaryRevision";
 
 import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
 import { readHistory } from "./readHistory";
 
 /** History's list and the ways to move through it. */
 export function useHistory() {
-  const diary = useDiary();
+  const diary = useDiaryRevision();
   const toast = useToast();
   const [loaded, setLoaded] = useState(latestPage);
   // Counts the jumps, after each of which the list starts again from its top.
   const [jumps, setJumps] = useState(0);
-  const list = useDiaryRead(useCallback((current) => readHistory(current, loaded), [loaded]));
+  const list = useMemo(() => readHistory(diary, loaded), [diary, loaded]);
 
   function jump(page: Loaded) {
     setLoaded(page);
@@ -27,7 +26,7 @@ export function useHistory() {
   function jumpTo(day: LocalDay) {
     jump(pageAt(diary, day));
     if (diary.dayReached(day, "earlier", 1) !== day) {
-      toast.show(t("history.nothingOn", { date: formatDay(day, "dayMonthYear") }));
+      toast.show("jump", t("history.nothingOn", { date: formatDay(day, "dayMonthYear") }));
     }
   }
 

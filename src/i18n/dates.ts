@@ -4,7 +4,7 @@ import { type LocalDay, type LocalTime, localTimeAt, toZonelessDate } from "../d
 import type { NightWindow } from "../diary/night";
 import type { DayRange } from "../diary/ranges";
 
-import type en from "./en.json";
+import type en from "./locales/en.json";
 import { t } from "./t";
 
 /** Whether the phone shows a 12-hour or a 24-hour clock. */

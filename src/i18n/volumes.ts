@@ -13,7 +13,7 @@ export function formatAmount(volumeMl: number, unit: VolumeUnit): string {
 }
 
 /** 1,700 mL, or a dash where nothing was measured. */
-export function formatVolume(volumeMl: number | null, unit: VolumeUnit): string {
+export function formatWithUnit(volumeMl: number | null, unit: VolumeUnit): string {
   if (volumeMl === null) return t("app.noValue");
   return t("units.volume", { amount: formatAmount(volumeMl, unit), unit: unitName(unit) });
 }

@@ -9,7 +9,7 @@ import { presentMoment } from "../services/Present";
 import { useServices } from "../services/services";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
-import { openSheet } from "../ui/sheets";
+import { openSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, size, space } from "../ui/tokens";

@@ -1,12 +1,12 @@
 import { useRef } from "react";
 
-import { type Entry, newEntry } from "../diary/entry";
+import { type Entry, entryKey, newEntry } from "../diary/entry";
 import { editEntry } from "../entry/editEntry";
 import { t } from "../i18n/t";
 import { presentMoment } from "../services/Present";
 import { useServices } from "../services/services";
-import { useDiaryWrite } from "../services/useDiaryWrite";
 import { useToast } from "../services/useToast";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 
 /** A second tap this soon is a tremor or a double tap, not a second trip. */
 const SAME_TAP_MS = 1000;
@@ -19,7 +19,7 @@ export function useLogVoid() {
   const lastTapAt = useRef(-Infinity);
 
   function undo(entry: Entry) {
-    write((diary) => diary.deleteEntry(entry), { errorMessage: t("errors.undo"), canRetry: true });
+    write((diary) => diary.deleteEntry(entry), { failure: "undo", retryFor: entry });
   }
 
   function confirm(entry: Entry) {
@@ -28,7 +28,7 @@ export function useLogVoid() {
       { label: t("actions.undo"), run: () => undo(entry) },
       { label: t("log.addDetails"), run: () => editEntry(entry) },
     ];
-    toast.show(t("log.voidLogged"), actions, entry.id);
+    toast.show(entryKey(entry), t("log.voidLogged"), actions);
   }
 
   return function logVoid(): void {
@@ -39,8 +39,8 @@ export function useLogVoid() {
 
     const entry = newEntry("void", newId(), moment);
     write((diary) => diary.saveEntry(entry), {
-      errorMessage: t("errors.void"),
-      canRetry: true,
+      failure: "void",
+      retryFor: entry,
       onSaved: () => confirm(entry),
     });
   };

@@ -4,9 +4,9 @@ import Lock from "lucide-react-native/icons/lock";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "../i18n/t";
-import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Card } from "../ui/Card";
-import { IconWell } from "../ui/Icon";
+import { IconTile } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 
@@ -40,7 +40,7 @@ export function NoticeScreen() {
       </Card>
       {POINTS.map(({ key, icon, hue }) => (
         <View key={key} style={styles.point}>
-          <IconWell glyph={icon} hue={hue} />
+          <IconTile glyph={icon} hue={hue} />
           <Text>{t(`notice.${key}`)}</Text>
         </View>
       ))}

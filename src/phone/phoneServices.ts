@@ -2,7 +2,6 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
-import { hide } from "expo-splash-screen";
 
 import type { Services } from "../services/services";
 
@@ -14,6 +13,8 @@ import { hapticTap } from "./hapticTap";
 import { pickDateTime } from "./pickDateTime";
 import { pickFile } from "./pickFile";
 import { printPdf } from "./printPdf";
+import { reportError } from "./reportError";
+import { hideSplash } from "./splash";
 
 export const phoneServices: Services = {
   appVersion: Constants.expoConfig?.version ?? "",
@@ -22,7 +23,8 @@ export const phoneServices: Services = {
   newId: randomUUID,
   region: () => getLocales()[0].regionCode,
   hapticTap,
-  hideSplash: hide,
+  hideSplash,
+  reportError,
   pickDateTime,
   pickFile,
   writeTextFile,

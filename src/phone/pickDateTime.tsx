@@ -3,8 +3,8 @@ import { Platform, StyleSheet, useColorScheme } from "react-native";
 
 import { endOf } from "../diary/localTime";
 import type { DateTimeRequest } from "../services/services";
-import { PickerSheet } from "../ui/PickerSheet";
-import { openSheet } from "../ui/sheets";
+import { PickerSheet } from "../ui/sheet/PickerSheet";
+import { openSheet } from "../ui/sheet/sheets";
 import { useColors } from "../ui/theme";
 
 /** Android has a dialog of its own. On iOS the picker is a view, which goes in a sheet. */

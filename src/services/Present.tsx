@@ -5,7 +5,7 @@ import { shallow } from "zustand/shallow";
 import type { Moment } from "../diary/entry";
 import { dayOf, type LocalDay, localTimeOf, MINUTE_MS } from "../diary/localTime";
 import type { ClockStyle } from "../i18n/dates";
-import { dismissExpiredToasts } from "../ui/toasts";
+import { dismissExpiredToasts } from "../ui/toast/toasts";
 
 import { type Clock, useServices } from "./services";
 

@@ -45,6 +45,8 @@ export type Services = {
   region(): string | null;
   hapticTap(): void;
   hideSplash(): void;
+  /** Shows a developer an error that the user gets only a plain message for. It leaves no phone. */
+  reportError(error: unknown): void;
   pickDateTime(request: DateTimeRequest): void;
   /** Null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

@@ -15,7 +15,7 @@ export function usePicker() {
   const { pickDateTime } = useServices();
   const { today } = usePresent();
   const toast = useToast();
-  const onError = () => toast.showError(t("errors.picker"));
+  const onError = () => toast.showError("picker", t("errors.picker"));
 
   return {
     pickDay({ title, day, lastDay, onPick }: DayRequest): void {

@@ -1,5 +1,5 @@
 import { t } from "../i18n/t";
-import { showToast, type ToastContent } from "../ui/toasts";
+import { postToast, type ToastContent } from "../ui/toast/toasts";
 
 import { useServices } from "./services";
 
@@ -7,16 +7,16 @@ export function useToast() {
   const { clock } = useServices();
 
   return {
-    show(message: string, actions?: ToastContent["actions"], about?: string): void {
-      showToast({ message, actions, about }, clock.now());
+    show(key: string, message: string, actions?: ToastContent["actions"]): void {
+      postToast({ key, message, actions }, clock.now());
     },
 
-    showError(message: string, retry?: () => void): void {
+    showError(key: string, message: string, retry?: () => void): void {
       const actions = retry && [
         { label: t("actions.dismiss") },
         { label: t("actions.retry"), run: retry },
       ];
-      showToast({ message, actions, isError: true }, clock.now());
+      postToast({ key, message, actions, isError: true }, clock.now());
     },
   };
 }

@@ -2,16 +2,16 @@ import { useState } from "react";
 
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
-import { useDiaryWrite } from "../services/useDiaryWrite";
 import { useToast } from "../services/useToast";
-import { Sheet } from "../ui/Sheet";
-import { useSheet } from "../ui/sheets";
+import { useDiaryWrite } from "../store/useDiaryWrite";
+import { Sheet } from "../ui/sheet/Sheet";
+import { useSheet } from "../ui/sheet/sheets";
 import { TextField } from "../ui/TextField";
-import { dismissAllToasts } from "../ui/toasts";
+import { dismissAllToasts } from "../ui/toast/toasts";
 import { Warning } from "../ui/Warning";
 
 export function DeleteAllSheet() {
-  const { removeExportedFiles } = useServices();
+  const { removeExportedFiles, reportError } = useServices();
   const write = useDiaryWrite();
   const toast = useToast();
   const { close } = useSheet();
@@ -21,7 +21,7 @@ export function DeleteAllSheet() {
 
   function deleteAll() {
     write((diary) => diary.deleteAll(), {
-      errorMessage: t("errors.delete"),
+      failure: "delete",
       onSaved() {
         // A pending Undo or Retry would bring an entry back.
         dismissAllToasts();
@@ -34,9 +34,10 @@ export function DeleteAllSheet() {
   function removeFiles() {
     try {
       removeExportedFiles(Infinity);
-      toast.show(t("settings.deletedAll"));
-    } catch {
-      toast.showError(t("settings.filesRemain"), removeFiles);
+      toast.show("delete all", t("settings.deletedAll"));
+    } catch (error) {
+      reportError(error);
+      toast.showError("delete all", t("settings.filesRemain"), removeFiles);
     }
   }
 

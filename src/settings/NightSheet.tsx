@@ -1,12 +1,12 @@
 import { useState } from "react";
 
 import { isValidNight, type NightWindow } from "../diary/night";
-import { TimeField } from "../entry/PickerFields";
+import { MinuteField } from "../entry/PickerFields";
 import { t } from "../i18n/t";
-import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 import { ErrorText } from "../ui/ErrorText";
-import { Sheet } from "../ui/Sheet";
-import { useSheet } from "../ui/sheets";
+import { Sheet } from "../ui/sheet/Sheet";
+import { useSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
 
@@ -29,8 +29,8 @@ export function NightSheet({ night }: { night: NightWindow }) {
         {t("settings.nightHint")}
       </Text>
       <Wrap>
-        <TimeField label={t("settings.nightStart")} value={nightStartMin} onChange={setStart} />
-        <TimeField label={t("settings.nightEnd")} value={nightEndMin} onChange={setEnd} />
+        <MinuteField label={t("settings.nightStart")} value={nightStartMin} onChange={setStart} />
+        <MinuteField label={t("settings.nightEnd")} value={nightEndMin} onChange={setEnd} />
       </Wrap>
       {!isValid && <ErrorText message={t("settings.nightInvalid")} />}
     </Sheet>

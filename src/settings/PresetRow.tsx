@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import type { Preset } from "../diary/presets";
 import type { VolumeUnit } from "../diary/units";
 import { t } from "../i18n/t";
-import { formatVolume } from "../i18n/volumes";
+import { formatWithUnit } from "../i18n/volumes";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
@@ -26,7 +26,7 @@ type Props = {
 };
 
 export function PresetRow({ preset, unit, onEdit, onMoveUp, onMoveDown, onDelete }: Props) {
-  const volume = formatVolume(preset.valueMl, unit);
+  const volume = formatWithUnit(preset.valueMl, unit);
   const name = t(`settings.presetName.${preset.kind}`, { volume });
 
   return (

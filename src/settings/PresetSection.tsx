@@ -1,17 +1,17 @@
 import Plus from "lucide-react-native/icons/plus";
 
 import { PRESETS_PER_KIND } from "../diary/limits";
-import { type Preset, type PresetKind, presetList, withList } from "../diary/presets";
+import { type Preset, type PresetKind, withList } from "../diary/presets";
 import type { VolumeUnit } from "../diary/units";
 import { KIND_HUES } from "../entry/appearance";
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
-import { usePresets } from "../services/useDiaryRead";
-import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useDiaryWrite } from "../store/useDiaryWrite";
+import { usePresets } from "../store/usePreferences";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
-import { openSheet } from "../ui/sheets";
+import { openSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 
 import { PresetRow } from "./PresetRow";
@@ -21,7 +21,7 @@ import { PresetSheet } from "./PresetSheet";
 export function PresetSection({ kind, unit }: { kind: PresetKind; unit: VolumeUnit }) {
   const { newId } = useServices();
   const write = useDiaryWrite();
-  const list = presetList(usePresets(), kind);
+  const list = usePresets(kind);
 
   function save(changed: Preset[], onSaved?: () => void) {
     write((diary) => diary.savePreferences({ presets: withList(diary.presets(), kind, changed) }), {

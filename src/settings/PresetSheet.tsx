@@ -2,8 +2,8 @@ import { PRESET_ML } from "../diary/limits";
 import { AmountInput } from "../entry/AmountInput";
 import { useAmount } from "../entry/useAmount";
 import { t } from "../i18n/t";
-import { Sheet } from "../ui/Sheet";
-import { useSheet } from "../ui/sheets";
+import { Sheet } from "../ui/sheet/Sheet";
+import { useSheet } from "../ui/sheet/sheets";
 
 type Props = { valueMl: number | null; onSave: (valueMl: number, close: () => void) => void };
 

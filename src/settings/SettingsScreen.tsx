@@ -6,12 +6,12 @@ import { PRESET_KINDS } from "../diary/presets";
 import { formatNight } from "../i18n/dates";
 import { t } from "../i18n/t";
 import { usePresent } from "../services/Present";
-import { useSettings } from "../services/useDiaryRead";
+import { useSettings } from "../store/usePreferences";
 import { ActionRow } from "../ui/ActionRow";
 import { Card } from "../ui/Card";
 import { Screen, ScreenBody } from "../ui/Screen";
 import { Section } from "../ui/Section";
-import { openSheet } from "../ui/sheets";
+import { openSheet } from "../ui/sheet/sheets";
 
 import { About } from "./About";
 import { DeleteAllSheet } from "./DeleteAllSheet";

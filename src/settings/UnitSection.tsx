@@ -1,7 +1,7 @@
 import { presetsInUnit } from "../diary/presets";
 import { VOLUME_UNITS, type VolumeUnit } from "../diary/units";
 import { t } from "../i18n/t";
-import { useDiaryWrite } from "../services/useDiaryWrite";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
 import { Segmented } from "../ui/Segmented";

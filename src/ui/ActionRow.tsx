@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
-import { type Hue, Icon, IconWell } from "./Icon";
+import { type Hue, Icon, IconTile } from "./Icon";
 import { Text } from "./Text";
 import { space } from "./tokens";
 import { Touchable } from "./Touchable";
@@ -23,7 +23,7 @@ type Props = {
 export function ActionRow({ title, hint, icon, hue, label, destructive, ...rest }: Props) {
   return (
     <Touchable label={`${label ?? title}. ${hint}`} style={styles.row} {...rest}>
-      <IconWell glyph={icon} hue={hue} />
+      <IconTile glyph={icon} hue={hue} />
       <View style={styles.texts}>
         <Text variant="strong" color={destructive ? "danger" : "text"}>
           {title}

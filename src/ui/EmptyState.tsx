@@ -2,14 +2,14 @@ import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet } from "react-native";
 
 import { Card } from "./Card";
-import { IconWell } from "./Icon";
+import { IconTile } from "./Icon";
 import { Text } from "./Text";
 import { space } from "./tokens";
 
 export function EmptyState({ icon, message }: { icon: LucideIcon; message: string }) {
   return (
     <Card style={styles.card}>
-      <IconWell glyph={icon} hue="accent" />
+      <IconTile glyph={icon} hue="accent" />
       <Text color="textSoft" centered>
         {message}
       </Text>

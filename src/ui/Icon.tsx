@@ -20,19 +20,19 @@ export const Icon = memo(function Icon({ glyph: Glyph, color = "text", size = si
   );
 });
 
-export function IconWell({ glyph, hue }: { glyph: LucideIcon; hue: Hue }) {
+export function IconTile({ glyph, hue }: { glyph: LucideIcon; hue: Hue }) {
   const colors = useColors();
   return (
-    <View style={[styles.well, { backgroundColor: colors[`${hue}Tint`] }]}>
+    <View style={[styles.tile, { backgroundColor: colors[`${hue}Tint`] }]}>
       <Icon glyph={glyph} color={hue} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  well: {
-    width: sizes.iconWell,
-    height: sizes.iconWell,
+  tile: {
+    width: sizes.iconTile,
+    height: sizes.iconTile,
     borderRadius: radius.sm,
     alignItems: "center",
     justifyContent: "center",

@@ -2,9 +2,9 @@ import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useTopSheetId } from "./sheets";
+import { useTopSheetId } from "./sheet/sheets";
 import { useColors } from "./theme";
-import { ToastStack } from "./ToastStack";
+import { ToastStack } from "./toast/ToastStack";
 import { space } from "./tokens";
 
 type Props = {

@@ -112,6 +112,6 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { sm: 12, md: 20, lg: 24, xl: 36, pill: 999 };
 
-export const size = { icon: 22, iconWell: 40, touch: 48, key: 56 };
+export const size = { icon: 22, iconTile: 40, touch: 48, key: 56 };
 
 export const durationMs = { slide: 220, toast: 6000 };

@@ -2,7 +2,8 @@ import { addEntries } from "../../../dev/samples/samples";
 import { threeDays } from "../../../dev/samples/threeDays";
 import { aDrink, aLeak, at, aVoid, days, NOW, times } from "../../../test/entries";
 import { memoryRepository } from "../../../test/memoryRepository";
-import { readRange } from "../../chart/readRange";
+import { readRange } from "../../report/readRange";
+import { palettes } from "../../ui/tokens";
 import { diaryHtml } from "../pdf/diaryHtml";
 import { paperOf } from "../pdf/paper";
 import { splitIntoPages } from "../pdf/splitIntoPages";
@@ -76,4 +77,40 @@ test("long notes leave room for fewer rows on a page", () => {
   const entries = times(7, () => aVoid({ note: "a".repeat(200) }));
 
   expect(splitIntoPages(entries).map((page) => page.length)).toEqual([3, 3, 1]);
+});
+
+describe("the chart", () => {
+  const entries = [aVoid(), aVoid(), aVoid(at("2027-01-07 23:30")), aDrink({ volumeMl: 375 })];
+
+  /** The columns of a colour, as the hours that they span and their share of the plot's height. */
+  const columnsOf = (fill) =>
+    [
+      ...htmlOf(entries).matchAll(
+        new RegExp(`M(\\S+) 180V(\\S+)H(\\S+)V180Z"\\s+fill="${fill}"`, "g"),
+      ),
+    ].map(([, left, top, right]) => [
+      Math.floor((left - 38) / 26),
+      Math.ceil((right - 38) / 26),
+      (180 - top) / 150,
+    ]);
+
+  test("has a bar in each void's hour, to scale", () => {
+    expect(columnsOf(palettes.paper.accent).filter(([, , share]) => share > 0)).toEqual([
+      [9, 10, 1],
+      [23, 24, 0.5],
+    ]);
+  });
+
+  test("shades the night", () => {
+    expect(columnsOf(palettes.paper.duskTint)).toEqual([
+      [0, 6, 1],
+      [22, 24, 1],
+    ]);
+  });
+
+  test("labels voids, intake and the hours", () => {
+    expect(textOf(entries)).toContain(
+      "2 400 1 200 0 0 00 02 04 06 08 10 12 14 16 18 20 22 Voids mL",
+    );
+  });
 });

@@ -1,9 +1,9 @@
 import { Fragment, type Ref } from "react";
 import { PixelRatio, View } from "react-native";
 
-import { HourlyChart } from "../../chart/HourlyChart";
-import type { RangeReport } from "../../chart/readRange";
-import { seriesNames } from "../../chart/seriesNames";
+import { HourlyChart } from "../../report/HourlyChart";
+import type { RangeReport } from "../../report/readRange";
+import { seriesNames } from "../../report/seriesNames";
 import { usePresent } from "../../services/Present";
 import { FixedScale } from "../../ui/FixedScale";
 import { Text } from "../../ui/Text";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { type FigureGroup, valueWithUnit } from "../../chart/figures";
+import { type FigureGroup, valueWithUnit } from "../../report/figures";
 import { Text } from "../../ui/Text";
 import { palettes } from "../../ui/tokens";
 import type { DayTable } from "../summaryText";

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import type { View } from "react-native";
 
-import type { RangeReport } from "../../chart/readRange";
+import type { RangeReport } from "../../report/readRange";
 import { type ExportedFile, useServices } from "../../services/services";
 import { nextPaint } from "../../ui/nextPaint";
 import { exportFileName } from "../fileName";

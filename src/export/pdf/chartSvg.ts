@@ -1,9 +1,9 @@
-import type { RangeReport } from "../../chart/readRange";
-import { BAR_SHARE_OF_HOUR, chartScale, TICKS } from "../../chart/scale";
 import { nightBands } from "../../diary/night";
 import { type ClockStyle, formatHour } from "../../i18n/dates";
 import { formatNumber } from "../../i18n/numbers";
 import { t } from "../../i18n/t";
+import type { RangeReport } from "../../report/readRange";
+import { BAR_SHARE_OF_HOUR, chartScale, TICKS } from "../../report/scale";
 import { palettes } from "../../ui/tokens";
 
 import { type Html, html } from "./html";

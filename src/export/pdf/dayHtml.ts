@@ -1,11 +1,11 @@
 import type { DiaryDay } from "../../diary/days";
-import type { Entry } from "../../diary/entry";
+import type { Entry, EntryWithSymptoms } from "../../diary/entry";
 import { localTimeOf } from "../../diary/localTime";
 import { isAtNight, type NightWindow } from "../../diary/night";
 import { type Totals, type VolumeTotal, volumeTotalsOf } from "../../diary/totals";
 import { type ClockStyle, formatDay, formatTime } from "../../i18n/dates";
 import { t } from "../../i18n/t";
-import { formatMeasured, formatVolume } from "../../i18n/volumes";
+import { formatMeasured, formatWithUnit } from "../../i18n/volumes";
 
 import { type Html, html, rowHtml, tableHtml } from "./html";
 import { splitIntoPages } from "./splitIntoPages";
@@ -51,13 +51,18 @@ function entryHtml(entry: Entry, isNight: boolean, clockStyle: ClockStyle): Html
 
 /** Drink, voided, urgency, leak and pad. */
 function factsOf(entry: Entry): (string | null)[] {
-  if (entry.kind === "intake") {
-    const drink = `${t(`entry.drinks.${entry.type}`)}, ${amountOf(entry)}`;
-    return [drink, null, null, null, null];
+  switch (entry.kind) {
+    case "void":
+      return [null, amountOf(entry), ...symptomsOf(entry)];
+    case "intake":
+      return [`${t(`entry.drinks.${entry.type}`)}, ${amountOf(entry)}`, null, null, null, null];
+    case "leak":
+      return [null, null, ...symptomsOf(entry)];
   }
+}
+
+function symptomsOf(entry: EntryWithSymptoms): (string | null)[] {
   return [
-    null,
-    entry.kind === "void" ? amountOf(entry) : null,
     entry.urgency === null ? null : t(`entry.urgencyBadges.${entry.urgency}`),
     entry.leak === "none" ? null : t(`entry.leaks.${entry.leak}`),
     entry.padChanged ? t("pdf.changed") : null,
@@ -65,13 +70,13 @@ function factsOf(entry: Entry): (string | null)[] {
 }
 
 function amountOf({ volumeMl }: { volumeMl: number | null }): string {
-  return volumeMl === null ? t("entry.notMeasured") : formatVolume(volumeMl, "ml");
+  return volumeMl === null ? t("entry.notMeasured") : formatWithUnit(volumeMl, "ml");
 }
 
 function totalsHtml(totals: Totals): Html {
   const { voided, intake } = volumeTotalsOf(totals);
   const total = ({ volumeMl, measured, count }: VolumeTotal) => ({
-    volume: formatVolume(volumeMl, "ml"),
+    volume: formatWithUnit(volumeMl, "ml"),
     measured: formatMeasured(measured, count),
   });
 

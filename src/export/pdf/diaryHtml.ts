@@ -1,6 +1,6 @@
-import type { RangeReport } from "../../chart/readRange";
 import type { ClockStyle } from "../../i18n/dates";
 import { t } from "../../i18n/t";
+import type { RangeReport } from "../../report/readRange";
 import type { Size } from "../../services/services";
 
 import { dayHtml } from "./dayHtml";

@@ -1,8 +1,8 @@
-import { type FigureGroup, valueWithUnit } from "../../chart/figures";
-import type { RangeReport } from "../../chart/readRange";
-import { seriesNames } from "../../chart/seriesNames";
 import type { ClockStyle } from "../../i18n/dates";
 import { t } from "../../i18n/t";
+import { type FigureGroup, valueWithUnit } from "../../report/figures";
+import type { RangeReport } from "../../report/readRange";
+import { seriesNames } from "../../report/seriesNames";
 import { type DayTable, summaryText } from "../summaryText";
 
 import { chartSvg } from "./chartSvg";

@@ -1,7 +1,7 @@
 import { day, days, localTime } from "../../../test/entries";
 import { formatHour, formatRange, formatRelativeDay, formatTime } from "../dates";
 import { formatRate } from "../numbers";
-import { formatMeasured, formatVolume } from "../volumes";
+import { formatMeasured, formatWithUnit } from "../volumes";
 
 test.each([
   ["00:05", 24, "00:05"],
@@ -44,7 +44,7 @@ test.each([
   [250, "floz", "8.5 fl oz"],
   [null, "ml", "—"],
 ])("%s mL in %s reads %s", (volumeMl, unit, text) => {
-  expect(formatVolume(volumeMl, unit)).toBe(text);
+  expect(formatWithUnit(volumeMl, unit)).toBe(text);
 });
 
 test("a total of no entries does not read as 0 of 0", () => {

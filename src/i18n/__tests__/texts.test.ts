@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 
-import en from "../en.json";
+import en from "../locales/en.json";
 
 test("no text judges a figure", () => {
   expect(JSON.stringify(en)).not.toMatch(/\b(nocturia|(ab)?normal|high|low|score)\b/i);

@@ -139,6 +139,7 @@ test("a tap reads no more once the other tabs have been opened", async () => {
     return reads.map((read) => read.mock.calls.length);
   }
   const withLogAlone = await readsOfOneTap();
+  expect(withLogAlone[0]).toBeGreaterThan(0);
 
   await tap("History", "Chart", "Settings", "Log");
 

@@ -2,13 +2,14 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 
-import { Icon } from "./Icon";
-import { Text } from "./Text";
-import { TextButton } from "./TextButton";
-import { useColors } from "./theme";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { TextButton } from "../TextButton";
+import { useColors } from "../theme";
+import { durationMs, radius, size, space } from "../tokens";
+import { Wrap } from "../Wrap";
+
 import { answerToast, type Toast, useToasts } from "./toasts";
-import { durationMs, radius, size, space } from "./tokens";
-import { Wrap } from "./Wrap";
 
 const RISE = FadeInDown.duration(durationMs.slide);
 

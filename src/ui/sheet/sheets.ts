@@ -2,7 +2,7 @@ import { createContext, type ReactElement, useContext } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
-import { durationMs } from "./tokens";
+import { durationMs } from "../tokens";
 
 /** A sheet that is no longer open stays listed while it slides away. */
 type SheetLayer = { id: number; content: ReactElement; isOpen: boolean };

@@ -1,17 +1,17 @@
-import type { DiaryRepository } from "../db/repository";
+import { useMemo } from "react";
+
 import type { LocalDay } from "../diary/localTime";
 import { type DayRange, lastReachableDay } from "../diary/ranges";
+import { usePresent } from "../services/Present";
 
-import { usePresent } from "./Present";
-import { useDiaryRead } from "./useDiaryRead";
+import { useDiaryRevision } from "./useDiaryRevision";
 
 export function useDiarySpan(): DayRange | null {
-  return useDiaryRead(readSpan);
+  const diary = useDiaryRevision();
+  return useMemo(() => diary.span(), [diary]);
 }
 
 /** How far forward arrows and date pickers go. */
 export function useLastReachableDay(): LocalDay {
   return lastReachableDay(usePresent().today, useDiarySpan());
 }
-
-const readSpan = (diary: DiaryRepository) => diary.span();

@@ -3,7 +3,7 @@ import { type VolumeTotal, volumeTotalsOf } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
 import { formatNumber, formatRate } from "../i18n/numbers";
 import { t } from "../i18n/t";
-import { formatAmount, formatMeasured, formatVolume, unitName } from "../i18n/volumes";
+import { formatAmount, formatMeasured, formatWithUnit, unitName } from "../i18n/volumes";
 
 export type Figure = { title: string; value: string; unit?: string; note?: string };
 
@@ -69,7 +69,7 @@ function balance(stats: Stats, unit: VolumeUnit): FigureGroup {
     note: formatMeasured(measured, count),
   });
   const intakePerDay = t("stats.intakePerDay", {
-    volume: formatVolume(stats.intakePerDayMl, unit),
+    volume: formatWithUnit(stats.intakePerDayMl, unit),
     days: t("counts.days", { count: stats.daysCovered }),
   });
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 
-import { space } from "./tokens";
+import { space } from "../tokens";
 
 type Props = { bottomInset: number; children: ReactNode };
 

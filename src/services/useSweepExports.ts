@@ -1,8 +1,9 @@
 import { useEffect } from "react";
 
 import { DAY_MS } from "../diary/localTime";
-import { usePresent } from "../services/Present";
-import { useServices } from "../services/services";
+
+import { usePresent } from "./Present";
+import { useServices } from "./services";
 
 /**
  * Removes day-old exports at launch and as each day begins. Newer ones stay, because the app that

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { t } from "../i18n/t";
+import { t } from "../../i18n/t";
 
 import { Sheet } from "./Sheet";
 import { useSheet } from "./sheets";

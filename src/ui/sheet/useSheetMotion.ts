@@ -4,9 +4,9 @@ import { Gesture } from "react-native-gesture-handler";
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { durationMs } from "./tokens";
+import { durationMs } from "../tokens";
 
-const DISMISS_DISTANCE = 100;
+const PULL_TO_CLOSE = 100;
 
 // Reanimated skips a timing when the phone asks for reduced motion.
 const SLIDE = { duration: durationMs.slide, easing: Easing.out(Easing.cubic) };
@@ -25,7 +25,7 @@ export function useSheetMotion(isOpen: boolean, onDismiss?: () => void) {
     .activeOffsetY(12)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }, completed) => {
-      if (completed && onDismiss && translationY > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
+      if (completed && onDismiss && translationY > PULL_TO_CLOSE) scheduleOnRN(onDismiss);
       else offset.set(withTiming(0, SLIDE));
     });
 

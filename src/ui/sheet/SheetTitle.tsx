@@ -1,10 +1,11 @@
 import { useEffect, useRef } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 
-import { announce } from "./announce";
+import { announce } from "../announce";
+import { Text } from "../Text";
+import { durationMs } from "../tokens";
+
 import { useSheet } from "./sheets";
-import { Text } from "./Text";
-import { durationMs } from "./tokens";
 
 /** Names a sheet, and tells a screen reader once the sheet has arrived. */
 export function SheetTitle({ title }: { title: string }) {

@@ -1,13 +1,13 @@
 import { create } from "zustand";
 
-import { announce } from "./announce";
-import { durationMs } from "./tokens";
+import { announce } from "../announce";
+import { durationMs } from "../tokens";
 
 export type ToastContent = {
+  /** What it is about. A toast replaces an earlier one with the same key. */
+  key: string;
   message: string;
   isError?: boolean;
-  /** The id of the thing that its actions act on. */
-  about?: string;
   /** Pressing one dismisses the toast. */
   actions?: { label: string; run?: () => void }[];
 };
@@ -19,11 +19,11 @@ export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 let lastId = 0;
 
 /** Toasts stack, each with its own deadline. An error that asks for an answer waits for it. */
-export function showToast(content: ToastContent, now: number): void {
+export function postToast(content: ToastContent, now: number): void {
   const waits = content.isError && content.actions;
   const toast = { ...content, id: ++lastId, expiresAt: waits ? Infinity : now + durationMs.toast };
 
-  withdrawToast(toast.message);
+  dismissToast(toast.key);
   useToasts.setState(({ toasts }) => ({ toasts: [...toasts, toast] }));
   if (!waits) setTimeout(() => dismissToasts(({ id }) => id === toast.id), durationMs.toast);
   announce(toast.message);
@@ -41,13 +41,8 @@ export function dismissExpiredToasts(now: number): void {
   dismissToasts(({ expiresAt }) => expiresAt <= now);
 }
 
-/** For a message that is no longer true. A toast that offers an action is left alone. */
-export function withdrawToast(message: string): void {
-  dismissToasts((toast) => !toast.actions && toast.message === message);
-}
-
-export function dismissToastsAbout(id: string): void {
-  dismissToasts(({ about }) => about === id);
+export function dismissToast(key: string): void {
+  dismissToasts((toast) => toast.key === key);
 }
 
 export function dismissAllToasts(): void {

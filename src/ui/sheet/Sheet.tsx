@@ -3,18 +3,19 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native"
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, type ButtonProps } from "./Button";
-import { useIsTextLarge } from "./LargeText";
+import { Button, type ButtonProps } from "../Button";
+import { useIsTextLarge } from "../LargeText";
+import { useColors } from "../theme";
+import { ToastStack } from "../toast/ToastStack";
+import { radius, space } from "../tokens";
+import { useSteadyPress } from "../useSteadyPress";
+
 import { SheetBody } from "./SheetBody";
 import { SheetHeader } from "./SheetHeader";
 import { useSheet } from "./sheets";
 import { SheetTitle } from "./SheetTitle";
-import { useColors } from "./theme";
-import { ToastStack } from "./ToastStack";
-import { radius, space } from "./tokens";
 import { useAndroidBack } from "./useAndroidBack";
 import { useSheetMotion } from "./useSheetMotion";
-import { useSteadyPress } from "./useSteadyPress";
 
 type Props = {
   title: string;

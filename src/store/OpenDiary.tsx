@@ -2,11 +2,10 @@ import { createContext, type ReactNode, useContext, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 
 import type { DiaryRepository } from "../db/repository";
+import { type Services, useServices } from "../services/services";
 
-import { type Services, useServices } from "./services";
-
-/** The state is replaced after each write, and that is what tells readers to read again. */
-type DiaryStore = StoreApi<{ diary: DiaryRepository }>;
+/** Each write makes a new revision, which tells readers to read again. */
+type DiaryStore = StoreApi<{ diary: DiaryRepository; revision: number }>;
 
 const DiaryContext = createContext<DiaryStore | null>(null);
 
@@ -32,7 +31,7 @@ export function useDiaryStore(): DiaryStore {
   return store;
 }
 
-/** For a read in an event handler. What a screen shows comes from `useDiaryRead`. */
+/** For a read in an event handler. What a screen shows comes from `useDiaryRevision`. */
 export function useDiary(): DiaryRepository {
   return useDiaryStore().getState().diary;
 }
@@ -40,7 +39,7 @@ export function useDiary(): DiaryRepository {
 function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown } {
   try {
     const diary = services.openDiary();
-    return { store: createStore(() => ({ diary })) };
+    return { store: createStore(() => ({ diary, revision: 0 })) };
   } catch (error) {
     return { error };
   }

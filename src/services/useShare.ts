@@ -2,9 +2,10 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 
 import { t } from "../i18n/t";
-import { type ExportedFile, useServices } from "../services/services";
-import { useToast } from "../services/useToast";
 import { nextPaint } from "../ui/nextPaint";
+
+import { type ExportedFile, useServices } from "./services";
+import { useToast } from "./useToast";
 
 const MIME_TYPES = {
   png: "image/png",
@@ -43,9 +44,11 @@ export function useShare() {
       file = await create();
       setPreparing(null);
       await services.share(file, MIME_TYPES[format]);
-    } catch {
+    } catch (error) {
+      services.reportError(error);
       setPreparing(null);
       toast.showError(
+        "share",
         file ? t("export.shareFailed") : t(`export.failed.${format}`),
         () => void share(format, create),
       );

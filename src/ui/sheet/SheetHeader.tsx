@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
-import { t } from "../i18n/t";
+import { t } from "../../i18n/t";
+import { Button, type ButtonProps } from "../Button";
+import { TextButton } from "../TextButton";
+import { useColors } from "../theme";
+import { radius, space } from "../tokens";
 
-import { Button, type ButtonProps } from "./Button";
 import { SheetTitle } from "./SheetTitle";
-import { TextButton } from "./TextButton";
-import { useColors } from "./theme";
-import { radius, space } from "./tokens";
 
 type Props = {
   title: string | null;
