@@ -1,13 +1,21 @@
+import { createHash } from "node:crypto";
+
 import { expect } from "@playwright/test";
 
+import { markedNights } from "../dev/samples/markedNights";
+import { sampleNamed } from "../dev/samples/samples";
+import { aVoid, NOW, times } from "../test/entries";
+
 import { test } from "./preview";
+
+const LONGEST_NAME = "Wwwww ".repeat(10).trim();
 
 for (const deviceScaleFactor of [1, 2.625, 3]) {
   test.describe(`at a density of ${deviceScaleFactor}`, () => {
     test.use({ deviceScaleFactor, colorScheme: "dark", locale: "en-US" });
 
     test("the fullest image is 1170×2532 and holds all its content", async ({ app, page }) => {
-      await app.start("2000");
+      await app.startWith(sampleNamed("7-days-marked", NOW), { patientName: LONGEST_NAME });
       await app.tap("History", "Export", "Last 7 days");
 
       const { buffer: png } = await app.download("Share image");
@@ -21,22 +29,60 @@ for (const deviceScaleFactor of [1, 2.625, 3]) {
   });
 }
 
-test.describe("on Letter paper", () => {
-  const letter = { width: 816, height: 1056 };
-  test.use({ locale: "en-US", viewport: letter, isMobile: false });
+test("cold launches at any processor speed give the same image", async ({ app }) => {
+  test.slow();
+  await app.startWith(markedNights(NOW));
+  const hashes = new Set<string>();
 
-  test("each part of the printable diary fits on one page", async ({ app, context }) => {
-    await app.start("2000");
-    await app.tap("Chart", "Export", "Last 7 days");
+  for (const slowdown of [1, 6, 1, 3, 2]) {
+    await app.slowProcessor(slowdown);
+    await app.launch();
+    await app.tap("History", "Export", "Last 3 days");
+    const { buffer } = await app.download("Share image");
+    hashes.add(createHash("sha1").update(buffer).digest("hex"));
+  }
 
-    const printable = await app.download("Share PDF");
-    const page = await context.newPage();
-    await page.setContent(printable.buffer.toString());
-    const heights = await page
-      .locator("section")
-      .evaluateAll((parts) => parts.map((part) => part.clientHeight));
+  expect(hashes.size).toBe(1);
+});
 
-    expect(heights.length).toBeGreaterThan(7);
-    expect(Math.max(...heights)).toBeLessThan(letter.height);
+test.describe("on the smallest page that WebKit prints", () => {
+  const paper = { width: 744, height: 990 };
+  test.use({ locale: "en-US", viewport: paper, isMobile: false });
+
+  const withNotes = (count: number, note: string) => times(count, () => aVoid({ note }));
+
+  const DIARIES = {
+    "a marked week": sampleNamed("7-days-marked", NOW),
+    "a busy month": sampleNamed("1200", NOW),
+    "thirteen Japanese notes": withNotes(13, "夜中に目が覚めた".repeat(6)),
+    "notes full of line breaks": withNotes(3, `a${"\n".repeat(198)}b`),
+    "notes of wide letters and emoji": [
+      ...withNotes(9, "WMW ".repeat(50)),
+      ...withNotes(9, "💧".repeat(200)),
+    ],
+  };
+
+  for (const [name, entries] of Object.entries(DIARIES)) {
+    test(`each page of ${name} fits`, async ({ app }) => {
+      await app.startWith(entries, { patientName: LONGEST_NAME });
+
+      const page = await app.openPrintable();
+      const heights = await page
+        .locator("section")
+        .evaluateAll((parts) => parts.map((part) => part.clientHeight));
+
+      expect(heights.length).toBeGreaterThan(2);
+      expect(Math.max(...heights)).toBeLessThanOrEqual(paper.height);
+      expect(await page.evaluate(() => document.body.scrollWidth)).toBe(paper.width);
+    });
+  }
+
+  test("a note keeps its line breaks and its own direction", async ({ app }) => {
+    await app.startWith(withNotes(1, "כאב אחרי Cola בבוקר!\nשוב"));
+
+    const note = (await app.openPrintable()).getByText("Cola");
+
+    await expect(note).toHaveCSS("direction", "rtl");
+    expect(await note.innerText()).toContain("!\n");
   });
 });

@@ -2,16 +2,19 @@ import * as fc from "fast-check";
 
 import type { DiaryContents } from "../src/db/repository";
 import {
+  ACTIVITIES,
   byInstant,
   DRINK_TYPES,
   type Entry,
   type EntryKind,
   type EntryOf,
+  isMark,
   LEAK_SIZES,
+  MARK_TYPES,
   URGENCIES,
   VOID_LEAKS,
 } from "../src/diary/entry";
-import { MAX_NOTE_LENGTH, PRESET_ML, VOLUME_ML } from "../src/diary/limits";
+import { MAX_NOTE_LENGTH, nameFits, PRESET_ML, VOLUME_ML } from "../src/diary/limits";
 import { DAY_MS } from "../src/diary/localTime";
 import { isValidNight } from "../src/diary/night";
 import type { PresetKind } from "../src/diary/presets";
@@ -53,7 +56,11 @@ export function anyEntry(id: fc.Arbitrary<string> = fc.uuid()): fc.Arbitrary<Ent
     updatedAt: instant,
   };
   const volumeMl = fc.option(fc.integer(VOLUME_ML));
-  const symptoms = { urgency: fc.option(fc.constantFrom(...URGENCIES)), padChanged: fc.boolean() };
+  const symptoms = {
+    urgency: fc.option(fc.constantFrom(...URGENCIES)),
+    activity: fc.option(fc.constantFrom(...ACTIVITIES)),
+    padChanged: fc.boolean(),
+  };
 
   const byKind: { [Kind in EntryKind]: fc.Arbitrary<EntryOf<Kind>> } = {
     void: fc.record(
@@ -74,6 +81,10 @@ export function anyEntry(id: fc.Arbitrary<string> = fc.uuid()): fc.Arbitrary<Ent
       { kind: fc.constant("leak"), ...base, ...symptoms, leak: fc.constantFrom(...LEAK_SIZES) },
       PLAIN,
     ),
+    mark: fc.record(
+      { kind: fc.constant("mark"), ...base, type: fc.constantFrom(...MARK_TYPES) },
+      PLAIN,
+    ),
   };
   return fc.oneof(...Object.values(byKind));
 }
@@ -81,6 +92,9 @@ export function anyEntry(id: fc.Arbitrary<string> = fc.uuid()): fc.Arbitrary<Ent
 export const anyEntries = fc
   .uniqueArray(anyEntry(), { selector: ({ id }) => id, maxLength: 40, size: "max" })
   .map((entries) => entries.sort(byInstant));
+
+/** Enough of them to make spells, naps and lone marks. */
+export const anyMarks = fc.array(anyEntry().filter(isMark), { maxLength: 30, size: "max" });
 
 function anyPresetList(kind: PresetKind) {
   return fc.array(fc.integer(PRESET_ML), { minLength: 1, maxLength: 6 }).map((values) =>
@@ -101,7 +115,7 @@ export function anyContents(
   entries: fc.Arbitrary<Entry[]> = anyEntries,
 ): fc.Arbitrary<DiaryContents> {
   const settings = fc
-    .tuple(anyNight, fc.constantFrom(...VOLUME_UNITS))
-    .map(([night, volumeUnit]) => ({ ...night, volumeUnit }));
+    .tuple(anyNight, fc.constantFrom(...VOLUME_UNITS), fc.option(anyNote.filter(nameFits)))
+    .map(([night, volumeUnit, patientName]) => ({ ...night, volumeUnit, patientName }));
   return fc.record({ entries, presets: anyPresets, settings }, PLAIN);
 }

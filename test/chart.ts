@@ -2,19 +2,26 @@ import { screen, within } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 
+import { LOOKS } from "../src/report/plot/plot";
+import { PlotView } from "../src/report/plot/PlotView";
+import { palettes } from "../src/ui/tokens";
+
 const HIDDEN_TOO = { includeHiddenElements: true };
 
-/** The props of the chart on the screen that was opened last. */
-export function chartProps() {
-  return screen.UNSAFE_getAllByType(BarChart).at(-1)?.props ?? {};
-}
-
-/** The bars that have a height, by hour. */
-export function barHeights(): Record<number, number> {
-  const bars: { value: number }[] = chartProps().data;
-  return Object.fromEntries(
-    bars.map(({ value }, hour) => [hour, value]).filter(([, value]) => value),
-  );
+/** The values of the bars that gifted-charts is given, by hour, on the screen that was opened last. */
+export function barHeights(look: "voids" | "intake" = "voids"): Record<number, number> {
+  const { data, width } = screen.UNSAFE_getAllByType(BarChart).at(-1)!.props;
+  const { plot } = screen.UNSAFE_getAllByType(PlotView).at(-1)!.props;
+  const axis = look === "voids" ? plot.leftAxis : plot.rightAxis;
+  const heights: Record<number, number> = {};
+  let left = 0;
+  for (const { value, barWidth, spacing, frontColor } of data) {
+    if (value > 0 && frontColor === palettes.light[LOOKS[look].fill]) {
+      heights[Math.floor((24 * left) / width)] = Number((value * axis.max).toFixed(6));
+    }
+    left += barWidth + spacing;
+  }
+  return heights;
 }
 
 /** The night bands as they are drawn, in hours: "22–24". */
@@ -37,6 +44,10 @@ export function summaryTexts(view = summaryPage()): string[] {
     .map((text) => text.props.children);
 }
 
+/** The day rows, without their header. */
 export function summaryTable(): string[][] {
-  return screen.queryAllByTestId("day-row", HIDDEN_TOO).map((row) => summaryTexts(row));
+  const columns = screen
+    .queryAllByTestId("day-column", HIDDEN_TOO)
+    .map((column) => summaryTexts(column).slice(1));
+  return columns[0]?.map((_, row) => columns.map((cells) => cells[row] ?? "")) ?? [];
 }

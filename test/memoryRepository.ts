@@ -1,7 +1,8 @@
 import type { DiaryRepository } from "../src/db/repository";
 import { entryDay, spanOf } from "../src/diary/days";
-import { byInstant, entriesOfKind, type Entry, entryKey } from "../src/diary/entry";
+import { byInstant, entriesOfKind, type Entry, entryKey, isMark } from "../src/diary/entry";
 import { defaultPresets, PRESET_KINDS, presetList } from "../src/diary/presets";
+import type { DayRange } from "../src/diary/ranges";
 import { defaultSettings } from "../src/diary/settings";
 
 /** The diary without a database. It passes the same contract suite as the SQL repository. */
@@ -12,6 +13,8 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
   let shouldFail = false;
 
   const inOrder = () => [...entries.values()].sort(byInstant);
+  const entriesIn = ({ first, last }: DayRange) =>
+    inOrder().filter((entry) => entryDay(entry) >= first && entryDay(entry) <= last);
 
   function write(change: () => unknown): void {
     if (shouldFail) {
@@ -24,8 +27,8 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
   return {
     failNextWrite: () => void (shouldFail = true),
 
-    entriesIn: ({ first, last }) =>
-      inOrder().filter((entry) => entryDay(entry) >= first && entryDay(entry) <= last),
+    entriesIn,
+    marksIn: (range) => entriesIn(range).filter(isMark),
     latestEntries: (count) => inOrder().reverse().slice(0, count),
     span: () => spanOf(inOrder()),
     dayReached(from, direction, count) {

@@ -5,6 +5,7 @@ import { addEntries } from "../dev/samples/samples";
 import type { Entry, Moment } from "../src/diary/entry";
 import type { Zone } from "../src/diary/retime";
 import type { Settings } from "../src/diary/settings";
+import { ownDatesStore } from "../src/export/ownDates";
 import { ServicesContext } from "../src/services/services";
 import { removeAllSheets } from "../src/ui/sheet/sheets";
 import { dismissAllToasts } from "../src/ui/toast/toasts";
@@ -37,6 +38,7 @@ export async function renderApp({
   jest.useFakeTimers({ now: now.occurredAt });
   removeAllSheets();
   dismissAllToasts();
+  ownDatesStore.setState(null);
 
   const diary = memoryRepository();
   addEntries(diary, entries);

@@ -1,8 +1,16 @@
-import { DRINK_TYPES, type Entry, LEAK_SIZES, type Moment, URGENCIES } from "../../src/diary/entry";
+import {
+  ACTIVITIES,
+  DRINK_TYPES,
+  type Entry,
+  LEAK_SIZES,
+  type Moment,
+  URGENCIES,
+} from "../../src/diary/entry";
 import { dayOf, localTimeAt, localTimeOf, MINUTE_MS } from "../../src/diary/localTime";
 
 const NOTES = ["After a walk", "Coughed, then sneezed", "At the café", "Woke up first"];
 const NIGHT_SHARE = 0.1;
+const NO_LEAK = { leak: "none", activity: null } as const;
 
 type Options = { count: number; now: Moment; perDay?: number; seed?: number };
 
@@ -44,15 +52,24 @@ function randomEntry(moment: Moment, isNight: boolean, random: () => number): En
   if (!isNight && chance(0.4)) {
     return { kind: "intake", ...base, type: oneOf(DRINK_TYPES), volumeMl };
   }
+  // About every other leak has one.
+  const activity = ACTIVITIES[(moment.occurredAt / MINUTE_MS) % 10] ?? null;
   if (chance(0.08)) {
-    return { kind: "leak", ...base, leak: oneOf(LEAK_SIZES), urgency, padChanged: chance(0.5) };
+    return {
+      kind: "leak",
+      ...base,
+      leak: oneOf(LEAK_SIZES),
+      activity,
+      urgency,
+      padChanged: chance(0.5),
+    };
   }
-  const leak = chance(0.08) ? oneOf(LEAK_SIZES) : "none";
-  return { kind: "void", ...base, volumeMl, urgency, leak, padChanged: chance(0.05) };
+  const leak = chance(0.08) ? { leak: oneOf(LEAK_SIZES), activity } : NO_LEAK;
+  return { kind: "void", ...base, volumeMl, urgency, ...leak, padChanged: chance(0.05) };
 }
 
 /** The Park–Miller generator. */
-function seededRandom(seed: number): () => number {
+export function seededRandom(seed: number): () => number {
   const modulus = 2 ** 31 - 1;
   let state = seed;
   return () => (state = (state * 48271) % modulus) / modulus;

@@ -1,15 +1,42 @@
 import type { DiaryRepository } from "../../src/db/repository";
+import { entryDay } from "../../src/diary/days";
 import type { Entry, Moment } from "../../src/diary/entry";
+import { dayOf, localTimeOf } from "../../src/diary/localTime";
+import { daysEndingOn } from "../../src/diary/ranges";
 
 import { generateDiary } from "./generateDiary";
+import { markedNights } from "./markedNights";
 import { threeDays } from "./threeDays";
+import { type WrittenDay, writtenDiary } from "./writtenDiary";
 
-/** The diary that `?sample=` names: `three-days`, `month`, or a number of entries. */
+const PER_DAY = 15;
+
+/** The diary that `?sample=` names. */
 export function sampleNamed(name: string, now: Moment): Entry[] {
   if (name === "three-days") return threeDays(now);
-  if (name === "month") return generateDiary({ count: 30 * 15, perDay: 15, now });
+  if (name === "marked-nights") return markedNights(now);
+  if (name === "month") return generateDiary({ count: 30 * PER_DAY, perDay: PER_DAY, now });
   if (/^\d+$/.test(name)) return generateDiary({ count: Number(name), now });
-  throw new Error(`There is no sample called "${name}". Use three-days, month or a number.`);
+  if (/^\d+-days$/.test(name)) return lastDays(parseInt(name), now);
+  if (/^\d+-days-marked$/.test(name)) {
+    return [...lastDays(parseInt(name), now), ...nightlyMarks(parseInt(name), now)];
+  }
+  throw new Error(`There is no sample called "${name}". The README lists them.`);
+}
+
+function lastDays(count: number, now: Moment): Entry[] {
+  const { first } = daysEndingOn(dayOf(localTimeOf(now)), count);
+  const entries = generateDiary({ count: count * PER_DAY, perDay: PER_DAY, now });
+  return entries.filter((entry) => entryDay(entry) >= first);
+}
+
+function nightlyMarks(count: number, now: Moment): Entry[] {
+  const day: WrittenDay = {
+    "06:10": { kind: "mark", type: "up" },
+    "22:40": { kind: "mark", type: "bed" },
+  };
+  const marks = writtenDiary(Array(count).fill(day), now);
+  return marks.filter(({ occurredAt }) => occurredAt <= now.occurredAt);
 }
 
 /** Adds many entries in one transaction, leaving presets and settings as they are. */

@@ -3,6 +3,8 @@ import { addEntries } from "../../dev/samples/samples";
 import { aVoid, day, days, NOW } from "../../test/entries";
 import { openSqlDiary } from "../../test/sqlite";
 import { openSqlRepository } from "../db/sqlRepository";
+import { localTimeOf } from "../diary/localTime";
+import { readShortDiary } from "../export/openingRange";
 import { latestPage, pageAt, withEarlierPage, withLaterPage } from "../history/pages";
 import { readHistory } from "../history/readHistory";
 import { readLog } from "../log/readLog";
@@ -46,7 +48,11 @@ test.each([
   ["deleting", (diary) => diary.deleteEntry(aVoid())],
   ["paging History back", (diary) => readHistory(diary, withEarlierPage(diary, latestPage))],
   ["jumping and paging forward", (diary) => withLaterPage(diary, pageAt(diary, december))],
-  ["reading a chart range", (diary) => readRange(diary, days("2026-12-01", "2026-12-31"))],
+  [
+    "reading a chart range",
+    (diary) => readRange(diary, days("2026-12-01", "2026-12-31"), localTimeOf(NOW)),
+  ],
+  ["finding the latest diary", (diary) => readShortDiary(diary, localTimeOf(NOW))],
 ])("%s scans and sorts no entry table", async (_, action) => {
   expect((await plansOf(action)).filter(readsEveryRow)).toEqual([]);
 });

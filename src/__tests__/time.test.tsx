@@ -47,6 +47,14 @@ describe("a void logged in Tokyo on 2 June 01:00, read in Los Angeles on 1 June"
     expect(shared[0].text).toContain("void,2025-06-02 01:00:00");
   });
 
+  test("is the summary's first entry, before a later one of 1 June", async () => {
+    await land("/export", [aVoid(now)]);
+
+    await tap("All");
+
+    expect(summaryTexts()).toContain("First entry 2 Jun 01:00, last 1 Jun 20:00.");
+  });
+
   test("keeps its offset when it is moved to 02:00", async () => {
     const { pick, stored } = await land("/history");
 
@@ -167,7 +175,7 @@ describe("on a phone with a 12-hour clock", () => {
   test("the image follows it", async () => {
     await open("/export");
 
-    expect(summaryTexts()).toContain("Night is 10:00 PM–6:00 AM.");
+    expect(summaryTexts()).toContain("Night, 10:00 PM–6:00 AM");
   });
 
   test("the CSV does not", async () => {

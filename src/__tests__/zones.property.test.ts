@@ -1,9 +1,10 @@
 import * as fc from "fast-check";
 
 import { anyContents } from "../../test/arbitraries";
-import { day } from "../../test/entries";
+import { day, NOW } from "../../test/entries";
 import { memoryRepository } from "../../test/memoryRepository";
 import { inMachineZone } from "../../test/zones";
+import { localTimeOf } from "../diary/localTime";
 import { periodRange } from "../diary/ranges";
 import { toCsv } from "../export/csv";
 import { diaryHtml } from "../export/pdf/diaryHtml";
@@ -15,8 +16,12 @@ const anyZone = fc.constantFrom("America/Los_Angeles", "Asia/Kathmandu", "Pacifi
 function everythingShown(contents) {
   const diary = memoryRepository();
   diary.restore(contents);
-  const report = readRange(diary, periodRange("month", day("2027-01-07")));
-  return [report.stats, toCsv(report.entries), diaryHtml(report, 12, paperOf(null))];
+  const report = readRange(diary, periodRange("month", day("2027-01-07")), localTimeOf(NOW));
+  return [
+    report.stats,
+    toCsv(report.entries),
+    diaryHtml(report, { patientName: null, clockStyle: 12 }, paperOf(null)),
+  ];
 }
 
 test("no figure, date or time depends on the phone's zone", () => {

@@ -1,7 +1,7 @@
 import type { EntryKind } from "../diary/entry";
 
 export const BACKUP_FORMAT = "rill-backup";
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 /** In the file, the list that a record is in gives its kind: `voids`, `intakes` and so on. */
 export type ListName<Kind extends EntryKind = EntryKind> = `${Kind}s`;

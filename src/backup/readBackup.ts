@@ -7,7 +7,7 @@ import { t } from "../i18n/t";
 import type { PickedFile } from "../services/services";
 
 import { BACKUP_VERSION, listName } from "./format";
-import { type BackupFile, backupSchema, labelSchema } from "./schema";
+import { type BackupFile, labelSchema, schemaOf } from "./schema";
 
 const MAX_FILE_MB = 128;
 const LISTS = [...ENTRY_KINDS.map(listName), "presets"] as const;
@@ -64,7 +64,7 @@ function validate(json: unknown): BackupFile {
     throw new BadBackupError(t("backup.problems.newer"));
   }
 
-  const result = v.safeParse(backupSchema, json, { abortEarly: true });
+  const result = v.safeParse(schemaOf(json.version), json, { abortEarly: true });
   if (!result.success) {
     const [{ path = [], message }] = result.issues;
     throw invalid(

@@ -1,16 +1,20 @@
 import * as v from "valibot";
 
 import {
+  ACTIVITIES,
   DRINK_TYPES,
   type EntryKind,
   type FieldsOf,
   LEAK_SIZES,
+  MARK_TYPES,
   URGENCIES,
   VOID_LEAKS,
 } from "../diary/entry";
 import {
   type Limits,
+  MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  nameFits,
   noteFits,
   PRESET_ML,
   PRESETS_PER_KIND,
@@ -68,24 +72,34 @@ const text = v.pipe(v.string(t("backup.reasons.text")), v.excludes("\0", t("back
 const id = v.pipe(text, v.nonEmpty(t("backup.reasons.missing")));
 const instant = wholeNumber(INSTANT, t("backup.reasons.instant"));
 const volumeMl = v.nullable(wholeNumber(VOLUME_ML));
-const urgency = v.nullable(oneOf(URGENCIES));
-const padChanged = v.boolean(t("backup.reasons.flag"));
+const symptoms = {
+  urgency: v.nullable(oneOf(URGENCIES)),
+  padChanged: v.boolean(t("backup.reasons.flag")),
+};
+const activity = v.nullable(oneOf(ACTIVITIES));
+const patientName = v.nullable(
+  v.pipe(text, v.check(nameFits, t("backup.reasons.length", { max: MAX_NAME_LENGTH }))),
+);
 
 const entry = {
   id,
   occurredAt: instant,
   tzOffsetMin: wholeNumber(OFFSET_MIN),
   note: v.nullable(
-    v.pipe(text, v.check(noteFits, t("backup.reasons.noteLength", { max: MAX_NOTE_LENGTH }))),
+    v.pipe(text, v.check(noteFits, t("backup.reasons.length", { max: MAX_NOTE_LENGTH }))),
   ),
   createdAt: instant,
   updatedAt: instant,
 };
 
+const voidFields = { ...entry, ...symptoms, volumeMl, leak: oneOf(VOID_LEAKS) };
+const leakFields = { ...entry, ...symptoms, leak: oneOf(LEAK_SIZES) };
+
 const entryLists = {
-  voids: listOf({ ...entry, volumeMl, urgency, leak: oneOf(VOID_LEAKS), padChanged }),
+  voids: listOf({ ...voidFields, activity }),
   intakes: listOf({ ...entry, type: oneOf(DRINK_TYPES), volumeMl }),
-  leaks: listOf({ ...entry, leak: oneOf(LEAK_SIZES), urgency, padChanged }),
+  leaks: listOf({ ...leakFields, activity }),
+  marks: listOf({ ...entry, type: oneOf(MARK_TYPES) }),
 } satisfies { [Kind in EntryKind as ListName<Kind>]: v.GenericSchema<unknown, FieldsOf<Kind>[]> };
 
 /** Enough to tell a Rill backup of any version from other JSON. */
@@ -94,9 +108,9 @@ export const labelSchema = v.object({
   version: v.optional(v.unknown()),
 });
 
-export const backupSchema = record({
+const backupSchema = record({
   format: v.literal(BACKUP_FORMAT),
-  version: oneOf([BACKUP_VERSION]),
+  version: oneOf([1, BACKUP_VERSION]),
   ...entryLists,
   presets: v.pipe(
     listOf({
@@ -112,6 +126,8 @@ export const backupSchema = record({
       nightStartMin: wholeNumber(MINUTE_OF_DAY),
       nightEndMin: wholeNumber(MINUTE_OF_DAY),
       volumeUnit: oneOf(VOLUME_UNITS),
+      // A file without it leaves the name on the phone as it is.
+      patientName: v.exactOptional(patientName),
     }),
     v.forward(
       v.check((settings) => isValidNight(settings), t("backup.reasons.night")),
@@ -119,5 +135,17 @@ export const backupSchema = record({
     ),
   ),
 });
+
+/** Version 1 has no marks, and does not say what the user was doing at a leak. */
+const version1Schema = record({
+  ...backupSchema.entries,
+  voids: listOf({ ...voidFields, activity: v.optional(activity, null) }),
+  leaks: listOf({ ...leakFields, activity: v.optional(activity, null) }),
+  marks: v.optional(entryLists.marks, []),
+});
+
+export function schemaOf(version: unknown): v.GenericSchema<unknown, BackupFile> {
+  return version === 1 ? version1Schema : backupSchema;
+}
 
 export type BackupFile = v.InferOutput<typeof backupSchema>;

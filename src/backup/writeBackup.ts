@@ -13,11 +13,14 @@ const SHARED = {
   updatedAt: true,
 } as const;
 
+const SYMPTOMS = { urgency: true, leak: true, activity: true, padChanged: true } as const;
+
 /** Spelt out, so that a new field cannot reach the file without a new version of the format. */
 const WRITTEN: PerField<true> = {
-  void: { ...SHARED, volumeMl: true, urgency: true, leak: true, padChanged: true },
+  void: { ...SHARED, ...SYMPTOMS, volumeMl: true },
   intake: { ...SHARED, type: true, volumeMl: true },
-  leak: { ...SHARED, leak: true, urgency: true, padChanged: true },
+  leak: { ...SHARED, ...SYMPTOMS },
+  mark: { ...SHARED, type: true },
 };
 
 export function backupFileName(today: LocalDay): string {
@@ -28,7 +31,7 @@ export function backupFileName(today: LocalDay): string {
 export function writeBackup(diary: DiaryRepository): string {
   const span = diary.span();
   const entries = span ? diary.entriesIn(span) : [];
-  const { nightStartMin, nightEndMin, volumeUnit } = diary.settings();
+  const { nightStartMin, nightEndMin, volumeUnit, patientName } = diary.settings();
   const lists = ENTRY_KINDS.map((kind) => [
     listName(kind),
     entriesOfKind(entries, kind).map(recordOf),
@@ -39,7 +42,7 @@ export function writeBackup(diary: DiaryRepository): string {
     version: BACKUP_VERSION,
     ...Object.fromEntries(lists),
     presets: diary.presets(),
-    settings: { nightStartMin, nightEndMin, volumeUnit },
+    settings: { nightStartMin, nightEndMin, volumeUnit, patientName },
   });
 }
 

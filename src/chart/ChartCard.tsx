@@ -1,36 +1,49 @@
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { VolumeUnit } from "../diary/units";
 import { formatNight } from "../i18n/dates";
 import { t } from "../i18n/t";
 import { unitName } from "../i18n/volumes";
-import { HourlyChart } from "../report/HourlyChart";
+import { hourlyPlot } from "../report/plot/hourlyPlot";
+import { PlotView } from "../report/plot/PlotView";
 import type { RangeReport } from "../report/readRange";
-import { seriesNames } from "../report/seriesNames";
 import { usePresent } from "../services/Present";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
-import { Text } from "../ui/Text";
+import { LARGE_TEXT_SCALE, useIsTextLarge } from "../ui/LargeText";
+import { MAX_TEXT_SCALE, Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
-export function ChartCard({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
+const PLOT_HEIGHT = 130;
+const CARD_PADDING = space.md;
+
+type Props = { title: string; report: RangeReport; unit: VolumeUnit };
+
+export function ChartCard({ title, report, unit }: Props) {
+  const width = useWindowDimensions().width - 2 * (space.lg + CARD_PADDING);
+  const isTextLarge = useIsTextLarge();
   const colors = useColors();
   const { clockStyle } = usePresent();
   const [showsIntake, setShowsIntake] = useState(true);
   const intakeLabel = t("chart.intake", { unit: unitName(unit) });
+  const plot = hourlyPlot(report, {
+    intakeUnit: showsIntake ? unit : null,
+    clockStyle,
+    hoursPerLabel: clockStyle === 12 || isTextLarge ? 6 : 3,
+  });
   const ink = showsIntake ? "sage" : "textSoft";
 
   return (
     <Card style={styles.card}>
       <Wrap spread style={styles.header}>
         <Text role="heading" variant="eyebrow" color="textSoft">
-          {seriesNames(report.range).title}
+          {title}
         </Text>
         <Touchable
           role="switch"
@@ -59,7 +72,12 @@ export function ChartCard({ report, unit }: { report: RangeReport; unit: VolumeU
         role="img"
         aria-label={t("chart.description", { night: formatNight(report.night, clockStyle) })}
       >
-        <HourlyChart report={report} unit={unit} showsIntake={showsIntake} />
+        <PlotView
+          plot={plot}
+          width={width}
+          height={PLOT_HEIGHT}
+          textScale={isTextLarge ? MAX_TEXT_SCALE : LARGE_TEXT_SCALE}
+        />
       </View>
     </Card>
   );
@@ -67,7 +85,7 @@ export function ChartCard({ report, unit }: { report: RangeReport; unit: VolumeU
 
 const styles = StyleSheet.create({
   card: {
-    paddingHorizontal: space.md,
+    paddingHorizontal: CARD_PADDING,
     paddingTop: space.xs,
     paddingBottom: space.md,
     gap: space.xs,

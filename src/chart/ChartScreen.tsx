@@ -1,39 +1,72 @@
+import type { VolumeUnit } from "../diary/units";
 import { t } from "../i18n/t";
 import { ExportButton } from "../report/ExportButton";
-import { figuresOf } from "../report/figures";
+import { NearestEntries } from "../report/NearestEntries";
+import type { RangeReport } from "../report/readRange";
 import { useReport } from "../report/useReport";
+import { useDiaryEra } from "../store/OpenDiary";
 import { useSettings } from "../store/usePreferences";
 import { Screen, ScreenBody } from "../ui/Screen";
+import { Section } from "../ui/Section";
 
 import { ChartCard } from "./ChartCard";
-import { FigureCard } from "./FigureCard";
+import { DayByDay } from "./DayByDay";
+import { Per24HoursCard, StatsCards } from "./FigureCards";
 import { HourByHour } from "./HourByHour";
 import { RangeControls } from "./RangeControls";
 import { useChartRange } from "./useChartRange";
 
 export function ChartScreen() {
+  // After Delete all, Chart starts again from today.
+  return <Chart key={useDiaryEra().era} />;
+}
+
+function Chart() {
   const chartRange = useChartRange();
-  const { range, lastDay } = chartRange;
+  const { period, range, lastDay, goTo } = chartRange;
   const report = useReport(range);
   const unit = useSettings().volumeUnit;
+  const isOneDay = period === "day";
+  const isEmpty = report.entries.length === 0;
+  // One day's chart shows totals. A longer one shows averages, and says so.
+  const title = t(isOneDay ? "chart.byHour" : "chart.byHourPerDay");
+  const rangeToExport = isOneDay ? undefined : { ...range, last: Math.min(range.last, lastDay) };
 
   return (
-    <Screen
-      title={t("tabs.chart")}
-      trailing={<ExportButton range={{ ...range, last: Math.min(range.last, lastDay) }} />}
-    >
+    <Screen title={t("tabs.chart")} trailing={<ExportButton range={rangeToExport} />}>
       <ScreenBody>
         <RangeControls {...chartRange} />
-        <ChartCard report={report} unit={unit} />
-        {report.entries.length > 0 && (
+        <ChartCard title={title} report={report} unit={unit} />
+        {isEmpty ? (
+          <NearestEntries to={range.last} onGo={goTo} />
+        ) : (
           <>
-            {Object.entries(figuresOf(report.stats, unit)).map(([name, group]) => (
-              <FigureCard key={name} group={group} />
-            ))}
-            <HourByHour report={report} unit={unit} />
+            {isOneDay ? (
+              <StatsCards stats={report.stats} unit={unit} />
+            ) : (
+              <ManyDays report={report} unit={unit} />
+            )}
+            <HourByHour title={title} report={report} unit={unit} />
           </>
         )}
       </ScreenBody>
     </Screen>
+  );
+}
+
+function ManyDays({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
+  const { per24Hours, days, stats } = report;
+  const allEntries = (
+    <Section title={t("stats.allEntries")}>
+      <StatsCards stats={stats} unit={unit} />
+    </Section>
+  );
+
+  return (
+    <>
+      {per24Hours ? <Per24HoursCard means={per24Hours} unit={unit} /> : allEntries}
+      <DayByDay days={days} unit={unit} />
+      {per24Hours && allEntries}
+    </>
   );
 }

@@ -1,42 +1,29 @@
 import { StyleSheet, View } from "react-native";
 
-import { type FigureGroup, valueWithUnit } from "../report/figures";
+import { type Figure, valueWithUnit } from "../report/figures";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
 
-export function FigureCard({ group: { figures, notes } }: { group: FigureGroup }) {
+type Props = {
+  /** Each row's figures are read side by side. */
+  rows: Figure[][];
+  notes?: (string | null)[];
+};
+
+export function FigureCard({ rows, notes = [] }: Props) {
   return (
     <Card style={styles.card}>
-      <Wrap style={styles.figures}>
-        {figures.map((figure) => (
-          <View
-            key={figure.title}
-            accessible
-            role="group"
-            aria-label={[figure.title, valueWithUnit(figure), figure.note]
-              .filter(Boolean)
-              .join(", ")}
-            style={[styles.figure, figures.length === 2 && styles.half]}
-          >
-            <Text variant="eyebrow" color="textSoft">
-              {figure.title}
-            </Text>
-            <Text variant="figure">
-              {figure.value}
-              {figure.unit && <Text variant="detail">{` ${figure.unit}`}</Text>}
-            </Text>
-            {figure.note && (
-              <Text variant="detail" color="textSoft">
-                {figure.note}
-              </Text>
-            )}
-          </View>
-        ))}
-      </Wrap>
-      {notes?.map((note) => (
-        <Text key={note} variant="detail" color="textSoft">
+      {rows.map((figures, index) => (
+        <Wrap key={index} style={[styles.figures, index > 0 && styles.laterRow]}>
+          {figures.map((figure) => (
+            <FigureView key={figure.title} figure={figure} isHalf={figures.length === 2} />
+          ))}
+        </Wrap>
+      ))}
+      {notes.filter(Boolean).map((note, index) => (
+        <Text key={index} variant="detail" color="textSoft">
           {note}
         </Text>
       ))}
@@ -44,9 +31,34 @@ export function FigureCard({ group: { figures, notes } }: { group: FigureGroup }
   );
 }
 
+function FigureView({ figure, isHalf }: { figure: Figure; isHalf: boolean }) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[figure.title, valueWithUnit(figure), figure.note].filter(Boolean).join(", ")}
+      style={[styles.figure, isHalf && styles.half]}
+    >
+      <Text variant="eyebrow" color="textSoft">
+        {figure.title}
+      </Text>
+      <Text variant="figure">
+        {figure.value}
+        {figure.unit && <Text variant="detail">{` ${figure.unit}`}</Text>}
+      </Text>
+      {figure.note && (
+        <Text variant="detail" color="textSoft">
+          {figure.note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: 0 },
   figures: { gap: space.md },
+  laterRow: { marginTop: space.sm },
   figure: { flexGrow: 1, maxWidth: "100%" },
-  half: { minWidth: "47%" },
+  half: { flexGrow: 0, minWidth: "47%" },
 });

@@ -3,14 +3,13 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { HourBin } from "../diary/stats";
+import { binByHourAndNight, type HourBin } from "../diary/hourBins";
 import type { VolumeUnit } from "../diary/units";
 import { formatMinuteOfDay } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
 import { formatWithUnit } from "../i18n/volumes";
 import type { RangeReport } from "../report/readRange";
-import { seriesNames } from "../report/seriesNames";
 import { usePresent } from "../services/Present";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -19,8 +18,10 @@ import { space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
+type Props = { title: string; report: RangeReport; unit: VolumeUnit };
+
 /** The chart as text, for a screen reader and for anyone who wants the exact figures. */
-export function HourByHour({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
+export function HourByHour({ title, report: { entries, night, stats }, unit }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -37,10 +38,10 @@ export function HourByHour({ report, unit }: { report: RangeReport; unit: Volume
       {isExpanded && (
         <>
           <Text variant="eyebrow" color="textSoft">
-            {seriesNames(report.range).title}
+            {title}
           </Text>
-          {report.stats.hourBins.map((bin, hour) => (
-            <HourRow key={hour} hour={hour} bin={bin} unit={unit} />
+          {binByHourAndNight(entries, night, stats.daysCovered).map((bin) => (
+            <HourRow key={bin.startMin} bin={bin} unit={unit} />
           ))}
         </>
       )}
@@ -48,8 +49,8 @@ export function HourByHour({ report, unit }: { report: RangeReport; unit: Volume
   );
 }
 
-function HourRow({ hour, bin, unit }: { hour: number; bin: HourBin; unit: VolumeUnit }) {
-  const time = formatMinuteOfDay(hour * 60, usePresent().clockStyle);
+function HourRow({ bin, unit }: { bin: HourBin; unit: VolumeUnit }) {
+  const time = formatMinuteOfDay(bin.startMin, usePresent().clockStyle);
   const when = bin.isNight ? t("chart.nightHour", { time }) : time;
   const voids = t("chart.hourVoids", { count: bin.voids, amount: formatNumber(bin.voids) });
   const intake = t("history.intake", { volume: formatWithUnit(bin.intakeMl, unit) });

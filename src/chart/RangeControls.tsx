@@ -3,15 +3,17 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
-import { PERIODS } from "../diary/ranges";
+import { daysEndingOn, holds, PERIODS } from "../diary/ranges";
 import { formatDay, formatRange, formatRelativeDay } from "../i18n/dates";
 import { t } from "../i18n/t";
 import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
+import { useIsTextLarge } from "../ui/LargeText";
 import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
+import { TextButton } from "../ui/TextButton";
 import { space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 
@@ -20,11 +22,16 @@ import type { ChartRange } from "./useChartRange";
 export function RangeControls({ period, day, lastDay, range, goTo, step, setPeriod }: ChartRange) {
   const { today } = usePresent();
   const { pickDay } = usePicker();
+  const isTextLarge = useIsTextLarge();
+  const showsToday = holds(range, daysEndingOn(today, 1));
   const title = {
     day: formatRelativeDay(day, today, "weekdayShort"),
     week: formatRange(range),
     month: formatDay(day, "monthYear"),
   }[period];
+  const backToToday = !showsToday && (
+    <TextButton label={t("dates.today")} color="accent" onPress={() => goTo(today)} />
+  );
 
   return (
     <View>
@@ -48,14 +55,16 @@ export function RangeControls({ period, day, lastDay, range, goTo, step, setPeri
           <Text variant="strong" centered>
             {title}
           </Text>
-          <Icon glyph={ChevronDown} color="textSoft" size={16} />
+          {showsToday && <Icon glyph={ChevronDown} color="textSoft" size={16} />}
         </Touchable>
+        {!isTextLarge && backToToday}
         <IconButton
           label={t(`chart.next.${period}`)}
           icon={ChevronRight}
           onPress={range.last < lastDay ? () => step(1) : undefined}
         />
       </View>
+      {isTextLarge && backToToday}
     </View>
   );
 }

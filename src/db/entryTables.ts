@@ -14,17 +14,19 @@ const SHARED_COLUMNS = {
   updatedAt: "integer",
 } as const;
 
+const SYMPTOM_COLUMNS = {
+  urgency: "integer",
+  leak: "text",
+  activity: "text",
+  padChanged: "flag",
+} as const;
+
 /** Columns are named as the entry's fields are. */
 const COLUMNS: PerField<"text" | "integer" | "flag"> = {
-  void: {
-    ...SHARED_COLUMNS,
-    volumeMl: "integer",
-    urgency: "integer",
-    leak: "text",
-    padChanged: "flag",
-  },
+  void: { ...SHARED_COLUMNS, ...SYMPTOM_COLUMNS, volumeMl: "integer" },
   intake: { ...SHARED_COLUMNS, type: "text", volumeMl: "integer" },
-  leak: { ...SHARED_COLUMNS, leak: "text", urgency: "integer", padChanged: "flag" },
+  leak: { ...SHARED_COLUMNS, ...SYMPTOM_COLUMNS },
+  mark: { ...SHARED_COLUMNS, type: "text" },
 };
 
 export function tableOf(kind: EntryKind): string {
@@ -36,7 +38,7 @@ export function selectEntries(db: SqlConnection, clauses: string, params: SqlVal
   return ENTRY_KINDS.flatMap((kind) => selectKind(db, kind, clauses, params)).sort(byInstant);
 }
 
-function selectKind(
+export function selectKind(
   db: SqlConnection,
   kind: EntryKind,
   clauses: string,

@@ -84,4 +84,27 @@ export const MIGRATIONS: readonly { version: number; sql: string }[] = [
         ADD COLUMN volumeUnit TEXT NOT NULL DEFAULT 'ml' CHECK (volumeUnit IN ('ml', 'floz'));
     `,
   },
+  {
+    version: 4,
+    sql: `
+      CREATE TABLE mark_entries (
+        id TEXT PRIMARY KEY,
+        occurredAt INTEGER NOT NULL,
+        tzOffsetMin INTEGER NOT NULL CHECK (tzOffsetMin BETWEEN -1080 AND 1080),
+        type TEXT NOT NULL CHECK (type IN ('bed', 'up')),
+        note TEXT CHECK (length(note) <= 200),
+        createdAt INTEGER NOT NULL,
+        updatedAt INTEGER NOT NULL
+      ) STRICT;
+      CREATE INDEX mark_entries_by_instant ON mark_entries (occurredAt, createdAt, id);
+      CREATE INDEX mark_entries_by_local_time ON mark_entries (occurredAt + tzOffsetMin * 60000);
+
+      ALTER TABLE void_entries ADD COLUMN activity TEXT
+        CHECK (activity IN ('cough', 'exercise', 'on_the_way', 'asleep', 'other'));
+      ALTER TABLE leak_entries ADD COLUMN activity TEXT
+        CHECK (activity IN ('cough', 'exercise', 'on_the_way', 'asleep', 'other'));
+
+      ALTER TABLE settings ADD COLUMN patientName TEXT CHECK (length(patientName) <= 60);
+    `,
+  },
 ];

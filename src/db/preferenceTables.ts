@@ -1,15 +1,10 @@
 import type { Preset } from "../diary/presets";
-import type { Settings } from "../diary/settings";
+import { defaultSettings, type Settings } from "../diary/settings";
 
 import type { SqlConnection } from "./connection";
 
-const SETTINGS_COLUMNS: (keyof Settings)[] = [
-  "nightStartMin",
-  "nightEndMin",
-  "disclaimerAccepted",
-  "lastExportRangeDays",
-  "volumeUnit",
-];
+/** Columns are named as the settings are. */
+const SETTINGS_COLUMNS = Object.keys(defaultSettings) as (keyof Settings)[];
 
 export function selectSettings(db: SqlConnection): Settings {
   const [row] = db.all<Settings>(`SELECT ${SETTINGS_COLUMNS.join()} FROM settings`);

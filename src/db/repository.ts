@@ -1,4 +1,4 @@
-import type { Entry, EntryKind } from "../diary/entry";
+import type { Entry, EntryKind, MarkEntry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
 import type { Preset } from "../diary/presets";
 import type { DayRange } from "../diary/ranges";
@@ -10,13 +10,16 @@ export type Direction = "earlier" | "later";
 export type DiaryContents = {
   entries: Entry[];
   presets: Preset[];
-  settings: Pick<Settings, "nightStartMin" | "nightEndMin" | "volumeUnit">;
+  settings: Pick<Settings, "nightStartMin" | "nightEndMin" | "volumeUnit"> &
+    Partial<Pick<Settings, "patientName">>;
 };
 
 /** The stored diary. A write that returns is on disk, and one that throws has changed nothing. */
 export interface DiaryRepository {
   /** The entries whose local date is in the range, earliest instant first. */
   entriesIn(range: DayRange): Entry[];
+  /** The marks among those. */
+  marksIn(range: DayRange): MarkEntry[];
   /** Latest instant first. */
   latestEntries(count: number): Entry[];
   /** From the first local date with an entry to the last. */

@@ -1,13 +1,17 @@
-import { entriesOfKind, ENTRY_KINDS } from "../diary/entry";
+import { byInstant, entriesOfKind, ENTRY_KINDS, isMark } from "../diary/entry";
 import { dayOf, endOf, type LocalTime, localTimeAt } from "../diary/localTime";
 import { defaultPresets } from "../diary/presets";
+import type { DayRange } from "../diary/ranges";
 import { defaultSettings } from "../diary/settings";
 
 import { inTransaction, type SqlConnection } from "./connection";
-import { LOCAL_TIME, selectEntries, tableOf, upsertEntries } from "./entryTables";
+import { LOCAL_TIME, selectEntries, selectKind, tableOf, upsertEntries } from "./entryTables";
 import { migrate } from "./migrate";
 import { replacePresets, selectPresets, selectSettings, updateSettings } from "./preferenceTables";
 import type { DiaryRepository, Direction } from "./repository";
+
+const IN_RANGE = `WHERE ${LOCAL_TIME} BETWEEN ? AND ?`;
+const boundsOf = ({ first, last }: DayRange) => [localTimeAt(first), endOf(last)];
 
 /** Brings the database up to date and returns the diary in it. Throws rather than reset a file. */
 export function openSqlRepository(db: SqlConnection): DiaryRepository {
@@ -20,10 +24,10 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
   selectSettings(db);
 
   return {
-    entriesIn({ first, last }) {
-      const bounds = [localTimeAt(first), endOf(last)];
-      return selectEntries(db, `WHERE ${LOCAL_TIME} BETWEEN ? AND ?`, bounds);
-    },
+    entriesIn: (range) => selectEntries(db, IN_RANGE, boundsOf(range)),
+
+    marksIn: (range) =>
+      selectKind(db, "mark", IN_RANGE, boundsOf(range)).filter(isMark).sort(byInstant),
 
     latestEntries(count) {
       const latestOfEachKind = "ORDER BY occurredAt DESC, createdAt DESC, id DESC LIMIT ?";

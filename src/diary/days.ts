@@ -1,4 +1,5 @@
 import type { Entry } from "./entry";
+import { gather } from "./lists";
 import { dayOf, type LocalDay, localTimeOf } from "./localTime";
 import type { NightWindow } from "./night";
 import type { DayRange } from "./ranges";
@@ -12,14 +13,7 @@ export function entryDay(entry: Entry): LocalDay {
 
 /** The local dates that have entries, earliest first. Each keeps its entries in the given order. */
 export function groupByDay(entries: readonly Entry[], night: NightWindow): DiaryDay[] {
-  const entriesByDay = new Map<LocalDay, Entry[]>();
-  for (const entry of entries) {
-    const day = entryDay(entry);
-    const sameDay = entriesByDay.get(day);
-    if (sameDay) sameDay.push(entry);
-    else entriesByDay.set(day, [entry]);
-  }
-  return [...entriesByDay]
+  return [...gather(entries, entryDay)]
     .map(([day, sameDay]) => ({ day, entries: sameDay, totals: totalsOf(sameDay, night) }))
     .sort((a, b) => a.day - b.day);
 }

@@ -2,9 +2,15 @@ export const DRINK_TYPES = ["water", "coffee", "tea", "soda", "alcohol", "soup"]
 export const URGENCIES = [0, 1, 2, 3, 4] as const;
 export const LEAK_SIZES = ["drops", "moderate", "full"] as const;
 export const VOID_LEAKS = ["none", ...LEAK_SIZES] as const;
+export const ACTIVITIES = ["cough", "exercise", "on_the_way", "asleep", "other"] as const;
+export const MARK_TYPES = ["up", "bed"] as const;
 
 export type DrinkType = (typeof DRINK_TYPES)[number];
 type Urgency = (typeof URGENCIES)[number];
+export type MarkType = (typeof MARK_TYPES)[number];
+
+/** What the user was doing at a leak. */
+type Activity = (typeof ACTIVITIES)[number];
 
 /** An instant, and the offset of the place where it happened: east-positive, so Tokyo is +540. */
 export type Moment = { occurredAt: number; tzOffsetMin: number };
@@ -21,6 +27,7 @@ export type VoidEntry = EntryBase & {
   volumeMl: number | null;
   urgency: Urgency | null;
   leak: (typeof VOID_LEAKS)[number];
+  activity: Activity | null;
   padChanged: boolean;
 };
 
@@ -34,11 +41,15 @@ export type IntakeEntry = EntryBase & {
 export type LeakEntry = EntryBase & {
   kind: "leak";
   leak: (typeof LEAK_SIZES)[number];
+  activity: Activity | null;
   urgency: Urgency | null;
   padChanged: boolean;
 };
 
-export type Entry = VoidEntry | IntakeEntry | LeakEntry;
+/** Going to bed, or getting up. */
+export type MarkEntry = EntryBase & { kind: "mark"; type: MarkType };
+
+export type Entry = VoidEntry | IntakeEntry | LeakEntry | MarkEntry;
 export type EntryKind = Entry["kind"];
 export type EntryOf<Kind extends EntryKind> = Extract<Entry, { kind: Kind }>;
 
@@ -51,16 +62,25 @@ export type PerField<Value> = { [Kind in EntryKind]: Record<keyof FieldsOf<Kind>
 export type EntryWithVolume = Extract<Entry, { volumeMl: unknown }>;
 export type EntryWithSymptoms = Extract<Entry, { urgency: unknown }>;
 
-const UNANSWERED: { [Kind in EntryKind]: Omit<EntryOf<Kind>, keyof EntryBase> } = {
-  void: { kind: "void", volumeMl: null, urgency: null, leak: "none", padChanged: false },
+type OwnFields = { [Kind in EntryKind]: Omit<EntryOf<Kind>, keyof EntryBase> };
+
+const NO_SYMPTOMS = { urgency: null, activity: null, padChanged: false };
+
+const UNANSWERED: OwnFields = {
+  void: { kind: "void", volumeMl: null, leak: "none", ...NO_SYMPTOMS },
   intake: { kind: "intake", type: "water", volumeMl: null },
-  leak: { kind: "leak", leak: "drops", urgency: null, padChanged: false },
+  leak: { kind: "leak", leak: "drops", ...NO_SYMPTOMS },
+  mark: { kind: "mark", type: "up" },
 };
 
 export const ENTRY_KINDS = Object.values(UNANSWERED).map(({ kind }) => kind);
 
 /** An entry as it is before the user has said anything about it. */
-export function newEntry(kind: EntryKind, id: string, moment: Moment): Entry {
+export function newEntry<Kind extends EntryKind>(
+  kind: Kind,
+  id: string,
+  moment: Moment,
+): OwnFields[Kind] & EntryBase {
   const { occurredAt } = moment;
   const base = { id, ...moment, note: null, createdAt: occurredAt, updatedAt: occurredAt };
   return { ...UNANSWERED[kind], ...base };
@@ -72,6 +92,10 @@ export function isVoid(entry: Entry): entry is VoidEntry {
 
 export function isDrink(entry: Entry): entry is IntakeEntry {
   return entry.kind === "intake";
+}
+
+export function isMark(entry: Entry): entry is MarkEntry {
+  return entry.kind === "mark";
 }
 
 /** Its kind takes an amount, whether or not this one was measured. */

@@ -21,9 +21,14 @@ export function nightBands({ nightStartMin, nightEndMin }: NightWindow): NightBa
   return nightEndMin === 0 ? [evening] : [{ startMin: 0, endMin: nightEndMin }, evening];
 }
 
-export function isAtNight(moment: Moment, night: NightWindow): boolean {
+export function isAtNight(moment: Moment, { nightStartMin, nightEndMin }: NightWindow): boolean {
   const minute = minuteOf(localTimeOf(moment));
-  return overlapsNight(minute, minute + 1, night);
+  return minutesFrom(nightStartMin, minute) < minutesFrom(nightStartMin, nightEndMin);
+}
+
+/** How long the clock takes from one minute of the day to another, past midnight if need be. */
+export function minutesFrom(startMin: number, endMin: number): number {
+  return (endMin - startMin + DAY_MINUTES) % DAY_MINUTES;
 }
 
 export function overlapsNight(startMin: number, endMin: number, night: NightWindow): boolean {

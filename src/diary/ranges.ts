@@ -18,6 +18,14 @@ export function countDays({ first, last }: DayRange): number {
   return last - first + 1;
 }
 
+export function holds(outer: DayRange, inner: DayRange): boolean {
+  return outer.first <= inner.first && inner.last <= outer.last;
+}
+
+export function widen({ first, last }: DayRange, days: number): DayRange {
+  return { first: first - days, last: last + days };
+}
+
 export function periodRange(period: Period, day: LocalDay): DayRange {
   switch (period) {
     case "day":

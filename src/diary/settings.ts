@@ -7,6 +7,8 @@ export type Settings = NightWindow & {
   disclaimerAccepted: boolean;
   lastExportRangeDays: (typeof EXPORT_RANGE_DAYS)[number];
   volumeUnit: VolumeUnit;
+  /** Printed on the image and the PDF. */
+  patientName: string | null;
 };
 
 export const defaultSettings: Settings = {
@@ -14,4 +16,5 @@ export const defaultSettings: Settings = {
   disclaimerAccepted: false,
   lastExportRangeDays: 3,
   volumeUnit: "ml",
+  patientName: null,
 };

@@ -1,44 +1,74 @@
-import { type Entry, hasSymptoms, isDrink, isVoid } from "./entry";
+import {
+  type Entry,
+  type EntryWithSymptoms,
+  hasSymptoms,
+  type IntakeEntry,
+  isDrink,
+  isVoid,
+  type VoidEntry,
+} from "./entry";
 import { isAtNight, type NightWindow } from "./night";
 
 const STRONG_URGENCY = 3;
 
-export type Totals = {
-  voids: number;
-  dayVoids: number;
-  nightVoids: number;
-  measuredVoids: number;
-  totalMeasuredVoidMl: number;
-  maxVoidMl: number | null;
-  drinks: number;
-  measuredDrinks: number;
-  totalIntakeMl: number;
-  leaks: number;
-  padChanges: number;
-  strongUrges: number;
-};
+export type Totals = ReturnType<typeof noTotals>;
+
+function noTotals() {
+  return {
+    voids: 0,
+    dayVoids: 0,
+    nightVoids: 0,
+    measuredVoids: 0,
+    totalMeasuredVoidMl: 0,
+    maxVoidMl: null as number | null,
+    drinks: 0,
+    measuredDrinks: 0,
+    totalIntakeMl: 0,
+    leaks: 0,
+    leaksByActivity: { cough: 0, exercise: 0, on_the_way: 0, asleep: 0, other: 0 },
+    padChanges: 0,
+    ratedUrges: 0,
+    strongUrges: 0,
+  };
+}
 
 export function totalsOf(entries: readonly Entry[], night: NightWindow): Totals {
-  const voids = entries.filter(isVoid);
-  const drinks = entries.filter(isDrink);
-  const voidsAndLeaks = entries.filter(hasSymptoms);
-  const voidedMl = measuredVolumes(voids);
-  const intakeMl = measuredVolumes(drinks);
+  const totals = noTotals();
+  for (const entry of entries) {
+    if (isVoid(entry)) addVoid(totals, entry, night);
+    if (isDrink(entry)) addDrink(totals, entry);
+    if (hasSymptoms(entry)) addSymptoms(totals, entry);
+  }
+  return totals;
+}
 
-  return {
-    voids: voids.length,
-    dayVoids: voids.filter((entry) => !isAtNight(entry, night)).length,
-    nightVoids: voids.filter((entry) => isAtNight(entry, night)).length,
-    measuredVoids: voidedMl.length,
-    totalMeasuredVoidMl: sum(voidedMl),
-    maxVoidMl: voidedMl.length > 0 ? voidedMl.reduce((a, b) => Math.max(a, b)) : null,
-    drinks: drinks.length,
-    measuredDrinks: intakeMl.length,
-    totalIntakeMl: sum(intakeMl),
-    leaks: voidsAndLeaks.filter((entry) => entry.leak !== "none").length,
-    padChanges: voidsAndLeaks.filter((entry) => entry.padChanged).length,
-    strongUrges: voidsAndLeaks.filter((entry) => (entry.urgency ?? 0) >= STRONG_URGENCY).length,
-  };
+function addVoid(totals: Totals, entry: VoidEntry, night: NightWindow): void {
+  totals.voids++;
+  if (isAtNight(entry, night)) totals.nightVoids++;
+  else totals.dayVoids++;
+
+  if (entry.volumeMl === null) return;
+  totals.measuredVoids++;
+  totals.totalMeasuredVoidMl += entry.volumeMl;
+  totals.maxVoidMl = Math.max(totals.maxVoidMl ?? 0, entry.volumeMl);
+}
+
+function addDrink(totals: Totals, { volumeMl }: IntakeEntry): void {
+  totals.drinks++;
+
+  if (volumeMl === null) return;
+  totals.measuredDrinks++;
+  totals.totalIntakeMl += volumeMl;
+}
+
+function addSymptoms(totals: Totals, entry: EntryWithSymptoms): void {
+  if (entry.padChanged) totals.padChanges++;
+  if (entry.urgency !== null) totals.ratedUrges++;
+  if ((entry.urgency ?? 0) >= STRONG_URGENCY) totals.strongUrges++;
+
+  if (entry.leak === "none") return;
+  totals.leaks++;
+  if (entry.activity) totals.leaksByActivity[entry.activity]++;
 }
 
 /** A sum of volumes, and how many of its entries were measured. With none, there is no sum. */
@@ -53,12 +83,4 @@ export function volumeTotalsOf(totals: Totals): { voided: VolumeTotal; intake: V
 
 function volumeTotal(sumMl: number, measured: number, count: number): VolumeTotal {
   return { volumeMl: measured > 0 ? sumMl : null, measured, count };
-}
-
-function measuredVolumes(entries: { volumeMl: number | null }[]): number[] {
-  return entries.map((entry) => entry.volumeMl).filter((volumeMl) => volumeMl !== null);
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

@@ -4,9 +4,9 @@ export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 /** The ounce is the US fluid ounce. */
 export const ML_PER_UNIT: Record<VolumeUnit, number> = { ml: 1, floz: 29.5735295625 };
 
-/** Half up. `toFixed` would turn 1.15 into 1.1. */
+/** Half up, also where a sum of fractions has come out a hair under the half. */
 export function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
+  return Math.round(value * 10 + 1e-9) / 10;
 }
 
 /** A volume as it is stored: whole mL. */

@@ -1,9 +1,10 @@
 import { memo } from "react";
 
-import { hasSymptoms, hasVolume, isDrink } from "../diary/entry";
+import { hasSymptoms, hasVolume, isDrink, isMark, MARK_TYPES } from "../diary/entry";
 import { MAX_NOTE_LENGTH, noteFits } from "../diary/limits";
 import { t } from "../i18n/t";
 import { ErrorText } from "../ui/ErrorText";
+import { Segmented } from "../ui/Segmented";
 import { TextField } from "../ui/TextField";
 
 import { AmountInput } from "./AmountInput";
@@ -34,6 +35,14 @@ export const EntryFields = memo(function EntryFields({
   return (
     <>
       {isDrink(entry) && <DrinkTypeGrid entry={entry} onChange={changeEntry} />}
+      {isMark(entry) && (
+        <Segmented
+          label={t("entry.markType")}
+          options={MARK_TYPES.map((value) => ({ value, text: t(`entry.kinds.${value}`) }))}
+          value={entry.type}
+          onSelect={(type) => changeEntry({ ...entry, type })}
+        />
+      )}
       {hasVolume(entry) && <AmountInput store={amountStore} presetKind={entry.kind} />}
       {hasSymptoms(entry) && <SymptomFields entry={entry} onChange={changeEntry} />}
 
@@ -45,7 +54,7 @@ export const EntryFields = memo(function EntryFields({
         multiline
         value={draft.note}
         onChangeText={(note) => change({ note })}
-        error={noteFits(draft.note) ? null : t("entry.noteTooLong", { max: MAX_NOTE_LENGTH })}
+        error={noteFits(draft.note) ? null : t("field.tooLong", { max: MAX_NOTE_LENGTH })}
       />
     </>
   );

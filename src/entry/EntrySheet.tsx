@@ -12,6 +12,7 @@ import { Button } from "../ui/Button";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
 
+import { kindName } from "./describeEntry";
 import { draftOf, finishDraft, timeError } from "./draft";
 import { EntryFields } from "./EntryFields";
 import { useAmount } from "./useAmount";
@@ -51,7 +52,7 @@ export function EntrySheet({ entry, isNew }: Props) {
 
   return (
     <Sheet
-      title={t(`entry.kinds.${entry.kind}`)}
+      title={kindName(entry)}
       tall={hasVolume(entry)}
       confirm={{ label: t("actions.save"), disabled: isInvalid || isBlankDrink, onPress: save }}
       alternative={

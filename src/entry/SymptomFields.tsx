@@ -1,4 +1,5 @@
 import {
+  ACTIVITIES,
   type EntryWithSymptoms,
   LEAK_SIZES,
   URGENCIES,
@@ -6,6 +7,7 @@ import {
   type VoidEntry,
 } from "../diary/entry";
 import { t } from "../i18n/t";
+import { Choices } from "../ui/Choices";
 import { Section } from "../ui/Section";
 import { Segmented } from "../ui/Segmented";
 import { Toggle } from "../ui/Toggle";
@@ -36,8 +38,11 @@ function UrgencyAndLeak({ entry, onChange }: Props) {
             label={t("entry.leak")}
             sizes={VOID_LEAKS}
             value={entry.leak}
-            onSelect={(leak) => onChange({ ...entry, leak })}
+            onSelect={(leak) =>
+              onChange({ ...entry, leak, activity: leak === "none" ? null : entry.activity })
+            }
           />
+          {entry.leak !== "none" && <ActivityField entry={entry} onChange={onChange} />}
         </>
       );
     case "leak":
@@ -49,6 +54,7 @@ function UrgencyAndLeak({ entry, onChange }: Props) {
             value={entry.leak}
             onSelect={(leak) => onChange({ ...entry, leak })}
           />
+          <ActivityField entry={entry} onChange={onChange} />
           <UrgencyField entry={entry} onChange={onChange} />
         </>
       );
@@ -74,6 +80,21 @@ function UrgencyField({ entry, onChange }: Props) {
         options={options}
         value={urgency}
         onSelect={(level) => onChange({ ...entry, urgency: level === urgency ? null : level })}
+      />
+    </Section>
+  );
+}
+
+function ActivityField({ entry, onChange }: Props) {
+  return (
+    <Section title={t("entry.activity")}>
+      <Choices
+        label={t("entry.activity")}
+        options={ACTIVITIES.map((value) => ({ value, text: t(`entry.activities.${value}`) }))}
+        value={entry.activity}
+        onSelect={(chosen) =>
+          onChange({ ...entry, activity: chosen === entry.activity ? null : chosen })
+        }
       />
     </Section>
   );

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import Bed from "lucide-react-native/icons/bed";
 import Coffee from "lucide-react-native/icons/coffee";
 import CupSoda from "lucide-react-native/icons/cup-soda";
 import Droplet from "lucide-react-native/icons/droplet";
@@ -6,21 +7,29 @@ import Droplets from "lucide-react-native/icons/droplets";
 import GlassWater from "lucide-react-native/icons/glass-water";
 import Leaf from "lucide-react-native/icons/leaf";
 import Soup from "lucide-react-native/icons/soup";
+import Sunrise from "lucide-react-native/icons/sunrise";
 import Wine from "lucide-react-native/icons/wine";
 
-import { type DrinkType, type Entry, type EntryKind, isDrink } from "../diary/entry";
+import {
+  type DrinkType,
+  type Entry,
+  type EntryKind,
+  isDrink,
+  isMark,
+  type MarkType,
+} from "../diary/entry";
 import type { Hue } from "../ui/Icon";
 
-export const KIND_HUES = { void: "accent", intake: "sage", leak: "amber" } satisfies Record<
-  EntryKind,
-  Hue
->;
+export const KIND_HUES = {
+  void: "accent",
+  intake: "sage",
+  leak: "amber",
+  mark: "dusk",
+} satisfies Record<EntryKind, Hue>;
 
-export const KIND_ICONS: Record<EntryKind, LucideIcon> = {
-  void: Droplet,
-  intake: GlassWater,
-  leak: Droplets,
-};
+export const KIND_ICONS = { void: Droplet, intake: GlassWater, leak: Droplets };
+
+export const MARK_ICONS: Record<MarkType, LucideIcon> = { up: Sunrise, bed: Bed };
 
 export const DRINK_ICONS: Record<DrinkType, LucideIcon> = {
   water: GlassWater,
@@ -32,5 +41,6 @@ export const DRINK_ICONS: Record<DrinkType, LucideIcon> = {
 };
 
 export function iconOf(entry: Entry): LucideIcon {
-  return isDrink(entry) ? DRINK_ICONS[entry.type] : KIND_ICONS[entry.kind];
+  if (isDrink(entry)) return DRINK_ICONS[entry.type];
+  return isMark(entry) ? MARK_ICONS[entry.type] : KIND_ICONS[entry.kind];
 }

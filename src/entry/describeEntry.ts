@@ -1,4 +1,4 @@
-import { type Entry, type EntryWithSymptoms, hasVolume, isDrink } from "../diary/entry";
+import { type Entry, type EntryWithSymptoms, hasVolume, isDrink, isMark } from "../diary/entry";
 import { dayOf, localTimeOf } from "../diary/localTime";
 import type { VolumeUnit } from "../diary/units";
 import { formatRelativeDay, formatTime } from "../i18n/dates";
@@ -10,7 +10,7 @@ import type { Present } from "../services/Present";
 export function describeEntry(entry: Entry, unit: VolumeUnit, { today, clockStyle }: Present) {
   const localTime = localTimeOf(entry);
   const time = formatTime(localTime, clockStyle);
-  const title = isDrink(entry) ? t(`entry.drinks.${entry.type}`) : t(`entry.kinds.${entry.kind}`);
+  const title = isDrink(entry) ? t(`entry.drinks.${entry.type}`) : kindName(entry);
   const volume = hasVolume(entry) ? formatWithUnit(entry.volumeMl, unit) : null;
   const isUnmeasured = hasVolume(entry) && entry.volumeMl === null;
   const badges = badgesOf(entry).filter((badge) => badge !== null);
@@ -31,13 +31,24 @@ export function describeEntry(entry: Entry, unit: VolumeUnit, { today, clockStyl
   return { time, title, volume, badges, note, sentence };
 }
 
+/** Void, Drink, Leak, Got up or Going to bed. */
+export function kindName(entry: Entry): string {
+  return t(`entry.kinds.${isMark(entry) ? entry.type : entry.kind}`);
+}
+
 function badgesOf(entry: Entry): (string | null)[] {
   switch (entry.kind) {
     case "void":
-      return [urgencyBadge(entry), leakBadge(entry), padBadge(entry)];
+      return [urgencyBadge(entry), leakBadge(entry), activityBadge(entry), padBadge(entry)];
     case "leak":
-      return [t(`entry.leaks.${entry.leak}`), urgencyBadge(entry), padBadge(entry)];
+      return [
+        t(`entry.leaks.${entry.leak}`),
+        activityBadge(entry),
+        urgencyBadge(entry),
+        padBadge(entry),
+      ];
     case "intake":
+    case "mark":
       return [];
   }
 }
@@ -48,6 +59,10 @@ function urgencyBadge({ urgency }: EntryWithSymptoms): string | null {
 
 function leakBadge({ leak }: EntryWithSymptoms): string | null {
   return leak === "none" ? null : t(`entry.leakBadges.${leak}`);
+}
+
+function activityBadge({ activity }: EntryWithSymptoms): string | null {
+  return activity && t(`entry.activityBadges.${activity}`);
 }
 
 function padBadge({ padChanged }: EntryWithSymptoms): string | null {

@@ -1,5 +1,5 @@
 import { type Entry, hasVolume } from "../diary/entry";
-import { MAX_FUTURE_MIN } from "../diary/limits";
+import { MAX_FUTURE_MIN, tidyText } from "../diary/limits";
 import { type LocalTime, localTimeOf } from "../diary/localTime";
 import { isTooFarAhead, retime } from "../diary/retime";
 import { t } from "../i18n/t";
@@ -27,8 +27,7 @@ export function finishDraft(
   return {
     ...(hasVolume(entry) ? { ...entry, volumeMl } : entry),
     ...retime(entry, time, clock.zone),
-    // SQLite on iOS would drop whatever follows a pasted NUL.
-    note: note.replaceAll("\0", "").trim() || null,
+    note: tidyText(note),
     // A restore keeps the later edit, so this must grow even if the clock was set back.
     updatedAt: Math.max(clock.now(), entry.updatedAt + 1),
   };

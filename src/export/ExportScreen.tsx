@@ -1,24 +1,30 @@
 import { router } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import UserRound from "lucide-react-native/icons/user-round";
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
 import { useReport } from "../report/useReport";
-import { useDiaryRevision } from "../store/useDiaryRevision";
+import { usePresent } from "../services/Present";
+import { useSettings } from "../store/usePreferences";
+import { ActionRow } from "../ui/ActionRow";
+import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
 import { Progress } from "../ui/Progress";
 import { Screen, ScreenBody } from "../ui/Screen";
 import { Section } from "../ui/Section";
-import { Text } from "../ui/Text";
-import { Warning } from "../ui/Warning";
+import { openSheet } from "../ui/sheet/sheets";
 
+import { exportFileName } from "./fileName";
 import { ImagePreview } from "./image/ImagePreview";
 import { useSummaryImage } from "./image/useSummaryImage";
+import { LeftOut } from "./LeftOut";
+import { NameSheet } from "./NameSheet";
 import { RangePicker } from "./RangePicker";
 import { ShareButtons } from "./ShareButtons";
+import { summaryOf } from "./summary/summary";
 import { useExportRange } from "./useExportRange";
 
 export function ExportScreen() {
@@ -27,7 +33,13 @@ export function ExportScreen() {
   // Reading years of entries takes a moment, so the choice shows first and the report follows.
   const range = useDeferredValue(exportRange.range);
   const report = useReport(range);
-  const image = useSummaryImage(report);
+  const { patientName } = useSettings();
+  const { clockStyle } = usePresent();
+  const summary = useMemo(
+    () => summaryOf(report, { patientName, clockStyle }),
+    [report, patientName, clockStyle],
+  );
+  const image = useSummaryImage(summary, exportFileName(range, "png"));
 
   const back = <IconButton label={t("actions.back")} icon={ArrowLeft} onPress={goBack} />;
 
@@ -42,8 +54,17 @@ export function ExportScreen() {
           <RangePicker {...exportRange} />
           {range === exportRange.range ? (
             <>
-              <Coverage count={report.entries.length} />
+              <LeftOut {...exportRange} count={report.entries.length} />
               <ShareButtons report={report} image={image.file} />
+              <Card>
+                <ActionRow
+                  title={t("export.name")}
+                  hint={patientName ?? t("export.noName")}
+                  icon={UserRound}
+                  hue="sage"
+                  onPress={() => openSheet(<NameSheet name={patientName} />)}
+                />
+              </Card>
               <Section title={t("export.preview")}>
                 <ImagePreview image={image} range={range} />
               </Section>
@@ -55,24 +76,6 @@ export function ExportScreen() {
       </Screen>
     </View>
   );
-}
-
-/** Says so when the range leaves entries out. */
-function Coverage({ count }: { count: number }) {
-  const total = useEntryCount();
-
-  if (count === 0) return <Warning message={t("export.empty")} />;
-  if (count === total) return null;
-  return (
-    <Text color="textSoft" centered>
-      {t("export.partial", { count, total: formatNumber(total) })}
-    </Text>
-  );
-}
-
-function useEntryCount(): number {
-  const diary = useDiaryRevision();
-  return useMemo(() => diary.countEntries(), [diary]);
 }
 
 /** A link can open Export with nothing under it. */

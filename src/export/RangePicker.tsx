@@ -7,7 +7,8 @@ import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
 
-import type { ExportRange, RangeChoice } from "./useExportRange";
+import type { RangeChoice } from "./openingRange";
+import type { ExportRange } from "./useExportRange";
 
 export function RangePicker({ choice, range, choose, setCustom }: ExportRange) {
   const lastDays = EXPORT_RANGE_DAYS.map((days) => ({

@@ -8,6 +8,7 @@ import type { RangeReport } from "../report/readRange";
 import { usePresent } from "../services/Present";
 import { type ExportedFile, useServices } from "../services/services";
 import { useShare } from "../services/useShare";
+import { useSettings } from "../store/usePreferences";
 import { Button } from "../ui/Button";
 import { size } from "../ui/tokens";
 import { Warning } from "../ui/Warning";
@@ -23,6 +24,7 @@ type Props = { report: RangeReport; image: ExportedFile | null };
 export function ShareButtons({ report, image }: Props) {
   const { writeTextFile, printPdf, region } = useServices();
   const { clockStyle } = usePresent();
+  const { patientName } = useSettings();
   const { share, preparing } = useShare();
   const [tooLongToPrint, setTooLongToPrint] = useState<RangeReport | null>(null);
   const { range, entries } = report;
@@ -39,7 +41,11 @@ export function ShareButtons({ report, image }: Props) {
     if (entries.length > MAX_PDF_ENTRIES) return setTooLongToPrint(report);
     const paper = paperOf(region());
     void share("pdf", () =>
-      printPdf(exportFileName(range, "pdf"), diaryHtml(report, clockStyle, paper), paper),
+      printPdf(
+        exportFileName(range, "pdf"),
+        diaryHtml(report, { patientName, clockStyle }, paper),
+        paper,
+      ),
     );
   }
 

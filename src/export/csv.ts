@@ -24,13 +24,19 @@ const SHARED = {
   createdAt: null,
   updatedAt: null,
 } as const;
-const SYMPTOMS = { urgency: "urgency", leak: "leak", padChanged: "pad_changed" } as const;
+const SYMPTOMS = {
+  urgency: "urgency",
+  leak: "leak",
+  activity: "type",
+  padChanged: "pad_changed",
+} as const;
 
 /** The column that each field is copied to. */
 const COLUMN_OF: PerField<Column | null> = {
   void: { ...SHARED, ...SYMPTOMS, volumeMl: "volume_ml" },
   intake: { ...SHARED, type: "type", volumeMl: "volume_ml" },
   leak: { ...SHARED, ...SYMPTOMS },
+  mark: { ...SHARED, type: "type" },
 };
 
 /** Excel reads a file without this mark in a legacy encoding. */

@@ -1,24 +1,30 @@
 import { useMemo, useState } from "react";
 
+import { localTimeOf } from "../diary/localTime";
 import { type DayRange, daysEndingOn } from "../diary/ranges";
-import type { Settings } from "../diary/settings";
 import { useHandedRange } from "../report/exportRoute";
-import { usePresent } from "../services/Present";
+import { presentMoment, usePresent } from "../services/Present";
+import { useServices } from "../services/services";
+import { useDiary } from "../store/OpenDiary";
 import { useDiarySpan } from "../store/useDiarySpan";
 import { useDiaryWrite } from "../store/useDiaryWrite";
-import { useSettings } from "../store/usePreferences";
 
-export type RangeChoice = Settings["lastExportRangeDays"] | "custom" | "all";
+import { openingSelection, type RangeChoice, readShortDiary } from "./openingRange";
+import { useOwnDates } from "./ownDates";
 
-/** The range to export. The last 3 or 7 days is remembered, and Custom starts from Chart's range. */
+/** The range to export, and the ways to change it. */
 export function useExportRange() {
+  const diary = useDiary();
+  const { clock } = useServices();
   const { today } = usePresent();
-  const { lastExportRangeDays } = useSettings();
   const span = useDiarySpan();
   const write = useDiaryWrite();
-  const [choice, setChoice] = useState<RangeChoice>(lastExportRangeDays);
-  const handed = useHandedRange();
-  const [custom, setCustom] = useState(handed ?? daysEndingOn(today, 1));
+  const fromChart = useHandedRange();
+  const { ownDates, keepOwnDates } = useOwnDates();
+  const [shortDiary] = useState(() => readShortDiary(diary, localTimeOf(presentMoment(clock))));
+  const [{ choice, custom }, select] = useState(() =>
+    openingSelection(diary, { today, fromChart, ownDates, shortDiary }),
+  );
 
   function rangeOfChoice(): DayRange {
     if (choice === "custom") return custom;
@@ -26,17 +32,24 @@ export function useExportRange() {
     return daysEndingOn(today, choice);
   }
 
-  function choose(chosen: RangeChoice) {
-    setChoice(chosen);
-    if (typeof chosen === "number" && chosen !== lastExportRangeDays) {
-      write((diary) => diary.savePreferences({ settings: { lastExportRangeDays: chosen } }));
+  function choose(chosen: RangeChoice, dates = custom) {
+    select({ choice: chosen, custom: dates });
+    keepOwnDates(chosen === "custom" ? dates : null);
+    if (typeof chosen === "number" && chosen !== diary.settings().lastExportRangeDays) {
+      write((current) => current.savePreferences({ settings: { lastExportRangeDays: chosen } }));
     }
   }
 
   const { first, last } = rangeOfChoice();
   const range = useMemo(() => ({ first, last }), [first, last]);
 
-  return { choice, range, choose, setCustom };
+  return {
+    choice,
+    range,
+    shortDiary,
+    choose,
+    setCustom: (dates: DayRange) => choose("custom", dates),
+  };
 }
 
 export type ExportRange = ReturnType<typeof useExportRange>;

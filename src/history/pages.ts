@@ -1,3 +1,4 @@
+import { nearestDay } from "../db/nearestDay";
 import type { DiaryRepository } from "../db/repository";
 import type { LocalDay } from "../diary/localTime";
 import type { DayRange } from "../diary/ranges";
@@ -12,8 +13,7 @@ export const latestPage: Loaded = { first: null, last: null };
 
 /** Opens at a date, or at the nearest one with entries, earlier for choice. */
 export function pageAt(diary: DiaryRepository, day: LocalDay): Loaded {
-  const nearest = diary.dayReached(day, "earlier", 1) ?? diary.dayReached(day, "later", 1);
-  return { first: null, last: openIfLatest(diary, nearest) };
+  return { first: null, last: openIfLatest(diary, nearestDay(diary, day)) };
 }
 
 export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | null {

@@ -16,6 +16,11 @@ export function formatTime(time: LocalTime, clockStyle: ClockStyle): string {
   return formatAs(`time${clockStyle}`, time);
 }
 
+/** For a narrow column: 23:00 or 11:00pm */
+export function formatShortTime(time: LocalTime, clockStyle: ClockStyle): string {
+  return formatAs(clockStyle === 12 ? "shortTime12" : "time24", time);
+}
+
 /** An axis label: 06 or 6 AM */
 export function formatHour(hour: number, clockStyle: ClockStyle): string {
   return formatAs(`hour${clockStyle}`, localTimeAt(0, hour * 60));

@@ -6,9 +6,10 @@ import { useIsTextLarge } from "../ui/LargeText";
 import { Page } from "../ui/Page";
 
 import { LatestEntries } from "./LatestEntries";
-import { LogButtons } from "./LogButtons";
+import { OtherButtons } from "./OtherButtons";
 import { TodayCard, TodayHeader } from "./Today";
 import { useLog } from "./useLog";
+import { VoidButton } from "./VoidButton";
 
 /** The Void button never moves: only what is under it scrolls. */
 export function LogScreen() {
@@ -21,8 +22,10 @@ export function LogScreen() {
   return (
     <Page>
       {isTextLarge ? <View style={{ height: insets.top }} /> : <TodayHeader {...counts} />}
-      <LogButtons />
+      <VoidButton />
+      {!isTextLarge && <OtherButtons />}
       <ScrollView>
+        {isTextLarge && <OtherButtons />}
         {isTextLarge && <TodayCard {...counts} />}
         <LatestEntries entries={latest} today={today} unit={unit} />
       </ScrollView>

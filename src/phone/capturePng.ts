@@ -3,6 +3,7 @@ import { PixelRatio, Platform, type View } from "react-native";
 import { captureRef, releaseCapture } from "react-native-view-shot";
 
 import type { ExportedFile, Size } from "../services/services";
+import { nextPaint } from "../ui/nextPaint";
 
 import { createExport } from "./exportedFiles";
 
@@ -21,6 +22,8 @@ export function capturePng(name: string, view: View, pixels: Size): Promise<Expo
 }
 
 async function captureIntoCache(name: string, view: View, pixels: Size): Promise<ExportedFile> {
+  // Layout is reported before the phone has mounted the native views.
+  await nextPaint();
   const captured = await (Platform.OS === "ios"
     ? captureOnIos(view, pixels)
     : captureRef(view, { ...PNG_FILE, ...pixels }));

@@ -1,3 +1,4 @@
+import { ACTIVITIES } from "../diary/entry";
 import type { Stats } from "../diary/stats";
 import { type VolumeTotal, volumeTotalsOf } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
@@ -7,89 +8,85 @@ import { formatAmount, formatMeasured, formatWithUnit, unitName } from "../i18n/
 
 export type Figure = { title: string; value: string; unit?: string; note?: string };
 
-/** Figures that are read side by side, and the lines that hold for them together. */
-export type FigureGroup = { figures: Figure[]; notes?: string[] };
-
-/** The stats in words, as Chart, the image and the PDF all show them. */
+/** The figures by calendar day in words, as Chart, the image and the PDF all show them. */
 export function figuresOf(stats: Stats, unit: VolumeUnit) {
-  return {
-    frequency: frequency(stats),
-    voidSizes: voidSizes(stats, unit),
-    balance: balance(stats, unit),
-    symptoms: symptoms(stats),
-  };
-}
-
-/** A per-day figure never stands without its count and its divisor. */
-function frequency(stats: Stats): FigureGroup {
   const rate = stats.daysCovered === 1 ? formatNumber : formatRate;
-  const basis = {
-    voids: t("counts.voids", { count: stats.voids }),
-    days: t("counts.days", { count: stats.daysCovered }),
-  };
-  const hasGaps = stats.days.length < stats.daysCovered;
-
-  return {
-    figures: [
-      { title: t("stats.voidsPerDay"), value: rate(stats.voidsPerDay) },
-      { title: t("stats.daytime"), value: rate(stats.dayVoidsPerDay) },
-      { title: t("stats.night"), value: rate(stats.nightVoidsPerDay) },
-    ],
-    notes: [
-      hasGaps
-        ? t("stats.overWithGaps", { ...basis, withEntries: formatNumber(stats.days.length) })
-        : t("stats.over", basis),
-      t("stats.split", {
-        day: formatNumber(stats.dayVoids),
-        night: formatNumber(stats.nightVoids),
-      }),
-    ],
-  };
-}
-
-function voidSizes(stats: Stats, unit: VolumeUnit): FigureGroup {
-  const measured = formatMeasured(stats.measuredVoids, stats.voids);
-  return {
-    figures: [
-      { title: t("stats.averageVoid"), ...volume(stats.avgVoidMl, unit), note: measured },
-      {
-        title: t("stats.largestVoid"),
-        ...volume(stats.maxVoidMl, unit),
-        note: t("stats.ofMeasured"),
-      },
-    ],
-  };
-}
-
-/** Each total says how many entries it holds, so that missing amounts do not read as a deficit. */
-function balance(stats: Stats, unit: VolumeUnit): FigureGroup {
   const { intake, voided } = volumeTotalsOf(stats);
-  const total = ({ volumeMl, measured, count }: VolumeTotal) => ({
-    ...volume(volumeMl, unit),
-    note: formatMeasured(measured, count),
-  });
-  const intakePerDay = t("stats.intakePerDay", {
-    volume: formatWithUnit(stats.intakePerDayMl, unit),
-    days: t("counts.days", { count: stats.daysCovered }),
-  });
+  // Each total says how many entries it holds, so that missing amounts do not read as a deficit.
+  const measured = ({ measured, count }: VolumeTotal) => formatMeasured(measured, count);
 
   return {
-    figures: [
-      { title: t("stats.totalIntake"), ...total(intake) },
-      { title: t("stats.totalVoided"), ...total(voided) },
-    ],
-    notes: stats.measuredDrinks > 0 && stats.daysCovered > 1 ? [intakePerDay] : undefined,
+    voidsPerDay: { title: t("stats.voidsPerDay"), value: rate(stats.voidsPerDay) },
+    daytime: { title: t("stats.daytime"), value: rate(stats.dayVoidsPerDay) },
+    night: { title: t("stats.night"), value: rate(stats.nightVoidsPerDay) },
+    averageVoid: {
+      title: t("stats.averageVoid"),
+      ...volume(stats.avgVoidMl, unit),
+      note: measured(voided),
+    },
+    largestVoid: {
+      title: t("stats.largestVoid"),
+      ...volume(stats.maxVoidMl, unit),
+      note: t("stats.ofMeasured"),
+    },
+    totalIntake: {
+      title: t("stats.totalIntake"),
+      ...volume(intake.volumeMl, unit),
+      note: measured(intake),
+    },
+    totalVoided: {
+      title: t("stats.totalVoided"),
+      ...volume(voided.volumeMl, unit),
+      note: measured(voided),
+    },
+    intakePerDay: {
+      title: t("stats.intakePerDay"),
+      ...volume(intake.volumeMl === null ? null : stats.intakePerDayMl, unit),
+    },
+    leaks: { title: t("stats.leaks"), value: formatNumber(stats.leaks) },
+    padChanges: { title: t("stats.padChanges"), value: formatNumber(stats.padChanges) },
+    strongUrges: strongUrges(stats),
+  } satisfies Record<string, Figure>;
+}
+
+/** The lines under those figures. A per-day figure never stands without its count and its divisor. */
+export function notesOf(stats: Stats, unit: VolumeUnit) {
+  const voids = t("counts.voids", { count: stats.voids });
+  const count = stats.daysCovered;
+  const hasGaps = stats.daysWithEntries < stats.daysCovered;
+  const hasIntakePerDay = stats.measuredDrinks > 0 && stats.daysCovered > 1;
+
+  return {
+    basis: hasGaps
+      ? t("stats.overWithGaps", { voids, count, withEntries: formatNumber(stats.daysWithEntries) })
+      : t("stats.over", { voids, count }),
+    split: t("stats.split", {
+      day: formatNumber(stats.dayVoids),
+      night: formatNumber(stats.nightVoids),
+    }),
+    intakePerDay: hasIntakePerDay
+      ? t("stats.intakeOver", { volume: formatWithUnit(stats.intakePerDayMl, unit), count })
+      : null,
+    activities: activities(stats),
   };
 }
 
-function symptoms(stats: Stats): FigureGroup {
-  return {
-    figures: [
-      { title: t("stats.leaks"), value: formatNumber(stats.leaks) },
-      { title: t("stats.padChanges"), value: formatNumber(stats.padChanges) },
-      { title: t("stats.strongUrges"), value: formatNumber(stats.strongUrges) },
-    ],
-  };
+/** An urgency that was never answered is not an urgency below 3. */
+function strongUrges({ strongUrges, ratedUrges }: Stats): Figure {
+  const title = t("stats.strongUrges");
+  return ratedUrges === 0
+    ? { title, value: t("app.noValue"), note: t("stats.notRecorded") }
+    : { title, value: formatNumber(strongUrges), note: t("stats.ofRated", { count: ratedUrges }) };
+}
+
+function activities({ leaksByActivity }: Stats): string | null {
+  const counts = ACTIVITIES.filter((activity) => leaksByActivity[activity] > 0).map((activity) =>
+    t("stats.leaksAt", {
+      activity: t(`entry.activities.${activity}`),
+      leaks: t("counts.leaks", { count: leaksByActivity[activity] }),
+    }),
+  );
+  return counts.length > 0 ? counts.join(" · ") : null;
 }
 
 function volume(volumeMl: number | null, unit: VolumeUnit): Pick<Figure, "value" | "unit"> {
@@ -98,6 +95,6 @@ function volume(volumeMl: number | null, unit: VolumeUnit): Pick<Figure, "value"
 }
 
 /** 237 mL */
-export function valueWithUnit({ value, unit }: Figure): string {
+export function valueWithUnit({ value, unit }: Pick<Figure, "value" | "unit">): string {
   return unit ? t("units.volume", { amount: value, unit }) : value;
 }

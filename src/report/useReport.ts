@@ -1,12 +1,20 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 
+import { nextEnd } from "../diary/clinic/clinicDays";
+import { localTimeOf } from "../diary/localTime";
 import type { DayRange } from "../diary/ranges";
+import { usePresentMinute } from "../services/Present";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 
 import { type RangeReport, readRange } from "./readRange";
 
-/** The same object until the range's days or the diary change. */
+/** The same object until the range or the diary changes, or one of its daytimes or nights ends. */
 export function useReport({ first, last }: DayRange): RangeReport {
   const diary = useDiaryRevision();
-  return useMemo(() => readRange(diary, { first, last }), [diary, first, last]);
+  const now = localTimeOf(usePresentMinute());
+  const [asOf, setAsOf] = useState(now);
+  const report = useMemo(() => readRange(diary, { first, last }, asOf), [diary, first, last, asOf]);
+
+  if (now >= nextEnd(report.days, asOf)) setAsOf(now);
+  return report;
 }

@@ -12,11 +12,13 @@ import { type Clock, useServices } from "./services";
 export type Present = { today: LocalDay; clockStyle: ClockStyle };
 
 const PresentContext = createContext<Present | null>(null);
+const MinuteContext = createContext<Moment | null>(null);
 
 /** Looks at the clock on each minute, and whenever the app returns to the foreground. */
 export function FollowPresent({ children }: { children: ReactNode }) {
   const { clock } = useServices();
   const [present, setPresent] = useState(() => readPresent(clock));
+  const [minute, setMinute] = useState(() => readMinute(clock));
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -28,6 +30,7 @@ export function FollowPresent({ children }: { children: ReactNode }) {
     function look() {
       const latest = readPresent(clock);
       setPresent((shown) => (shallow(shown, latest) ? shown : latest));
+      setMinute(readMinute(clock));
       dismissExpiredToasts(clock.now());
       waitForNextMinute();
     }
@@ -40,13 +43,24 @@ export function FollowPresent({ children }: { children: ReactNode }) {
     };
   }, [clock]);
 
-  return <PresentContext value={present}>{children}</PresentContext>;
+  return (
+    <PresentContext value={present}>
+      <MinuteContext value={minute}>{children}</MinuteContext>
+    </PresentContext>
+  );
 }
 
 export function usePresent(): Present {
   const present = useContext(PresentContext);
   if (!present) throw new Error("Nothing is following the clock");
   return present;
+}
+
+/** The last instant of the present minute, by which whatever was just logged has happened. */
+export function usePresentMinute(): Moment {
+  const minute = useContext(MinuteContext);
+  if (!minute) throw new Error("Nothing is following the clock");
+  return minute;
 }
 
 export function presentMoment(clock: Clock): Moment {
@@ -56,4 +70,9 @@ export function presentMoment(clock: Clock): Moment {
 
 function readPresent(clock: Clock): Present {
   return { today: dayOf(localTimeOf(presentMoment(clock))), clockStyle: clock.style() };
+}
+
+function readMinute(clock: Clock): Moment {
+  const { occurredAt, tzOffsetMin } = presentMoment(clock);
+  return { occurredAt: occurredAt - (occurredAt % MINUTE_MS) + MINUTE_MS - 1, tzOffsetMin };
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
 import { useToast } from "../services/useToast";
+import { useDiaryEra } from "../store/OpenDiary";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
@@ -13,6 +14,7 @@ import { Warning } from "../ui/Warning";
 export function DeleteAllSheet() {
   const { removeExportedFiles, reportError } = useServices();
   const write = useDiaryWrite();
+  const { startNewEra } = useDiaryEra();
   const toast = useToast();
   const { close } = useSheet();
   const [typed, setTyped] = useState("");
@@ -25,6 +27,7 @@ export function DeleteAllSheet() {
       onSaved() {
         // A pending Undo or Retry would bring an entry back.
         dismissAllToasts();
+        startNewEra();
         close();
         removeFiles();
       },

@@ -1,11 +1,16 @@
 import { createContext, type ReactNode, useContext, useState } from "react";
-import { createStore, type StoreApi } from "zustand";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import type { DiaryRepository } from "../db/repository";
 import { type Services, useServices } from "../services/services";
 
-/** Each write makes a new revision, which tells readers to read again. */
-type DiaryStore = StoreApi<{ diary: DiaryRepository; revision: number }>;
+type DiaryStore = StoreApi<{
+  diary: DiaryRepository;
+  /** Each write makes a new revision, which tells readers to read again. */
+  revision: number;
+  /** Delete all starts a new one, in which the dates that screens remember mean nothing. */
+  era: number;
+}>;
 
 const DiaryContext = createContext<DiaryStore | null>(null);
 
@@ -36,10 +41,18 @@ export function useDiary(): DiaryRepository {
   return useDiaryStore().getState().diary;
 }
 
+export function useDiaryEra() {
+  const store = useDiaryStore();
+  return {
+    era: useStore(store, (state) => state.era),
+    startNewEra: () => store.setState(({ era }) => ({ era: era + 1 })),
+  };
+}
+
 function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown } {
   try {
     const diary = services.openDiary();
-    return { store: createStore(() => ({ diary, revision: 0 })) };
+    return { store: createStore(() => ({ diary, revision: 0, era: 0 })) };
   } catch (error) {
     return { error };
   }

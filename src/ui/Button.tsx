@@ -12,6 +12,7 @@ const VARIANTS = {
   accent: { fill: "accentTint", ink: "accent" },
   sage: { fill: "sageTint", ink: "sage" },
   amber: { fill: "amberTint", ink: "amber" },
+  dusk: { fill: "duskTint", ink: "dusk" },
   neutral: { fill: "track", ink: "text" },
   danger: { fill: "danger", ink: "onAccent" },
   dangerQuiet: { fill: "card", ink: "danger" },

@@ -6,6 +6,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { useColors } from "./theme";
 import { radius, space } from "./tokens";
+import { useIsScreenShort } from "./useIsScreenShort";
 
 const FAR_HILL = "M0 14C50 0 100 2 160 11S280 18 330 8s50-5 60-2V42H0Z";
 const NEAR_HILL = "M0 31c60-12 110-8 180 0s130-2 160-5 40 0 50 2V42H0Z";
@@ -14,6 +15,7 @@ const NEAR_HILL = "M0 31c60-12 110-8 180 0s130-2 160-5 40 0 50 2V42H0Z";
 export function Landscape({ children }: { children: ReactNode }) {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
+  const isShort = useIsScreenShort();
 
   return (
     <LinearGradient
@@ -21,8 +23,8 @@ export function Landscape({ children }: { children: ReactNode }) {
       style={[styles.sky, { paddingTop: top }]}
     >
       <View style={[styles.sun, { top: top + space.md, backgroundColor: colors.sun }]} />
-      <View style={styles.content}>{children}</View>
-      <View aria-hidden style={styles.hills}>
+      <View style={[styles.content, isShort && styles.shortContent]}>{children}</View>
+      <View aria-hidden style={[styles.hills, isShort && styles.shortHills]}>
         <Svg width="100%" height="100%" viewBox="0 0 390 42" preserveAspectRatio="none">
           <Path d={FAR_HILL} fill={colors.hill} />
           <Path d={NEAR_HILL} fill={colors.page} />
@@ -38,4 +40,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg + space.xs, paddingTop: space.xl },
   // The overlap hides the hairline of sky that rounding can leave under the hills.
   hills: { height: 40, marginTop: space.sm, marginBottom: -1 },
+  shortContent: { paddingTop: space.sm },
+  shortHills: { height: 20, marginTop: space.xs },
 });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { BLANK_LINE, Text } from "./Text";
 
-/** A line of body text is about 23 high at the usual size. This is a fifth more. */
-const LARGE_LINE_HEIGHT = 28;
+/** Text counts as large beyond this many times its usual size. */
+export const LARGE_TEXT_SCALE = 1.2;
+const USUAL_LINE_HEIGHT = 23.4;
 
 const IsTextLarge = createContext(false);
 
@@ -16,7 +17,7 @@ export function MeasureText({ children }: { children: ReactNode }) {
   const [lineHeight, setLineHeight] = useState(0);
 
   return (
-    <IsTextLarge value={lineHeight > LARGE_LINE_HEIGHT}>
+    <IsTextLarge value={lineHeight > USUAL_LINE_HEIGHT * LARGE_TEXT_SCALE}>
       <View
         aria-hidden
         testID="text-gauge"

@@ -12,14 +12,14 @@ type Option<Value> = {
   label?: string;
 };
 
-type Props<Value> = {
+export type ChoiceProps<Value> = {
   label: string;
   options: Option<Value>[];
   value: Value | null;
   onSelect: (value: Value) => void;
 };
 
-export function Segmented<Value extends string | number>(props: Props<Value>) {
+export function Segmented<Value extends string | number>(props: ChoiceProps<Value>) {
   const colors = useColors();
 
   return (

@@ -20,7 +20,7 @@ type Props = TextProps & {
 export function Text({ variant = "body", color = "text", centered, style, ...rest }: Props) {
   const colors = useColors();
   const fixedScale = useContext(FixedScale);
-  const type = typography[variant];
+  const type: { fontSize: number; lineHeight?: number } = typography[variant];
 
   return (
     <NativeText
@@ -28,7 +28,11 @@ export function Text({ variant = "body", color = "text", centered, style, ...res
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         type,
-        { color: colors[color], fontSize: type.fontSize * (fixedScale ?? 1), flexShrink: 1 },
+        { color: colors[color], flexShrink: 1 },
+        fixedScale !== null && {
+          fontSize: type.fontSize * fixedScale,
+          lineHeight: type.lineHeight && type.lineHeight * fixedScale,
+        },
         centered && { textAlign: "center" },
         style,
       ]}

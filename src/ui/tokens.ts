@@ -8,6 +8,7 @@ const light = {
   accent: "#A34F2E",
   onAccent: "#FFFCF6",
   accentTint: "#F8E9DD",
+  accentSoft: "#DDA98C",
   sage: "#3F6648",
   sageTint: "#E3ECDF",
   amber: "#7A5310",
@@ -42,6 +43,7 @@ const dark: Palette = {
   accent: "#DB9068",
   onAccent: "#1F130C",
   accentTint: "#3D2A1F",
+  accentSoft: "#8A5A40",
   sage: "#9DBE9F",
   sageTint: "#243025",
   amber: "#E2BB72",
@@ -101,11 +103,12 @@ export const typography = {
     textTransform: "uppercase",
   },
   axis: { fontFamily: fonts.semiBold, fontSize: 12 },
-  // The summary image, which is read enlarged or on paper.
-  pageTitle: { fontFamily: fonts.extraBold, fontSize: 23 },
-  pageFigure: { fontFamily: fonts.extraBold, fontSize: 20 },
-  pageLabel: { fontFamily: fonts.extraBold, fontSize: 11.5 },
-  pageBody: { fontFamily: fonts.regular, fontSize: 11.5 },
+  // The summary image, which is read enlarged or on paper. Its lines are as tall in any font.
+  pageTitle: { fontFamily: fonts.extraBold, fontSize: 21, lineHeight: 28 },
+  pageFigure: { fontFamily: fonts.extraBold, fontSize: 19, lineHeight: 24 },
+  pageHeading: { fontFamily: fonts.extraBold, fontSize: 13, lineHeight: 17 },
+  pageLabel: { fontFamily: fonts.extraBold, fontSize: 10.5, lineHeight: 14 },
+  pageBody: { fontFamily: fonts.regular, fontSize: 10.5, lineHeight: 14 },
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

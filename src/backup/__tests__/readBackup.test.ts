@@ -1,5 +1,5 @@
 import { addEntries } from "../../../dev/samples/samples";
-import { aDrink, aLeak, aVoid, times } from "../../../test/entries";
+import { aDrink, aLeak, aMark, aVoid, times } from "../../../test/entries";
 import { aFile } from "../../../test/fakeServices";
 import { memoryRepository } from "../../../test/memoryRepository";
 import { toCsv } from "../../export/csv";
@@ -7,7 +7,13 @@ import { readBackup } from "../readBackup";
 import { writeBackup } from "../writeBackup";
 
 const diary = memoryRepository();
-addEntries(diary, [aVoid({ id: "a", note: "Café" }), aVoid({ id: "b" }), aDrink(), aLeak()]);
+addEntries(diary, [
+  aVoid({ id: "a", note: "Café" }),
+  aVoid({ id: "b" }),
+  aDrink(),
+  aLeak(),
+  aMark(),
+]);
 const clean = writeBackup(diary);
 
 const read = (content) => readBackup(aFile(content));
@@ -49,7 +55,7 @@ test.each([
   ["a CSV export from a spreadsheet", '"kind";"local_datetime";"type"', "This is a CSV export"],
   ["a backup saved as UTF-16", Buffer.from(`\uFEFF${clean}`, "utf16le"), "not UTF-8"],
   ["a backup saved as Latin-1", Buffer.from(clean, "latin1"), "not UTF-8"],
-  ["a newer backup", '{"format":"rill-backup","version":2}', "newer version of Rill"],
+  ["a newer backup", '{"format":"rill-backup","version":3}', "newer version of Rill"],
 ])("%s is refused for what it is", async (_, content, cause) => {
   await expect(read(content)).rejects.toThrow(cause);
 });
@@ -94,6 +100,10 @@ test.each([
   ["Leak 1, field “leak”", (backup) => (backup.leaks[0].leak = "none")],
   ["Leak 1: it must be a set of fields", (backup) => (backup.leaks[0] = null)],
   ["Field “voids”: it is missing", (backup) => delete backup.voids],
+  ["Field “marks”: it is missing", (backup) => delete backup.marks],
+  ["Mark 1, field “type”", (backup) => (backup.marks[0].type = "nap")],
+  ["Leak 1, field “activity”", (backup) => (backup.leaks[0].activity = "running")],
+  ["Field “settings.patientName”", (backup) => (backup.settings.patientName = "a".repeat(61))],
   ["Field “version”", (backup) => (backup.version = "1")],
   ["Preset 1, field “valueMl”", (backup) => (backup.presets[0].valueMl = 4)],
   ["Field “presets”: it must hold 1 to 6", (backup) => backup.presets.splice(0, 3)],

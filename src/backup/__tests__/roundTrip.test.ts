@@ -11,6 +11,13 @@ import { readBackup } from "../readBackup";
 import { writeBackup } from "../writeBackup";
 
 const version1 = readFileSync("test/fixtures/backup-version-1.json", "utf8");
+const version2 = readFileSync("test/fixtures/backup-version-2.json", "utf8");
+
+async function restored(...backups) {
+  const { diary } = await openSqlDiary();
+  for (const backup of backups) diary.restore(await readBackup(aFile(backup)));
+  return diary;
+}
 
 test("backup, Delete all and restore give back any diary, field for field", async () => {
   await fc.assert(
@@ -40,30 +47,34 @@ test("200,000 entries restore", async () => {
   expect(diary.countEntries()).toBe(200_000);
 });
 
-describe("a backup of version 1", () => {
-  async function restored() {
-    const { diary } = await openSqlDiary();
-    diary.restore(await readBackup(aFile(version1)));
-    return diary;
-  }
-
+describe.each([
+  [1, version1, fixtureDiary(3)],
+  [2, version2, fixtureDiary(4)],
+])("a backup of version %i", (_, backup, { entries, presets, settings }) => {
   test("restores whole", async () => {
-    expect((await restored()).entriesIn(ALL_TIME)).toEqual(fixtureDiary(3).entries);
-  });
+    const diary = await restored(backup);
 
-  test("is the format that is written, without its spaces", async () => {
-    const written = writeBackup(await restored());
-
-    expect(JSON.parse(written)).toEqual(JSON.parse(version1));
-    expect(written).toHaveLength(JSON.stringify(JSON.parse(version1)).length);
+    expect(diary.entriesIn(ALL_TIME)).toEqual(entries);
+    expect(diary.presets()).toEqual(presets);
+    expect(diary.settings()).toEqual({
+      ...settings,
+      disclaimerAccepted: false,
+      lastExportRangeDays: 3,
+    });
   });
 
   test("changes nothing when it is restored twice", async () => {
-    const diary = await restored();
-    const once = writeBackup(diary);
-
-    diary.restore(await readBackup(aFile(version1)));
-
-    expect(writeBackup(diary)).toBe(once);
+    expect(writeBackup(await restored(backup, backup))).toBe(writeBackup(await restored(backup)));
   });
+});
+
+test("version 2 is the format that is written, without its spaces", async () => {
+  const written = writeBackup(await restored(version2));
+
+  expect(JSON.parse(written)).toEqual(JSON.parse(version2));
+  expect(written).toHaveLength(JSON.stringify(JSON.parse(version2)).length);
+});
+
+test("a backup of version 1, which has no name, leaves the one on the phone", async () => {
+  expect((await restored(version2, version1)).settings().patientName).toBe("Name O'Surname-Ü");
 });

@@ -2,11 +2,13 @@ import { inspect } from "node:util";
 
 import { screen } from "@testing-library/react-native";
 
+import { markedNights } from "../../../dev/samples/markedNights";
 import { threeDays } from "../../../dev/samples/threeDays";
-import { barHeights, chartProps, shadedHours } from "../../../test/chart";
-import { aDrink, aLeak, at, aVoid, NOW, times } from "../../../test/entries";
+import { barHeights, shadedHours } from "../../../test/chart";
+import { aDrink, aLeak, at, aVoid, jan, NOW, times, voidAt } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
-import { control, tap } from "../../../test/user";
+import { control, returnAt, tap, type } from "../../../test/user";
+import { PlotView } from "../../report/plot/PlotView";
 
 const renderChart = (entries, options) => renderApp({ route: "/chart", entries, ...options });
 
@@ -18,6 +20,16 @@ describe("the week of the three-day sample", () => {
 
   test("has the sample's figures on its cards", () => {
     expect(screen.getAllByRole("group").map((figure) => figure.props["aria-label"])).toEqual([
+      "Voids, 7.7",
+      "Daytime, 5.3",
+      "Overnight, 2.3",
+      "Voided, 1,503+ mL",
+      "Voided overnight, —",
+      "Intake, 1,553+ mL",
+      "Leaks, 1.0",
+      "Mon 4, 6 daytime, 3 overnight, Voided 1,700+ mL, Intake 1,630 mL, 1 leak",
+      "Tue 5, 5 daytime, 2 overnight, Voided 1,440+ mL, Intake 1,330+ mL, 1 leak",
+      "Wed 6, 5 daytime, 2 overnight, Voided 1,370+ mL, Intake 1,700 mL, 1 leak",
       "Voids per day, 5.8",
       "Daytime, 4.0",
       "Night, 1.8",
@@ -27,7 +39,7 @@ describe("the week of the three-day sample", () => {
       "Total voided, 4,510 mL, 19 of 23 measured",
       "Leaks, 3",
       "Pad changes, 2",
-      "Urgency ≥3, 5",
+      "Urgency ≥3, 5, of 19 rated",
     ]);
   });
 
@@ -38,7 +50,7 @@ describe("the week of the three-day sample", () => {
 
   test("draws averages per day, unrounded", () => {
     expect(barHeights()).toMatchObject({ 1: 0.25, 9: 0.5, 14: 0.5, 17: 0.5 });
-    expect(chartProps().lineData[10].value).toBe(375);
+    expect(barHeights("intake")[10]).toBe(375);
   });
 
   test("can be read as text, hour by hour", async () => {
@@ -48,6 +60,90 @@ describe("the week of the three-day sample", () => {
     expect(screen.getByLabelText("01:00, night, 0.25 voids")).toBeOnTheScreen();
     expect(screen.getByLabelText("10:00, 0.25 voids, 375 mL intake")).toBeOnTheScreen();
   });
+});
+
+test("the week of the marked sample has its figures", async () => {
+  await renderChart(markedNights(NOW));
+
+  await tap("Week");
+
+  expect(screen.getAllByRole("group").map((figure) => figure.props["aria-label"])).toEqual([
+    "Voids, 8.7",
+    "Daytime, 6.0",
+    "Overnight, 2.7",
+    "Voided, 1,820+ mL",
+    "Voided overnight, 1,007 mL",
+    "Intake, 1,893 mL",
+    "Leaks, 1.0",
+    "Mon 4, 6 daytime, 3 overnight, Voided 1,900 mL, Overnight 1,000 mL, Intake 1,850 mL",
+    "Tue 5, 7 daytime, 3 overnight, Voided 1,910+ mL, Overnight 1,200 mL, Intake 2,000 mL, 2 leaks",
+    "Wed 6, 5 daytime, 2 overnight, Voided 1,650 mL, Overnight 820 mL, Intake 1,830 mL, 1 leak",
+    "Thu 7, (1) daytime, — overnight, Voided (140) mL",
+    "Voids per day, 6.8",
+    "Daytime, 4.5",
+    "Night, 2.3",
+    "Average void, 215 mL, 26 of 27 measured",
+    "Largest void, 380 mL, of measured voids",
+    "Total intake, 5,680 mL, 18 of 18 measured",
+    "Total voided, 5,600 mL, 26 of 27 measured",
+    "Leaks, 3",
+    "Pad changes, 1",
+    "Urgency ≥3, 5, of 21 rated",
+  ]);
+});
+
+test("a night joins the figures when it ends, with no new entry", async () => {
+  await renderChart(threeDays(NOW), { now: jan("7 03:10") });
+  await tap("Week");
+  expect(screen.getByText("3 days and 2 nights logged in full")).toBeOnTheScreen();
+
+  await returnAt(jan("7 06:00"));
+
+  expect(screen.getByText("3 days and 3 nights logged in full")).toBeOnTheScreen();
+});
+
+test("an urgency that was never answered is not recorded, and not 0", async () => {
+  await renderChart([aVoid()]);
+
+  expect(screen.getByLabelText("Urgency ≥3, —, not recorded")).toBeOnTheScreen();
+});
+
+test("Hour by hour splits the hour in which the night ends", async () => {
+  await renderChart([voidAt("7 06:10"), voidAt("7 06:40"), voidAt("7 06:50")], {
+    settings: { nightEndMin: 390 },
+  });
+
+  await tap("Hour by hour");
+
+  expect(screen.getByLabelText("06:00, night, 1 void")).toBeOnTheScreen();
+  expect(screen.getByLabelText("06:30, 2 voids")).toBeOnTheScreen();
+});
+
+test("an empty range says where the entries are, and goes there in one tap", async () => {
+  await renderChart([aVoid(at("2026-11-20 09:00"))]);
+  expect(screen.getByText("The nearest entries are on 20 November 2026.")).toBeOnTheScreen();
+
+  await tap("Show them");
+
+  expect(barHeights()).toEqual({ 9: 1 });
+});
+
+test("Today returns from any range", async () => {
+  await renderChart([]);
+
+  await tap("Month", "Previous month", "Previous month", "Today");
+
+  expect(screen.getByText("January 2027")).toBeOnTheScreen();
+});
+
+test("Chart returns to today after Delete all", async () => {
+  await renderChart([aVoid()]);
+  await tap("Previous day", "Settings", /^Delete all data/);
+  type(/^Type DELETE/, "DELETE");
+
+  await tap("Delete", "Chart");
+
+  expect(screen.getByLabelText("Choose a date, Today")).toBeOnTheScreen();
 });
 
 test("days without entries are counted, and the card says so", async () => {
@@ -69,18 +165,18 @@ test("with nothing measured, the average is a dash", async () => {
 test("an empty range has an empty chart, a message and no figures", async () => {
   await renderChart([]);
 
-  expect(chartProps().data).toHaveLength(24);
+  expect(barHeights()).toEqual({});
   expect(screen.getByText("No entries in this range.")).toBeOnTheScreen();
   expect(screen.queryByText("Voids per day")).toBeNull();
 });
 
-test("the intake line can be switched off", async () => {
+test("intake can be switched off", async () => {
   await renderChart([aDrink({ volumeMl: 250 })]);
-  expect(chartProps().showLine).toBe(true);
+  expect(barHeights("intake")).toEqual({ 9: 250 });
 
   await tap("Intake mL");
 
-  expect(chartProps().showLine).toBe(false);
+  expect(barHeights("intake")).toEqual({});
 });
 
 test("a night of 22:30–06:15 shades half of bin 22 and a quarter of bin 6", async () => {
@@ -123,14 +219,16 @@ describe.each(["/chart", "/export"])("on %s", (route) => {
     ["voids only", [aVoid({ volumeMl: 200 })]],
     ["drinks only", [aDrink({ volumeMl: 200 })]],
     ["nothing measured", [aVoid(), aDrink(), aLeak()]],
-  ])("%s puts no NaN into an SVG prop", async (_, entries) => {
+  ])("%s puts no NaN into a view's style", async (_, entries) => {
     await renderApp({ route, entries });
 
-    const drawn = screen.UNSAFE_root.findAll(({ type }) => /^RNSVG/.test(type))
-      .map(({ props: { children, ...props } }) => inspect(props))
+    const drawn = screen
+      .UNSAFE_getByType(PlotView)
+      .findAll((view) => typeof view.type === "string")
+      .map(({ props }) => inspect(props.style, { depth: null }))
       .join();
 
-    expect(drawn).toContain("strokeDasharray");
+    expect(drawn).toContain("translateY");
     expect(drawn).not.toMatch(/NaN|Infinity/);
   });
 });

@@ -34,6 +34,7 @@ const anyWrites = fc.array(
 const everyRead = (diary) => [
   diary.entriesIn(ALL_TIME),
   diary.entriesIn(days("2027-01-02", "2027-01-06")),
+  diary.marksIn(days("2027-01-02", "2027-01-06")),
   diary.latestEntries(3),
   diary.span(),
   diary.dayReached(day("2027-01-06"), "earlier", 3),

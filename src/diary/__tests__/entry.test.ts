@@ -11,9 +11,9 @@ const shared = {
 };
 
 test.each([
-  { kind: "void", volumeMl: null, urgency: null, leak: "none", padChanged: false },
+  { kind: "void", volumeMl: null, urgency: null, leak: "none", activity: null, padChanged: false },
   { kind: "intake", type: "water", volumeMl: null },
-  { kind: "leak", leak: "drops", urgency: null, padChanged: false },
+  { kind: "leak", leak: "drops", urgency: null, activity: null, padChanged: false },
 ])("a new $kind starts with nothing measured or answered", (fields) => {
   expect(newEntry(fields.kind, "a", moment)).toEqual({ ...shared, ...fields });
 });

@@ -1,5 +1,5 @@
 import { threeDays } from "../../../dev/samples/threeDays";
-import { aDrink, aLeak, at, aVoid, day, NOW, times } from "../../../test/entries";
+import { aDrink, aLeak, at, aVoid, NOW, times } from "../../../test/entries";
 import { defaultNight } from "../night";
 import { summarize } from "../stats";
 
@@ -42,7 +42,7 @@ test("days follow local dates, also when a flight has put them out of the order 
 
   expect(stats).toMatchObject({
     daysCovered: 2,
-    days: [{ day: day("2025-06-01") }, { day: day("2025-06-02") }],
+    daysWithEntries: 2,
   });
 });
 

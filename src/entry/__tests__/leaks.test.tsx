@@ -42,3 +42,29 @@ test("18 voids and 12 leaks in 3 days read as 6.0 voids a day and 12 leaks", asy
   expect(screen.getByLabelText("Voids per day, 6.0")).toBeOnTheScreen();
   expect(screen.getByLabelText("Leaks, 12")).toBeOnTheScreen();
 });
+
+describe("what the user was doing", () => {
+  test("takes one tap, and shows on a leak's row", async () => {
+    await renderApp();
+
+    await tap("Leak", "Cough, sneeze or laugh", "Save");
+
+    expect(rows()).toEqual(["Today at 14:00, Leak, Drops, Cough"]);
+  });
+
+  test("is asked of a void once it has a leak", async () => {
+    await renderApp();
+
+    await tap("Void", "Add details", "Full", "On the way to the toilet", "Save");
+
+    expect(rows()).toEqual(["Today at 14:00, Void, Leak: full, On the way, not measured"]);
+  });
+
+  test.each(["None", "Asleep"])("is cleared by a tap on %s", async (button) => {
+    const { stored } = await renderApp({ entries: [aVoid({ leak: "drops", activity: "asleep" })] });
+
+    await tap(/, Void/, button, "Save");
+
+    expect(stored()[0].activity).toBeNull();
+  });
+});

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import Papa from "papaparse";
 
 import { anyNote } from "../../../test/arbitraries";
-import { aDrink, aLeak, at, aVoid, times } from "../../../test/entries";
+import { aDrink, aLeak, aMark, at, aVoid, times } from "../../../test/entries";
 import { toCsv } from "../csv";
 
 const HEADER = "\uFEFFkind,local_datetime,type,volume_ml,urgency,leak,pad_changed,note\r\n";
@@ -32,6 +32,12 @@ test.each([
     aDrink({ type: "coffee", volumeMl: 250, note: "Decaf" }),
   ],
   ["leak,2027-01-07 09:00:00,,,3,drops,false,", aLeak({ urgency: 3 })],
+  ["leak,2027-01-07 09:00:00,cough,,,drops,false,", aLeak({ activity: "cough" })],
+  [
+    "void,2027-01-07 09:00:00,on_the_way,,,full,false,",
+    aVoid({ leak: "full", activity: "on_the_way" }),
+  ],
+  ["mark,2027-01-07 09:00:00,bed,,,,,", aMark({ type: "bed" })],
 ])("a row reads %s", (row, entry) => {
   expect(toCsv([entry])).toBe(`${HEADER}${row}\r\n`);
 });

@@ -1,52 +1,57 @@
-import { useCallback, useEffect, useRef, useState } from "react";
-import type { View } from "react-native";
+import { useMemo, useRef, useState } from "react";
+import { View } from "react-native";
 
-import type { RangeReport } from "../../report/readRange";
 import { type ExportedFile, useServices } from "../../services/services";
-import { nextPaint } from "../../ui/nextPaint";
-import { exportFileName } from "../fileName";
+import type { Summary } from "../summary/summary";
 
 import { IMAGE_PIXELS, SummaryPage } from "./SummaryPage";
 
 /** A null file means that the capture failed. */
-type Outcome = { report: RangeReport; file: ExportedFile | null };
+type Outcome = { key: string; file: ExportedFile | null };
 
-/** Captures a report as a PNG. The caller must mount `page`, out of sight but on the screen. */
-export function useSummaryImage(report: RangeReport) {
-  const { capturePng } = useServices();
-  const view = useRef<View>(null);
-  const [isDrawn, setIsDrawn] = useState(false);
+/** Captures a summary as a PNG. The caller must mount `page`, out of sight but on the screen. */
+export function useSummaryImage(summary: Summary, fileName: string) {
+  const [attempt, setAttempt] = useState(0);
   const [lastOutcome, setLastOutcome] = useState<Outcome | null>(null);
-  const outcome = lastOutcome?.report === report ? lastOutcome : null;
-
-  useEffect(() => {
-    if (!isDrawn || outcome) return;
-    let isWanted = true;
-
-    async function capture() {
-      // The chart settles in steps: its axes, then its width, then its line.
-      await nextPaint();
-      await nextPaint();
-      if (!isWanted || !view.current) return;
-      const name = exportFileName(report.range, "png");
-      const file = await capturePng(name, view.current, IMAGE_PIXELS).catch(() => null);
-      if (isWanted) setLastOutcome({ report, file });
-    }
-
-    void capture();
-    return () => {
-      isWanted = false;
-    };
-  }, [capturePng, isDrawn, outcome, report]);
-
-  const onDrawn = useCallback(() => setIsDrawn(true), []);
+  // Other content is another page, whose first layout says that it is ready.
+  const key = useMemo(() => JSON.stringify([attempt, summary]), [attempt, summary]);
+  const outcome = lastOutcome?.key === key ? lastOutcome : null;
 
   return {
-    page: <SummaryPage ref={view} report={report} onDrawn={onDrawn} />,
+    page: (
+      <CapturedPage
+        key={key}
+        summary={summary}
+        fileName={fileName}
+        onCaptured={(file) => setLastOutcome({ key, file })}
+      />
+    ),
     file: outcome?.file ?? null,
     hasFailed: outcome?.file === null,
-    retry: () => setLastOutcome(null),
+    retry: () => setAttempt(attempt + 1),
   };
 }
 
 export type SummaryImage = ReturnType<typeof useSummaryImage>;
+
+type Props = {
+  summary: Summary;
+  fileName: string;
+  onCaptured: (file: ExportedFile | null) => void;
+};
+
+function CapturedPage({ summary, fileName, onCaptured }: Props) {
+  const { capturePng, reportError } = useServices();
+  const view = useRef<View>(null);
+
+  async function capture() {
+    if (!view.current) return;
+    const [result] = await Promise.allSettled([capturePng(fileName, view.current, IMAGE_PIXELS)]);
+    // Another page may have taken this one's place meanwhile.
+    if (!view.current) return;
+    if (result.status === "rejected") reportError(result.reason);
+    onCaptured(result.status === "fulfilled" ? result.value : null);
+  }
+
+  return <SummaryPage ref={view} summary={summary} onLayout={() => void capture()} />;
+}

@@ -1,18 +1,36 @@
-import type { ClockStyle } from "../../i18n/dates";
+import { formatRange } from "../../i18n/dates";
 import { t } from "../../i18n/t";
 import type { RangeReport } from "../../report/readRange";
 import type { Size } from "../../services/services";
+import { type PageOptions, summaryOf } from "../summary/summary";
 
 import { dayHtml } from "./dayHtml";
 import { html } from "./html";
+import { printedDay } from "./printedDay";
+import { splitIntoPages } from "./splitIntoPages";
 import { stylesheet } from "./stylesheet";
 import { summaryHtml } from "./summaryHtml";
 
 export const MAX_PDF_ENTRIES = 5000;
 
 /** The printable diary: the summary on page one, then each day. It refers to no other file. */
-export function diaryHtml(report: RangeReport, clockStyle: ClockStyle, paper: Size): string {
-  const days = report.stats.days.map((day) => dayHtml(day, report.night, clockStyle));
+export function diaryHtml(report: RangeReport, options: PageOptions, paper: Size): string {
+  const days = report.days.map((day) => printedDay(day, options.clockStyle));
+  const contents = [
+    [summaryHtml(summaryOf(report, options))],
+    ...splitIntoPages(days).map((page) => page.map(dayHtml)),
+  ];
+  const pages = contents.map(
+    (content, index) =>
+      html`<section>
+        <header>
+          <b dir="auto">${options.patientName}</b>
+          <span>${formatRange(report.range)}</span>
+          <span>${t("pdf.page", { page: index + 1, pages: contents.length })}</span>
+        </header>
+        ${content}
+      </section>`,
+  );
 
   return html`<!doctype html>
     <html lang="en">
@@ -26,7 +44,7 @@ export function diaryHtml(report: RangeReport, clockStyle: ClockStyle, paper: Si
         ${stylesheet(paper)}
       </head>
       <body>
-        ${summaryHtml(report, clockStyle)} ${days}
+        ${pages}
       </body>
     </html>`.markup;
 }

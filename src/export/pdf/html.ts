@@ -18,22 +18,3 @@ function render(part: Part): string {
     .replaceAll(">", "&gt;")
     .replaceAll('"', "&quot;");
 }
-
-export function tableHtml(headings: Html[], rows: Html[]): Html {
-  return html`<table>
-    <thead>
-      <tr>
-        ${headings}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
-}
-
-export function rowHtml(cells: (string | null)[], className = ""): Html {
-  return html`<tr class="${className}">
-    ${cells.map((cell) => html`<td>${cell}</td>`)}
-  </tr>`;
-}

@@ -2,6 +2,7 @@ import type { Size } from "../../services/services";
 import { palettes } from "../../ui/tokens";
 
 import { type Html, html } from "./html";
+import { CELL_PADDING, DAY_HEADING_HEIGHT, FONT_SIZE, LINE_HEIGHT, PAGE } from "./metrics";
 
 const { paper: colors } = palettes;
 
@@ -19,7 +20,7 @@ export function stylesheet(paper: Size): Html {
     body {
       color: ${colors.text};
       font:
-        12px/15px -apple-system,
+        ${FONT_SIZE}px / ${LINE_HEIGHT}px -apple-system,
         Roboto,
         Helvetica,
         Arial,
@@ -29,78 +30,120 @@ export function stylesheet(paper: Size): Html {
       -webkit-text-size-adjust: none;
     }
     section {
-      padding: 36px 48px 24px;
-      break-inside: avoid;
+      padding: ${PAGE.marginY}px ${PAGE.marginX}px;
     }
-    .summary + section {
+    section + section {
       break-before: page;
     }
+    header {
+      display: flex;
+      gap: 16px;
+    }
+    header b {
+      flex: 1;
+      text-align: left;
+    }
+    footer {
+      margin-top: 12px;
+    }
+    [dir="auto"] {
+      overflow-wrap: anywhere;
+      unicode-bidi: plaintext;
+    }
     h1 {
+      margin-top: 6px;
       font-size: 24px;
       line-height: 32px;
     }
     h2 {
-      font-size: 15px;
-      line-height: 24px;
+      display: flex;
+      align-items: baseline;
+      justify-content: space-between;
+      font-size: 14px;
+      line-height: 20px;
+    }
+    small {
+      font-size: ${FONT_SIZE}px;
+      font-weight: normal;
+    }
+    .ruled {
+      margin: 10px 0 4px;
+      border-bottom: 1px solid ${colors.text};
+    }
+    .day {
+      height: ${DAY_HEADING_HEIGHT}px;
+      padding-top: 14px;
     }
     table {
       width: 100%;
       border-collapse: collapse;
     }
-    tr {
-      break-inside: avoid;
+    table + p {
+      margin-top: 4px;
     }
     th,
     td {
-      padding: 2px 5px;
+      padding: ${CELL_PADDING.y}px ${CELL_PADDING.x}px;
       border: 1px solid ${colors.outline};
-      text-align: left;
-      vertical-align: top;
-      white-space: nowrap;
+      white-space: pre-line;
     }
-    td:last-child {
-      white-space: normal;
+    .days {
+      text-align: center;
+    }
+    .form {
+      table-layout: fixed;
+      text-align: left;
       overflow-wrap: anywhere;
     }
-    th {
-      border-bottom: 2px solid ${colors.text};
+    .form td {
+      vertical-align: top;
+      text-align: start;
     }
-    table + p {
-      margin-top: 6px;
+    .overnight {
+      background: ${colors.duskTint};
     }
-    svg {
+    .plot {
       display: block;
       width: 100%;
     }
+    .legend {
+      display: flex;
+      justify-content: center;
+      gap: 16px;
+    }
+    .legend svg {
+      width: 11px;
+      vertical-align: -1px;
+    }
     .row {
       display: flex;
-      justify-content: space-between;
-    }
-    .band {
-      margin-top: 8px;
-      padding-top: 8px;
-      border-top: 1px solid ${colors.outline};
+      flex-wrap: wrap;
     }
     .figure {
-      flex: 1;
+      width: 20%;
+      padding: 0 6px 4px 0;
+    }
+    .leading .figure {
+      width: 25%;
     }
     .value {
-      font-size: 20px;
-      line-height: 26px;
+      font-size: 15px;
+      line-height: 19px;
       font-weight: bold;
+    }
+    .leading .value {
+      font-size: 22px;
+      line-height: 27px;
     }
     .blank {
       flex: 1;
-      margin: 18px 0 8px;
+      margin-top: 12px;
       padding-bottom: 2px;
-      border-bottom: 1px solid ${colors.text};
+      border-bottom: 1px solid ${colors.outline};
     }
     .blank:first-child {
       flex: 2;
       margin-right: 24px;
-    }
-    .night {
-      background: ${colors.duskTint};
     }
   </style>`;
 }

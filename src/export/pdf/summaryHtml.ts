@@ -1,49 +1,69 @@
-import type { ClockStyle } from "../../i18n/dates";
 import { t } from "../../i18n/t";
-import { type FigureGroup, valueWithUnit } from "../../report/figures";
-import type { RangeReport } from "../../report/readRange";
-import { seriesNames } from "../../report/seriesNames";
-import { type DayTable, summaryText } from "../summaryText";
+import { type Figure, valueWithUnit } from "../../report/figures";
+import type { DayTable } from "../summary/dayTable";
+import type { Summary, SummarySection } from "../summary/summary";
 
-import { chartSvg } from "./chartSvg";
-import { type Html, html, rowHtml, tableHtml } from "./html";
+import { html, type Html } from "./html";
+import { plotHtml } from "./plotHtml";
 
-/** Page one: what the image holds, with lines to write a name and a date of birth on. */
-export function summaryHtml(report: RangeReport, clockStyle: ClockStyle): Html {
-  const text = summaryText(report, clockStyle);
-  const series = seriesNames(report.range);
-
-  return html`<section class="summary">
-    <h1>${text.title}</h1>
-    <h2>${text.subtitle}</h2>
-    <p>${text.extent} ${text.night}</p>
+/** Page one: what the image holds, with lines for a name and a date of birth. */
+export function summaryHtml(summary: Summary): Html {
+  return html`<h1>${summary.title}</h1>
+    <h2>${summary.subtitle}</h2>
+    <p>${summary.extent}</p>
     <div class="row">
-      <p class="blank">${t("pdf.name")}</p>
+      <p class="blank">${t("pdf.name")} <b dir="auto">${summary.patientName}</b></p>
       <p class="blank">${t("pdf.birthDate")}</p>
     </div>
-    ${text.figureGroups.map(groupHtml)}
-    <p class="row band"><b>${series.bars}</b><b>${series.line}</b></p>
-    ${chartSvg(report, clockStyle)} ${text.dayTable && dayTableHtml(text.dayTable)}
-    <p><b>${text.fewestAndMost}</b></p>
-    <p class="band">${text.disclaimer}</p>
-  </section>`;
+    ${summary.sections.map(sectionHtml)}
+    <footer>${summary.footer.map((line) => html`<p>${line}</p>`)}</footer>`;
 }
 
-function groupHtml({ figures, notes }: FigureGroup, index: number): Html {
-  const cells = figures.map(
-    (figure) =>
-      html`<div class="figure">
-        <b>${figure.title}</b>
-        <p class="value">${valueWithUnit(figure)}</p>
-        <p>${figure.note}</p>
-      </div>`,
+function sectionHtml({
+  title,
+  aside,
+  isLeading,
+  figureRows,
+  table,
+  plot,
+  notes,
+}: SummarySection): Html {
+  const figures = figureRows && html`<div class="row">${figureRows.flat().map(figureHtml)}</div>`;
+
+  return html`<div class="${isLeading ? "leading" : ""}">
+    <h2 class="ruled">${title} <small>${aside}</small></h2>
+    ${[figures, table && dayTableHtml(table), plot && plotHtml(plot)]}
+    ${notes?.map((note) => html`<p>${note}</p>`)}
+  </div>`;
+}
+
+function figureHtml(figure: Figure): Html {
+  return html`<div class="figure">
+    <b>${figure.title}</b>
+    <p class="value">${valueWithUnit(figure)}</p>
+    <p>${figure.note}</p>
+  </div>`;
+}
+
+function dayTableHtml(table: DayTable): Html {
+  const groups = table.map(
+    ({ title, columns }) => html`<th colspan="${columns.length}">${title}</th>`,
   );
-  return html`<div class="row ${index > 0 ? "band" : ""}">${cells}</div>
-    <p>${notes?.join(" · ")}</p>`;
-}
+  const columns = table.flatMap((group) => group.columns);
+  const rows = columns[0]?.cells.map(
+    (_, row) =>
+      html`<tr>
+        ${columns.map(({ cells }) => html`<td>${cells[row]}</td>`)}
+      </tr>`,
+  );
 
-function dayTableHtml({ header, rows, key }: DayTable): Html[] {
-  const headings = header.map((cell) => html`<th>${cell}</th>`);
-  const dayRows = rows.map((cells) => rowHtml(cells));
-  return [tableHtml(headings, dayRows), html`<p>${key}</p>`];
+  return html`<table class="days">
+    <tr>
+      ${groups}
+    </tr>
+    <tr>
+      ${columns.map(({ title }) => html`<th>${title}</th>`)}
+    </tr>
+    ${rows}
+  </table>`;
 }

@@ -78,8 +78,13 @@ describe("a sweep", () => {
 
 describe("a capture", () => {
   const view = {};
-  const capture = () => phone.capturePng("summary.png", view, { width: 1170, height: 2532 });
   let temporary;
+
+  function capture() {
+    const outcome = phone.capturePng("summary.png", view, { width: 1170, height: 2532 });
+    jest.advanceTimersByTime(100);
+    return outcome;
+  }
 
   beforeEach(() => {
     const { uri } = leftByLibrary("tmp", "random.png", "pixels");

@@ -1,9 +1,11 @@
 import * as fc from "fast-check";
 
 import { anyEntries } from "../../../test/arbitraries";
-import { defaultNight } from "../../diary/night";
-import { summarize } from "../../diary/stats";
-import { chartScale } from "../scale";
+import { reportOf } from "../../../test/report";
+import { trendOf } from "../../diary/clinic/trend";
+import { hourlyPlot } from "../plot/hourlyPlot";
+import { intakeMaximum, voidsMaximum } from "../plot/scale";
+import { trendPlot } from "../plot/trendPlot";
 
 test.each([
   [0, 2],
@@ -11,26 +13,30 @@ test.each([
   [0.5, 0.6],
   [0.03, 0.1],
   [1.5, 2],
+  [10.5, 12],
 ])("a peak of %d voids gets an axis to %d", (voids, top) => {
-  expect(chartScale([{ voids, intakeMl: 0 }], "ml").voidsMax).toBeCloseTo(top);
+  expect(voidsMaximum([voids])).toBeCloseTo(top);
 });
 
 test.each([
   [0, "ml", 100],
   [375, "ml", 400],
   [1000, "ml", 1000],
-  [375, "floz", 20],
-])("a peak of %d mL, shown in %s, gets an axis to %d", (intakeMl, unit, top) => {
-  expect(chartScale([{ voids: 0, intakeMl }], unit).intakeMax).toBe(top);
+  [12.7, "floz", 20],
+])("a peak of %d %s gets an axis to %d", (amount, unit, top) => {
+  expect(intakeMaximum([amount], unit)).toBe(top);
 });
 
-test("every value of any diary lies within its axis", () => {
+test("every bar of any diary lies within its plot", () => {
   fc.assert(
     fc.property(anyEntries, (entries) => {
-      const scale = chartScale(summarize(entries, defaultNight).hourBins, "floz");
+      const report = reportOf(entries);
+      const hourly = hourlyPlot(report, { intakeUnit: "floz", clockStyle: 24, hoursPerLabel: 3 });
 
-      expect(Math.max(...scale.voids) / scale.voidsMax).toBeLessThanOrEqual(1);
-      expect(Math.max(...scale.intake) / scale.intakeMax).toBeLessThanOrEqual(1);
+      for (const bar of [...hourly.bars, ...trendPlot(trendOf(report.days)).bars]) {
+        expect(bar.height).toBeLessThanOrEqual(1);
+        expect(bar.left + bar.width).toBeLessThanOrEqual(1);
+      }
     }),
   );
 });

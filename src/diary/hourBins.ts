@@ -1,0 +1,48 @@
+import type { Entry } from "./entry";
+import { gather, lastIndexUpTo } from "./lists";
+import { DAY_MINUTES, localTimeOf, minuteOf } from "./localTime";
+import { type NightWindow, overlapsNight } from "./night";
+import { totalsOf } from "./totals";
+
+/** `voids` and `intakeMl` are per day covered, so over one day they are plain totals. */
+export type HourBin = { startMin: number; voids: number; intakeMl: number; isNight: boolean };
+
+const HOUR_STARTS = Array.from({ length: 24 }, (_, hour) => hour * 60);
+
+export function binByHour(entries: readonly Entry[], night: NightWindow, daysCovered: number) {
+  return binAt(HOUR_STARTS, entries, night, daysCovered);
+}
+
+/** The same, but an hour in which the night starts or ends is two bins, one on each side. */
+export function binByHourAndNight(
+  entries: readonly Entry[],
+  night: NightWindow,
+  daysCovered: number,
+) {
+  const starts = new Set([...HOUR_STARTS, night.nightStartMin, night.nightEndMin]);
+  return binAt(
+    [...starts].sort((a, b) => a - b),
+    entries,
+    night,
+    daysCovered,
+  );
+}
+
+function binAt(
+  starts: number[],
+  entries: readonly Entry[],
+  night: NightWindow,
+  daysCovered: number,
+): HourBin[] {
+  const byBin = gather(entries, (entry) => lastIndexUpTo(starts, minuteOf(localTimeOf(entry))));
+
+  return starts.map((startMin, bin) => {
+    const { voids, totalIntakeMl } = totalsOf(byBin.get(bin) ?? [], night);
+    return {
+      startMin,
+      voids: voids / daysCovered,
+      intakeMl: totalIntakeMl / daysCovered,
+      isNight: overlapsNight(startMin, starts[bin + 1] ?? DAY_MINUTES, night),
+    };
+  });
+}

@@ -1,0 +1,41 @@
+import { useState } from "react";
+
+import { MAX_NAME_LENGTH, nameFits, tidyText } from "../diary/limits";
+import { t } from "../i18n/t";
+import { useDiaryWrite } from "../store/useDiaryWrite";
+import { Sheet } from "../ui/sheet/Sheet";
+import { useSheet } from "../ui/sheet/sheets";
+import { Text } from "../ui/Text";
+import { TextField } from "../ui/TextField";
+
+export function NameSheet({ name }: { name: string | null }) {
+  const write = useDiaryWrite();
+  const { close } = useSheet();
+  const [typed, setTyped] = useState(name ?? "");
+
+  function save() {
+    const patientName = tidyText(typed.replace(/\s+/g, " "));
+    write((diary) => diary.savePreferences({ settings: { patientName } }), { onSaved: close });
+  }
+
+  return (
+    <Sheet
+      title={t("pdf.name")}
+      confirm={{ label: t("actions.save"), disabled: !nameFits(typed), onPress: save }}
+    >
+      <Text color="textSoft" centered>
+        {t("export.nameHint")}
+      </Text>
+      <TextField
+        label={t("export.nameField")}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+        error={nameFits(typed) ? null : t("field.tooLong", { max: MAX_NAME_LENGTH })}
+      />
+    </Sheet>
+  );
+}

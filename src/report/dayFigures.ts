@@ -1,0 +1,69 @@
+import type { ClinicDay, DayPart } from "../diary/clinic/clinicDays";
+import type { Per24Hours } from "../diary/clinic/per24Hours";
+import type { VolumeTotal } from "../diary/totals";
+import type { VolumeUnit } from "../diary/units";
+import { formatNumber, formatRate } from "../i18n/numbers";
+import { t } from "../i18n/t";
+import { formatAmount, unitName } from "../i18n/volumes";
+
+import type { Figure } from "./figures";
+
+/** The figures per 24 hours in words. */
+export function per24HourFigures(means: Per24Hours, unit: VolumeUnit) {
+  return {
+    voids: { title: t("days.voids"), value: formatRate(means.voids) },
+    daytime: { title: t("stats.daytime"), value: formatRate(means.daytimeVoids) },
+    overnight: { title: t("days.overnight"), value: formatRate(means.overnightVoids) },
+    leaks: { title: t("stats.leaks"), value: formatRate(means.leaks) },
+    intake: { title: t("days.intake"), ...atLeast(means.intake, unit) },
+    voided: { title: t("days.voided"), ...atLeast(means.voided, unit) },
+    voidedOvernight: { title: t("days.voidedOvernight"), ...atLeast(means.voidedOvernight, unit) },
+  } satisfies Record<string, Figure>;
+}
+
+/** 3 days and 3 nights logged in full */
+export function per24HourBasis({ days, nights, areNightsFull }: Per24Hours): string {
+  return t(areNightsFull ? "days.basis" : "days.basisNightsInPart", {
+    days: t("counts.days", { count: days }),
+    nights: t("counts.nights", { count: nights }),
+  });
+}
+
+/** One day's figures. Those from a part that was not logged in full are in brackets. */
+export function dayFigures(day: ClinicDay, unit: VolumeUnit) {
+  const { daytime, overnight } = day;
+  const volume = (total: VolumeTotal, isFull: boolean) => {
+    const figure = atLeast(total, unit);
+    return total.volumeMl === null
+      ? figure
+      : { ...figure, value: bracketUnless(isFull, figure.value) };
+  };
+
+  return {
+    daytime: voidsIn(daytime),
+    overnight: voidsIn(overnight),
+    voided: volume(day.voided, daytime.isFull && overnight.isFull),
+    voidedOvernight: volume(day.voidedOvernight, overnight.isFull),
+    intake: volume(day.intake, daytime.isFull),
+    leaks: bracketUnless(daytime.isFull, formatNumber(day.leaks)),
+  };
+}
+
+/** A part that was not logged is not a part with no voids. */
+function voidsIn({ voids, isFull, isCounted }: DayPart): string {
+  return voids > 0 || isCounted ? bracketUnless(isFull, formatNumber(voids)) : t("app.noValue");
+}
+
+function bracketUnless(isFull: boolean, value: string): string {
+  return isFull ? value : `(${value})`;
+}
+
+/** A volume that leaves out an unmeasured entry carries a plus: 1,910+ */
+function atLeast(
+  { volumeMl, measured, count }: VolumeTotal,
+  unit: VolumeUnit,
+): Pick<Figure, "value" | "unit"> {
+  if (volumeMl === null) return { value: t("app.noValue") };
+  const amount = formatAmount(volumeMl, unit);
+  return { value: measured < count ? `${amount}+` : amount, unit: unitName(unit) };
+}

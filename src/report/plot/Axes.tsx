@@ -1,0 +1,55 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatNumber } from "../../i18n/numbers";
+import { useZoom } from "../../ui/FixedScale";
+import { Text } from "../../ui/Text";
+import { useColors } from "../../ui/theme";
+import { space } from "../../ui/tokens";
+
+import { type Axis, type Plot, RULES } from "./plot";
+
+type ValueAxisProps = { axis: Axis; width: number; height: number; side: "left" | "right" };
+
+export function ValueAxis({ axis, width, height, side }: ValueAxisProps) {
+  const padding = space.xs * useZoom();
+  const towardsPlot =
+    side === "left"
+      ? ({ alignItems: "flex-end", paddingRight: padding } as const)
+      : { paddingLeft: padding };
+  // Each label is centred in a box as tall as the gap between rules, which puts it on its rule.
+  const gap = height / (RULES.length - 1);
+
+  return (
+    <View style={[{ width, marginVertical: -gap / 2 }, towardsPlot]}>
+      {RULES.map((share) => (
+        <View key={share} style={[styles.value, { height: gap }]}>
+          <Text variant="axis" color={axis.color}>
+            {formatNumber(axis.max * share)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function FootAxis({ labels, width }: { labels: Plot["labels"]; width: number }) {
+  const zoom = useZoom();
+  const mark = { borderLeftWidth: zoom, borderColor: useColors().outline, paddingLeft: 2 * zoom };
+
+  return (
+    <View style={styles.foot}>
+      {labels.map(({ left, text }, index) => (
+        <View key={left} style={[mark, { width: ((labels[index + 1]?.left ?? 1) - left) * width }]}>
+          <Text variant="axis" color="textSoft">
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { justifyContent: "center" },
+  foot: { flexDirection: "row" },
+});

@@ -1,0 +1,75 @@
+import type { HourBin } from "../../diary/hourBins";
+import { DAY_MINUTES } from "../../diary/localTime";
+import { nightBands } from "../../diary/night";
+import { ML_PER_UNIT, type VolumeUnit } from "../../diary/units";
+import { type ClockStyle, formatHour, formatNight } from "../../i18n/dates";
+import { t } from "../../i18n/t";
+import { unitName } from "../../i18n/volumes";
+import type { RangeReport } from "../readRange";
+
+import { type Axis, type Bar, inSlot, type Look, type Plot } from "./plot";
+import { intakeMaximum, voidsMaximum } from "./scale";
+
+const VOIDS_SHARE_OF_HOUR = 0.42;
+const INTAKE_SHARE_OF_HOUR = 0.88;
+
+type Options = {
+  /** Null leaves intake out. */
+  intakeUnit: VolumeUnit | null;
+  clockStyle: ClockStyle;
+  hoursPerLabel: number;
+};
+
+/** Voids by hour of day, with intake behind them and the night shaded to the minute. */
+export function hourlyPlot({ stats, night }: RangeReport, options: Options): Plot {
+  const { intakeUnit, clockStyle, hoursPerLabel } = options;
+  const voids = voidsSeries(stats.hourBins);
+  const intake = intakeUnit && intakeSeries(stats.hourBins, intakeUnit);
+
+  return {
+    bands: nightBands(night).map(({ startMin, endMin }) => ({
+      look: "nightWindow",
+      left: startMin / DAY_MINUTES,
+      width: (endMin - startMin) / DAY_MINUTES,
+      height: 1,
+    })),
+    bars: [...(intake?.bars ?? []), ...voids.bars],
+    leftAxis: voids.axis,
+    rightAxis: intake?.axis ?? null,
+    labels: Array.from({ length: 24 / hoursPerLabel }, (_, index) => ({
+      left: (index * hoursPerLabel) / 24,
+      text: formatHour(index * hoursPerLabel, clockStyle),
+    })),
+    legend: [
+      { look: "voids", text: t("days.voids") },
+      ...(intake ? [{ look: "intake", text: t("days.intake") } as const] : []),
+      { look: "nightWindow", text: t("chart.night", { night: formatNight(night, clockStyle) }) },
+    ],
+  };
+}
+
+type Series = { axis: Axis; bars: Bar[] };
+
+function voidsSeries(bins: HourBin[]): Series {
+  const voids = bins.map((bin) => bin.voids);
+  const max = voidsMaximum(voids);
+  return {
+    axis: { name: t("days.voids"), max, color: "accent" },
+    bars: barsOf(voids, max, "voids", VOIDS_SHARE_OF_HOUR),
+  };
+}
+
+function intakeSeries(bins: HourBin[], unit: VolumeUnit): Series {
+  const amounts = bins.map((bin) => bin.intakeMl / ML_PER_UNIT[unit]);
+  const max = intakeMaximum(amounts, unit);
+  return {
+    axis: { name: unitName(unit), max, color: "sage" },
+    bars: barsOf(amounts, max, "intake", INTAKE_SHARE_OF_HOUR),
+  };
+}
+
+function barsOf(values: number[], max: number, look: Look, shareOfHour: number): Bar[] {
+  return values
+    .map((value, hour) => ({ look, ...inSlot(hour, 24, shareOfHour), height: value / max }))
+    .filter(({ height }) => height > 0);
+}
