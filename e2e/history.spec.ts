@@ -31,6 +31,29 @@ test.describe("far back in a long diary", () => {
     expect(await app.rows().count()).toBeLessThan(50);
   });
 
+  test("the day's heading stays in view", async ({ app, page }) => {
+    const { y } = (await page.getByTestId("history").boundingBox())!;
+
+    const heading = await page.evaluate(
+      (top) => document.elementFromPoint(40, top + 20)?.textContent,
+      y,
+    );
+
+    expect(heading).toContain((await rowAt(app, y + 45)).split(" at ")[0]);
+  });
+
+  test("Back to latest returns to today", async ({ app }) => {
+    await app.tap("Back to latest");
+
+    await expect.poll(() => rowAt(app, 300)).toMatch(/^Today/);
+  });
+
+  test("a void logged meanwhile comes into view", async ({ app }) => {
+    await app.tap("Log", "Void", "History");
+
+    await expect(app.control(/^Today at 20:4\d, Void, not measured$/)).toBeInViewport({ ratio: 1 });
+  });
+
   test("an edit does not lose the place", async ({ app }) => {
     const above = await rowAt(app, 220);
 
@@ -86,4 +109,23 @@ test("the first entry of a new day is in view on return to History", async ({ ap
   await app.tap("Log", "Void", "History");
 
   await expect(app.control(/^Today at 20:4\d, Void/)).toBeInViewport({ ratio: 1 });
+});
+
+test("the top row comes back into view on Undo", async ({ app }) => {
+  await app.start("three-days");
+
+  await app.tap("History", /at 03:05, Void/, "Delete", "Undo");
+
+  await expect(app.control(/at 03:05, Void/)).toBeInViewport({ ratio: 1 });
+});
+
+test("a forgotten entry of long ago comes into view", async ({ app }) => {
+  await app.start("month");
+  await app.tap("History", "Add entry", "Got up");
+
+  await app.pick(/^Date/, "2026-12-12");
+  await app.pick(/^Time/, "06:30");
+  await app.tap("Save");
+
+  await expect(app.control(/at 06:30, Got up/)).toBeInViewport({ ratio: 1 });
 });

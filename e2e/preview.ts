@@ -5,6 +5,7 @@ import { test as base, expect, type Page } from "@playwright/test";
 import { addEntries } from "../dev/samples/samples";
 import type { Entry } from "../src/diary/entry";
 import type { Settings } from "../src/diary/settings";
+import { labelPattern } from "../test/names";
 import { openSqlDiary } from "../test/sqlite";
 
 const NOW = Date.parse("2027-01-07T20:45:00Z");
@@ -67,7 +68,7 @@ export class Preview {
   control(name: string | RegExp) {
     const roles = ["button", "tab", "radio", "switch", "textbox"] as const;
     return roles
-      .map((role) => this.page.getByRole(role, { name, exact: true }))
+      .map((role) => this.page.getByRole(role, { name: labelPattern(name) }))
       .reduce((a, b) => a.or(b));
   }
 
@@ -82,11 +83,30 @@ export class Preview {
     for (const name of names) {
       const { x, y } = await this.centerOf(name);
       // The app takes a quick second tap on one spot for a tremor.
-      if (Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < 40) {
-        await this.page.waitForTimeout(500);
-      }
+      const distance = Math.hypot(x - this.lastTap.x, y - this.lastTap.y);
+      if (distance < 40) await this.page.waitForTimeout(distance < 1 ? 1000 : 500);
       this.lastTap = { x, y };
       await this.control(name).tap();
+    }
+  }
+
+  /** Taps each point in turn, stamped that far apart however slow the machine is. */
+  async tapQuickly(points: Point[], gapMs: number) {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    for (const [index, point] of points.entries()) {
+      const timestamp = (start + index * gapMs) / 1000;
+      await devtools.send("Input.dispatchTouchEvent", {
+        type: "touchStart",
+        touchPoints: [point],
+        timestamp,
+      });
+      await devtools.send("Input.dispatchTouchEvent", {
+        type: "touchEnd",
+        touchPoints: [],
+        timestamp,
+      });
+      await this.page.waitForTimeout(gapMs + 100);
     }
   }
 
@@ -160,6 +180,9 @@ export class Preview {
   }
 }
 
+/** FlashList moves History's sticky heading on the phone's UI thread, which a browser lacks. */
+const NO_NATIVE_DRIVER = "Animated: `useNativeDriver` is not supported";
+
 /** Fails a test whose page logs a complaint or asks for anything beyond the preview's own files. */
 export const test = base.extend<{ app: Preview; expectsErrors: boolean }>({
   expectsErrors: [false, { option: true }],
@@ -169,7 +192,10 @@ export const test = base.extend<{ app: Preview; expectsErrors: boolean }>({
     if (!expectsErrors) {
       page.on("pageerror", (error) => complaints.push(error.message));
       page.on("console", (message) => {
-        if (["error", "warning"].includes(message.type())) complaints.push(message.text());
+        const isComplaint = ["error", "warning"].includes(message.type());
+        if (isComplaint && !message.text().startsWith(NO_NATIVE_DRIVER)) {
+          complaints.push(message.text());
+        }
       });
     }
     await page.route(

@@ -2,30 +2,16 @@ import { expect } from "@playwright/test";
 
 import { type Preview, test } from "./preview";
 
-// On a small screen, the leak sheet's Save lies over the Void button.
 test.use({ viewport: { width: 360, height: 640 } });
 
-/** Two taps on one spot, stamped 300 ms apart however slow the machine is. */
 async function doubleTap(app: Preview, name: string) {
-  const devtools = await app.page.context().newCDPSession(app.page);
   const spot = await app.centerOf(name);
-  const start = Date.now() / 1000;
-  for (const timestamp of [start, start + 0.3]) {
-    await devtools.send("Input.dispatchTouchEvent", {
-      type: "touchStart",
-      touchPoints: [spot],
-      timestamp,
-    });
-    await devtools.send("Input.dispatchTouchEvent", {
-      type: "touchEnd",
-      touchPoints: [],
-      timestamp,
-    });
-    await app.page.waitForTimeout(400);
-  }
+  await app.tapQuickly([spot, spot], 300);
 }
 
-test("a double tap on a leak's Save logs no void", async ({ app }) => {
+test("a double tap on a leak's Save logs no void", async ({ app, page }) => {
+  // At this size, Save lies over the Void button.
+  await page.setViewportSize({ width: 390, height: 844 });
   await app.start();
   await app.tap("Leak");
 
@@ -40,4 +26,57 @@ test("a double tap on Drink presses nothing in its sheet", async ({ app, page })
   await doubleTap(app, "Drink");
 
   await expect(page.getByLabel("No amount")).toBeVisible();
+});
+
+test("2 and 5 at their shared edge, and then 0, make 250", async ({ app, page }) => {
+  await app.start();
+  await app.tap("Drink");
+  await page.waitForTimeout(600);
+  const { x, y } = await app.centerOf("2");
+
+  await app.tapQuickly([{ x, y: y + 22 }, { x, y: y + 38 }, await app.centerOf("0")], 100);
+
+  await expect(page.getByLabel("Amount, 250 mL")).toBeVisible();
+});
+
+test("a tap where Add details was, just after it has gone, opens no other entry", async ({
+  app,
+  page,
+}) => {
+  await app.start("three-days");
+  await app.tap("Void");
+  const spot = await app.centerOf("Add details");
+  await app.control("Add details").waitFor({ state: "hidden" });
+
+  await app.tapQuickly([spot], 0);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  await expect(page.getByTestId("toast")).toHaveCount(0);
+  await app.tapQuickly([spot], 0);
+  await expect(page.getByRole("dialog")).toHaveCount(1);
+});
+
+test("a finger that bounces after a long press leaves Undo in view", async ({ app, page }) => {
+  await app.start("three-days");
+  await app.tap("History");
+  const spot = await app.centerOf(/^Yesterday at 23:10/);
+
+  await app.swipe(spot, spot, { holdMs: 1200 });
+  await app.tapQuickly([spot], 300);
+
+  await expect(app.control("Undo")).toBeInViewport();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("Backspace four times on a saved drink presses nothing else", async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.start("three-days");
+  await app.tap(/Water, 400 mL/);
+  await page.waitForTimeout(600);
+
+  await app.tapQuickly(Array(4).fill(await app.centerOf("Backspace")), 600);
+
+  await expect(page.getByLabel("No amount")).toBeVisible();
+  await app.tap("Cancel");
+  await expect(app.control(/Water, 400 mL/)).toBeVisible();
 });

@@ -1,6 +1,14 @@
 import type { DiaryRepository } from "../src/db/repository";
 import { entryDay, spanOf } from "../src/diary/days";
-import { byInstant, entriesOfKind, type Entry, entryKey, isMark } from "../src/diary/entry";
+import {
+  byInstant,
+  entriesOfKind,
+  type Entry,
+  ENTRY_KINDS,
+  entryKey,
+  isDrink,
+  isMark,
+} from "../src/diary/entry";
 import { defaultPresets, PRESET_KINDS, presetList } from "../src/diary/presets";
 import type { DayRange } from "../src/diary/ranges";
 import { defaultSettings } from "../src/diary/settings";
@@ -30,10 +38,12 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
     entriesIn,
     marksIn: (range) => entriesIn(range).filter(isMark),
     latestEntries: (count) => inOrder().reverse().slice(0, count),
+    latestDrinks: (count) => inOrder().filter(isDrink).reverse().slice(0, count),
     span: () => spanOf(inOrder()),
-    dayReached(from, direction, count) {
+    dayReached(from, direction, count, kinds = ENTRY_KINDS) {
       const sign = direction === "later" ? 1 : -1;
       const ahead = inOrder()
+        .filter(({ kind }) => kinds.includes(kind))
         .map(entryDay)
         .filter((day) => (day - from) * sign >= 0);
       return (

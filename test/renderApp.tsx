@@ -8,7 +8,7 @@ import type { Settings } from "../src/diary/settings";
 import { ownDatesStore } from "../src/export/ownDates";
 import { ServicesContext } from "../src/services/services";
 import { removeAllSheets } from "../src/ui/sheet/sheets";
-import { dismissAllToasts } from "../src/ui/toast/toasts";
+import { removeAllToasts } from "../src/ui/toast/toasts";
 
 import { ALL_TIME, localTime, NOW } from "./entries";
 import { fakeServices } from "./fakeServices";
@@ -37,7 +37,7 @@ export async function renderApp({
 }: Options = {}) {
   jest.useFakeTimers({ now: now.occurredAt });
   removeAllSheets();
-  dismissAllToasts();
+  removeAllToasts();
   ownDatesStore.setState(null);
 
   const diary = memoryRepository();

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import type { Moment } from "../src/diary/entry";
+
+import { labelPattern } from "./names";
 
 const laidOut = new WeakSet<object>();
 
@@ -32,7 +34,9 @@ export async function waitAMoment(): Promise<void> {
 }
 
 export function control(name: string | RegExp) {
-  const [match, ...others] = screen.getAllByLabelText(name).filter((view) => view.props.onClick);
+  const [match, ...others] = screen
+    .getAllByLabelText(labelPattern(name))
+    .filter((view) => view.props.onClick);
   if (!match || others.length > 0) {
     throw new Error(`There is not exactly one control named ${name}`);
   }
@@ -50,9 +54,25 @@ export async function tap(...names: (string | RegExp)[]): Promise<void> {
 let lastPressAt = 0;
 
 /** Every press lands on the same spot, by default too long after the last to be a double tap. */
-export function press(view: ReturnType<typeof control>, { afterMs = 1000, x = 0 } = {}): void {
+export function press(
+  view: ReturnType<typeof control>,
+  { afterMs = 1000, holdMs = 0, x = 0 } = {},
+): void {
   lastPressAt += afterMs;
+  fireEvent(view, "pressIn", { timeStamp: lastPressAt });
+  lastPressAt += holdMs;
   fireEvent.press(view, { timeStamp: lastPressAt, nativeEvent: { pageX: x, pageY: 0 } });
+}
+
+/** Holds a control until its long press has fired, and lifts the finger after `holdMs`. */
+export async function longPress(name: string | RegExp, { holdMs = 2000 } = {}): Promise<void> {
+  lastPressAt += 1000;
+  fireEvent(control(name), "longPress", {
+    timeStamp: lastPressAt,
+    nativeEvent: { pageX: 0, pageY: 0 },
+  });
+  lastPressAt += holdMs;
+  await settle();
 }
 
 /** Two presses with no frame between them. */
@@ -106,8 +126,24 @@ function topOf(view: ReturnType<typeof control> | null): number {
   return view ? (StyleSheet.flatten(view.props.style)?.top ?? topOf(view.parent)) : 0;
 }
 
+/** The toasts in view, each as its texts: "Void logged|14:00|Undo|Add details". */
+export function toasts(): string[] {
+  const textsOf = (toast: ReturnType<typeof control>) =>
+    within(toast)
+      .getAllByText(/./)
+      .map((text) => text.props.children);
+  return screen.queryAllByTestId("toast").map((toast) => textsOf(toast).join("|"));
+}
+
 export function announced(): string[] {
   const { announceForAccessibility: android, announceForAccessibilityWithOptions: ios } =
     jest.mocked(AccessibilityInfo);
   return [...android.mock.calls, ...ios.mock.calls].map(([message]) => message);
+}
+
+/** Doubles the phone's text size. */
+export async function enlargeText(): Promise<void> {
+  const gauge = screen.getByTestId("text-gauge", { includeHiddenElements: true });
+  fireEvent(gauge, "layout", { nativeEvent: { layout: { height: 46 } } });
+  await settle();
 }

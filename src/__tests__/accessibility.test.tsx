@@ -15,7 +15,7 @@ import {
 
 import { aVoid } from "../../test/entries";
 import { renderApp } from "../../test/renderApp";
-import { announced, control, drag, press, tap, wait } from "../../test/user";
+import { announced, control, drag, enlargeText, press, tap, wait } from "../../test/user";
 
 test.each([
   ["Log", ["Void"]],
@@ -55,7 +55,7 @@ test("a row has a Delete action that needs no swipe", async () => {
 });
 
 test.each([
-  ["a toast", ["Void"], "Void logged"],
+  ["a toast", ["Void"], "Void logged, 14:00"],
   ["a new amount", ["Drink", "Add 250 mL"], "Amount, 250 mL"],
   ["an error", ["Drink", "0"], "Min 1 mL"],
 ])("%s is announced", async (_, taps, message) => {
@@ -69,12 +69,39 @@ test.each([
 test("with large text, today's counts scroll under the Void button", async () => {
   await renderApp();
 
-  const gauge = screen.getByTestId("text-gauge", { includeHiddenElements: true });
-  fireEvent(gauge, "layout", { nativeEvent: { layout: { height: 46 } } });
+  await enlargeText();
 
   const scrolling = within(screen.UNSAFE_getByType(ScrollView));
   expect(scrolling.getByText("0 night voids")).toBeOnTheScreen();
-  expect(scrolling.queryByLabelText("Void")).toBeNull();
+  expect(scrolling.queryByText("I passed urine")).toBeNull();
+});
+
+describe("with large text", () => {
+  const HIDDEN_TOO = { includeHiddenElements: true };
+
+  beforeEach(async () => {
+    await renderApp();
+    await enlargeText();
+  });
+
+  test.each([
+    [["Drink"], "No amount"],
+    [["Drink", ..."2500"], "Max 2000 mL"],
+  ])("after %j, the sheet's foot says why Save is disabled", async (taps, reason) => {
+    await tap(...taps);
+
+    expect(screen.getByTestId("blocked-because", HIDDEN_TOO)).toHaveTextContent(reason);
+  });
+
+  test("a sign says that there is more below, until the end is in view", () => {
+    const list = screen.UNSAFE_getByType(ScrollView);
+
+    fireEvent(list, "contentSizeChange", 300, 900);
+    expect(screen.getByText("More below", HIDDEN_TOO)).toBeOnTheScreen();
+
+    fireEvent.scroll(list, { nativeEvent: { contentOffset: { y: 880 } } });
+    expect(screen.queryByText("More below", HIDDEN_TOO)).toBeNull();
+  });
 });
 
 describe("an open sheet", () => {
@@ -101,12 +128,13 @@ describe("an open sheet", () => {
 
     const events = AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(([, event]) => event);
     expect([...events, ...announced()]).toEqual(
-      Platform.select({ ios: ["focus"], android: ["Drink"] }),
+      Platform.select({ ios: ["focus"], android: ["Drink, Today at 14:00"] }),
     );
   });
 
   test.each([
     ["a drag down", () => drag("sheet-drag", { translationY: 200 })],
+    ["a flick down", () => drag("sheet-drag", { translationY: 40, velocityY: 1500 })],
     ["the backdrop", () => press(screen.getByTestId("backdrop", { includeHiddenElements: true }))],
     ownWayOut,
   ])("is cancelled by %s", async (_, leave) => {

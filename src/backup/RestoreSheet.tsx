@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import type { DiaryContents } from "../db/repository";
+import { UNSAVED_TOAST } from "../entry/useKeepUnsaved";
 import { formatRange } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
@@ -12,6 +13,7 @@ import { Progress } from "../ui/Progress";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
+import { dismissToasts } from "../ui/toast/toasts";
 import { Wrap } from "../ui/Wrap";
 
 import type { previewRestore } from "./previewRestore";
@@ -32,7 +34,9 @@ export function RestoreSheet({ contents, preview }: Props) {
       failure: "restore",
       onSaved() {
         close();
-        toast.show("restored", t("backup.restored"));
+        // An Undo from before would overwrite what was restored. An unsaved entry is still unsaved.
+        dismissToasts((key) => key !== UNSAVED_TOAST);
+        toast.show({ key: "restored", message: t("backup.restored") });
       },
     });
     setIsRestoring(false);

@@ -62,7 +62,7 @@ export function ChartCard({ title, report, unit }: Props) {
           </View>
         </Touchable>
       </Wrap>
-      {report.entries.length === 0 && (
+      {report.stats.daysWithEntries === 0 && (
         <Text variant="strong" centered>
           {t("chart.empty")}
         </Text>

@@ -27,7 +27,7 @@ function Chart() {
   const report = useReport(range);
   const unit = useSettings().volumeUnit;
   const isOneDay = period === "day";
-  const isEmpty = report.entries.length === 0;
+  const isEmpty = report.stats.daysWithEntries === 0;
   // One day's chart shows totals. A longer one shows averages, and says so.
   const title = t(isOneDay ? "chart.byHour" : "chart.byHourPerDay");
   const rangeToExport = isOneDay ? undefined : { ...range, last: Math.min(range.last, lastDay) };
@@ -38,7 +38,10 @@ function Chart() {
         <RangeControls {...chartRange} />
         <ChartCard title={title} report={report} unit={unit} />
         {isEmpty ? (
-          <NearestEntries to={range.last} onGo={goTo} />
+          <NearestEntries
+            range={range}
+            onGo={(day, moved) => goTo(period === "week" ? moved.last : day)}
+          />
         ) : (
           <>
             {isOneDay ? (

@@ -45,6 +45,7 @@ export function RangeControls({ period, day, lastDay, range, goTo, step, setPeri
         <IconButton
           label={t(`chart.previous.${period}`)}
           icon={ChevronLeft}
+          isKey
           onPress={() => step(-1)}
         />
         <Touchable
@@ -61,6 +62,7 @@ export function RangeControls({ period, day, lastDay, range, goTo, step, setPeri
         <IconButton
           label={t(`chart.next.${period}`)}
           icon={ChevronRight}
+          isKey
           onPress={range.last < lastDay ? () => step(1) : undefined}
         />
       </View>

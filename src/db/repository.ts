@@ -1,4 +1,4 @@
-import type { Entry, EntryKind, MarkEntry } from "../diary/entry";
+import type { Entry, EntryKind, IntakeEntry, MarkEntry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
 import type { Preset } from "../diary/presets";
 import type { DayRange } from "../diary/ranges";
@@ -22,13 +22,21 @@ export interface DiaryRepository {
   marksIn(range: DayRange): MarkEntry[];
   /** Latest instant first. */
   latestEntries(count: number): Entry[];
+  /** The same, of drinks alone. */
+  latestDrinks(count: number): IntakeEntry[];
   /** From the first local date with an entry to the last. */
   span(): DayRange | null;
   /**
    * The date reached by walking `count` entries from `from`, which is included. The walk stops at
-   * the end of the diary, and gives null if it meets no entry at all.
+   * the end of the diary, and gives null if it meets no entry at all. It passes over any
+   * that is not of the given kinds.
    */
-  dayReached(from: LocalDay, direction: Direction, count: number): LocalDay | null;
+  dayReached(
+    from: LocalDay,
+    direction: Direction,
+    count: number,
+    kinds?: EntryKind[],
+  ): LocalDay | null;
   countEntries(): number;
   /** The `updatedAt` of every entry of a kind, by id. */
   updateTimes(kind: EntryKind): Map<string, number>;

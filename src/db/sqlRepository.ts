@@ -1,4 +1,4 @@
-import { byInstant, entriesOfKind, ENTRY_KINDS, isMark } from "../diary/entry";
+import { byInstant, entriesOfKind, ENTRY_KINDS, isDrink, isMark } from "../diary/entry";
 import { dayOf, endOf, type LocalTime, localTimeAt } from "../diary/localTime";
 import { defaultPresets } from "../diary/presets";
 import type { DayRange } from "../diary/ranges";
@@ -10,6 +10,7 @@ import { migrate } from "./migrate";
 import { replacePresets, selectPresets, selectSettings, updateSettings } from "./preferenceTables";
 import type { DiaryRepository, Direction } from "./repository";
 
+const LATEST = "ORDER BY occurredAt DESC, createdAt DESC, id DESC LIMIT ?";
 const IN_RANGE = `WHERE ${LOCAL_TIME} BETWEEN ? AND ?`;
 const boundsOf = ({ first, last }: DayRange) => [localTimeAt(first), endOf(last)];
 
@@ -29,10 +30,9 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
     marksIn: (range) =>
       selectKind(db, "mark", IN_RANGE, boundsOf(range)).filter(isMark).sort(byInstant),
 
-    latestEntries(count) {
-      const latestOfEachKind = "ORDER BY occurredAt DESC, createdAt DESC, id DESC LIMIT ?";
-      return selectEntries(db, latestOfEachKind, [count]).reverse().slice(0, count);
-    },
+    latestEntries: (count) => selectEntries(db, LATEST, [count]).reverse().slice(0, count),
+
+    latestDrinks: (count) => selectKind(db, "intake", LATEST, [count]).filter(isDrink),
 
     span() {
       const first = walk(db, Number.MIN_SAFE_INTEGER, "later", 1);
@@ -40,8 +40,9 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
       return first === null || last === null ? null : { first, last };
     },
 
-    dayReached(from, direction, count) {
-      return walk(db, direction === "later" ? localTimeAt(from) : endOf(from), direction, count);
+    dayReached(from, direction, count, kinds) {
+      const start = direction === "later" ? localTimeAt(from) : endOf(from);
+      return walk(db, start, direction, count, kinds);
     },
 
     countEntries() {
@@ -98,9 +99,15 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
 }
 
 /** The day of the last of up to `count` entries from `start`, read from the indexes alone. */
-function walk(db: SqlConnection, start: LocalTime, direction: Direction, count: number) {
+function walk(
+  db: SqlConnection,
+  start: LocalTime,
+  direction: Direction,
+  count: number,
+  kinds = ENTRY_KINDS,
+) {
   const { beyond, order, furthest } = WALKS[direction];
-  const times = ENTRY_KINDS.map(
+  const times = kinds.map(
     (kind) => `SELECT ${LOCAL_TIME} AS time FROM ${tableOf(kind)} WHERE time ${beyond} ?1`,
   );
   const [row] = db.all<{ time: LocalTime | null }>(

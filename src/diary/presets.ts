@@ -1,3 +1,4 @@
+import { PRESETS_PER_KIND } from "./limits";
 import { toMl, type VolumeUnit } from "./units";
 
 export const PRESET_KINDS = ["void", "intake"] as const;
@@ -17,8 +18,36 @@ export function presetList(presets: readonly Preset[], kind: PresetKind): Preset
   return presets.filter((preset) => preset.kind === kind).sort((a, b) => a.sortOrder - b.sortOrder);
 }
 
+/** The presets with one changed or, if it is new, added at the end of its list. */
+export function withPreset(presets: readonly Preset[], preset: Preset): Preset[] {
+  const list = presetList(presets, preset.kind);
+  const index = list.findIndex(({ id }) => id === preset.id);
+  return withList(
+    presets,
+    preset.kind,
+    index === -1 ? [...list, preset] : list.with(index, preset),
+  );
+}
+
+/** The others keep their numbers, so that an Undo can put it back in its place. The last one stays. */
+export function withoutPreset(presets: readonly Preset[], { id, kind }: Preset): Preset[] {
+  const isLast = presetList(presets, kind).length <= PRESETS_PER_KIND.min;
+  return presets.filter((preset) => isLast || preset.id !== id);
+}
+
+export function withPresetMoved(
+  presets: readonly Preset[],
+  { id, kind }: Preset,
+  step: 1 | -1,
+): Preset[] {
+  const list = presetList(presets, kind);
+  const from = list.findIndex((preset) => preset.id === id);
+  if (from !== -1) list.splice(Math.max(0, from + step), 0, ...list.splice(from, 1));
+  return withList(presets, kind, list);
+}
+
 /** All presets, with those of one kind replaced by `list` and numbered in its order. */
-export function withList(presets: readonly Preset[], kind: PresetKind, list: Preset[]): Preset[] {
+function withList(presets: readonly Preset[], kind: PresetKind, list: Preset[]): Preset[] {
   return [
     ...presets.filter((preset) => preset.kind !== kind),
     ...list.map((preset, sortOrder) => ({ ...preset, sortOrder })),

@@ -8,6 +8,7 @@ import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
+import { useTightGap } from "../ui/useIsScreenShort";
 import { Wrap } from "../ui/Wrap";
 
 import { DRINK_ICONS } from "./appearance";
@@ -17,10 +18,11 @@ type Props = { entry: IntakeEntry; onChange: (entry: IntakeEntry) => void };
 export function DrinkTypeGrid({ entry, onChange }: Props) {
   const colors = useColors();
   const surface = useCardSurface();
-  const minWidth = useIsTextLarge() ? "47%" : "30%";
+  const rowGap = useTightGap();
+  const isTextLarge = useIsTextLarge();
 
   return (
-    <Wrap role="radiogroup" aria-label={t("entry.type")}>
+    <Wrap role="radiogroup" aria-label={t("entry.type")} style={{ rowGap }}>
       {DRINK_TYPES.map((type) => {
         const isChosen = type === entry.type;
         const name = t(`entry.drinks.${type}`);
@@ -33,12 +35,12 @@ export function DrinkTypeGrid({ entry, onChange }: Props) {
             onPress={() => onChange({ ...entry, type })}
             style={[
               styles.tile,
-              { minWidth },
+              isTextLarge && styles.largeTile,
               surface,
               isChosen && { backgroundColor: colors.sage },
             ]}
           >
-            <Icon glyph={DRINK_ICONS[type]} color={isChosen ? "onAccent" : "sage"} />
+            <Icon glyph={DRINK_ICONS[type]} color={isChosen ? "onAccent" : "sage"} size={20} />
             <Text variant="label" color={isChosen ? "onAccent" : "text"}>
               {name}
             </Text>
@@ -52,8 +54,13 @@ export function DrinkTypeGrid({ entry, onChange }: Props) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexBasis: "30%",
+    flexDirection: "row",
     alignItems: "center",
-    padding: space.sm,
+    justifyContent: "center",
+    columnGap: space.xs,
+    padding: space.xs,
     borderRadius: radius.md,
   },
+  largeTile: { flexBasis: "45%", flexDirection: "column" },
 });

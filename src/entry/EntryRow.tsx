@@ -15,6 +15,7 @@ import { Wrap } from "../ui/Wrap";
 
 import { iconOf, KIND_HUES } from "./appearance";
 import { describeEntry } from "./describeEntry";
+import { loggableOf } from "./loggables";
 import { useDeleteEntry } from "./useDeleteEntry";
 
 /** Longer than the usual 500, so that a slow tap is still a tap. */
@@ -25,20 +26,28 @@ type Props = {
   unit: VolumeUnit;
   onPress: (entry: Entry) => void;
   onLongPress?: () => void;
+  /** Invites the tap that opens it, in place of the dash for a missing amount. */
+  offersAmount?: boolean;
 };
 
 /** One line of the timeline. */
-export const EntryRow = memo(function EntryRow({ entry, unit, onPress, onLongPress }: Props) {
+export const EntryRow = memo(function EntryRow({
+  entry,
+  unit,
+  onPress,
+  onLongPress,
+  offersAmount,
+}: Props) {
   const colors = useColors();
   const surface = useCardSurface();
   const present = usePresent();
   const deleteEntry = useDeleteEntry();
   const { time, title, volume, badges, note, sentence } = describeEntry(entry, unit, present);
-  const hue = KIND_HUES[entry.kind];
+  const hue = KIND_HUES[loggableOf(entry)];
 
   return (
     <Touchable
-      label={sentence}
+      label={offersAmount ? `${sentence}, ${t("log.addAmount")}` : sentence}
       onPress={() => onPress(entry)}
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_MS}
@@ -60,7 +69,16 @@ export const EntryRow = memo(function EntryRow({ entry, unit, onPress, onLongPre
         <View style={styles.content}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>
-            {volume && (
+            {offersAmount && (
+              <Text
+                variant="label"
+                color="accent"
+                style={[styles.offer, { backgroundColor: colors.accentTint }]}
+              >
+                {t("log.addAmount")}
+              </Text>
+            )}
+            {volume && !offersAmount && (
               <Text variant="strong" color={hue}>
                 {volume}
               </Text>
@@ -113,6 +131,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   content: { flex: 1, gap: 2 },
+  offer: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    overflow: "hidden",
+  },
   badges: { gap: space.xs },
   badge: { paddingHorizontal: space.sm, borderRadius: radius.sm, overflow: "hidden" },
 });

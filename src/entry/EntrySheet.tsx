@@ -2,83 +2,114 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
 import { type Entry, hasVolume, isDrink } from "../diary/entry";
-import { noteFits, VOLUME_ML } from "../diary/limits";
+import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits, VOLUME_ML } from "../diary/limits";
+import { type LocalTime, localTimeOf } from "../diary/localTime";
 import { t } from "../i18n/t";
+import { usePresent, usePresentMinute } from "../services/Present";
 import { useServices } from "../services/services";
-import { useToast } from "../services/useToast";
 import { useDiaryWrite } from "../store/useDiaryWrite";
-import { announce } from "../ui/announce";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
+import { TextField } from "../ui/TextField";
 
-import { kindName } from "./describeEntry";
-import { draftOf, finishDraft, timeError } from "./draft";
-import { EntryFields } from "./EntryFields";
+import { dayAndTime, kindName } from "./describeEntry";
+import { type Draft, draftOf, finishDraft, isInTheFuture } from "./draft";
+import { KindFields } from "./KindFields";
+import { loggableOf } from "./loggables";
 import { useAmount } from "./useAmount";
 import { useDeleteEntry } from "./useDeleteEntry";
+import { useEntryToast } from "./useEntryToast";
+import { WhenFields } from "./WhenFields";
 
 type Props = {
   entry: Entry;
-  /** The entry is not in the diary until it is saved, so there is nothing to delete. */
-  isNew?: boolean;
+  /** A new or a forgotten entry is not in the diary until it is saved. */
+  purpose: "new" | "forgotten" | "edit";
+  /** The time to start from, if not the entry's own. */
+  time?: LocalTime;
+  onSaved?: (entry: Entry) => void;
 };
 
-/** The sheet for any entry: a void's details, a drink or a leak, new or under edit. */
-export function EntrySheet({ entry, isNew }: Props) {
+/** The sheet for an entry of any kind. */
+export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved }: Props) {
   const { clock } = useServices();
+  const present = usePresent();
+  const now = usePresentMinute();
   const write = useDiaryWrite();
-  const toast = useToast();
+  const toast = useEntryToast();
   const deleteEntry = useDeleteEntry();
-  const { close, whileOpen } = useSheet();
+  const { close } = useSheet();
   const amount = useAmount(hasVolume(entry) ? entry.volumeMl : null, VOLUME_ML);
-  const [draft, setDraft] = useState(() => draftOf(entry));
+  const [untouched] = useState(() => draftOf(entry, purpose === "new" ? null : time));
+  const [draft, setDraft] = useState(untouched);
 
-  const isInvalid = amount.isOutOfLimits || !noteFits(draft.note);
+  const shownTime = draft.time ?? localTimeOf(now);
+  const timeError = isInTheFuture(draft, now, clock.zone)
+    ? t("entry.future", { minutes: MAX_FUTURE_MIN })
+    : null;
+  const noteError = noteFits(draft.note) ? null : t("field.tooLong", { max: MAX_NOTE_LENGTH });
+  const error = amount.error ?? timeError ?? noteError;
   const isBlankDrink = isDrink(entry) && amount.isBlank;
+  const blockedBecause = error ?? (isBlankDrink ? t("amount.blank") : null);
+
+  const change = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));
 
   function save() {
-    // Checked now and not by disabling Save, since a time that was too far ahead may have come.
-    const error = timeError(draft, clock);
-    if (error) return toast.showError("future", error);
-
-    write((diary) => diary.saveEntry(finishDraft(draft, amount.readMl(), clock)), {
-      onSaved() {
-        close();
-        announce(t(`entry.saved.${entry.kind}`));
-      },
-    });
+    const finished = finishDraft(draft, amount.readMl(), clock);
+    const adds = purpose === "edit" ? undefined : finished;
+    if (!write((diary) => diary.saveEntry(finished), { adds })) return;
+    close();
+    toast.show(finished, t(`entry.saved.${loggableOf(finished)}`));
+    onSaved?.(finished);
   }
+
+  function remove() {
+    if (deleteEntry(entry)) close();
+  }
+
+  const when = (
+    <WhenFields
+      time={shownTime}
+      error={timeError}
+      onChange={(picked) => change({ time: picked })}
+    />
+  );
 
   return (
     <Sheet
-      title={kindName(entry)}
+      title={kindName(draft.entry)}
+      subtitle={dayAndTime(shownTime, present)}
       tall={hasVolume(entry)}
-      confirm={{ label: t("actions.save"), disabled: isInvalid || isBlankDrink, onPress: save }}
-      alternative={
-        isBlankDrink
-          ? {
-              label: t("entry.saveWithoutAmount"),
-              variant: "sage",
-              disabled: isInvalid,
-              onPress: save,
-            }
-          : null
-      }
+      hasChanges={draft !== untouched || amount.isTouched}
+      confirm={{ label: t("actions.save"), disabled: blockedBecause !== null, onPress: save }}
+      blockedBecause={blockedBecause}
     >
-      <EntryFields
-        draft={draft}
+      {purpose === "forgotten" && when}
+      <KindFields
+        entry={draft.entry}
         amountStore={amount.store}
-        timeError={timeError(draft, clock)}
-        onChange={setDraft}
+        offersUsual={purpose !== "edit"}
+        onChange={(changed) => change({ entry: changed })}
       />
-      {!isNew && (
+      {isDrink(entry) && (
         <Button
-          label={t("actions.delete")}
-          icon={Trash}
-          variant="dangerQuiet"
-          onPress={whileOpen(() => deleteEntry(entry, close))}
+          label={t("entry.saveWithoutAmount")}
+          variant="sage"
+          disabled={!isBlankDrink || error !== null}
+          onPress={save}
         />
+      )}
+      {purpose !== "forgotten" && when}
+      <TextField
+        label={t("entry.note")}
+        multiline
+        value={draft.note}
+        onChangeText={(note) => change({ note })}
+        error={noteError}
+      />
+      {purpose === "edit" && (
+        <Button label={t("actions.delete")} icon={Trash} variant="dangerQuiet" onPress={remove} />
       )}
     </Sheet>
   );

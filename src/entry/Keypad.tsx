@@ -9,13 +9,14 @@ import { useCardSurface } from "../ui/theme";
 import { radius, size, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 
-import { type Amount, backspace, clear, typeKey } from "./amount";
+import { backspace, clear, typeKey } from "./amount";
+import type { AmountStore } from "./useAmount";
 
 const DIGIT_ROWS = ["123", "456", "789"];
 
-type Props = { hasDecimalPoint: boolean; onEdit: (edit: (amount: Amount) => Amount) => void };
-
-export function Keypad({ hasDecimalPoint, onEdit }: Props) {
+export function Keypad({ store }: { store: AmountStore }) {
+  const hasDecimalPoint = store.getState().unit === "floz";
+  const onEdit = store.setState;
   const typingKey = (key: string, label = key) => (
     <Key key={key} label={label} onPress={() => onEdit((amount) => typeKey(amount, key))}>
       <Text variant="key">{key}</Text>
@@ -44,7 +45,7 @@ export function Keypad({ hasDecimalPoint, onEdit }: Props) {
 }
 
 function Key(props: { label: string; onPress: () => void; children: ReactNode }) {
-  return <Touchable style={[styles.key, useCardSurface()]} {...props} />;
+  return <Touchable isKey style={[styles.key, useCardSurface()]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -63,19 +63,15 @@ function UrgencyAndLeak({ entry, onChange }: Props) {
 
 function UrgencyField({ entry, onChange }: Props) {
   const { urgency } = entry;
-  const title =
-    urgency === null
-      ? t("entry.urgency")
-      : t("entry.urgencyChosen", { word: t(`entry.urgencies.${urgency}`) });
   const options = URGENCIES.map((level) => ({
     value: level,
-    text: String(level),
+    text: `${level} ${t(`entry.urgencies.${level}`)}`,
     label: t("entry.urgencyLevel", { level, word: t(`entry.urgencies.${level}`) }),
   }));
 
   return (
-    <Section title={title}>
-      <Segmented
+    <Section title={t("entry.urgency")}>
+      <Choices
         label={t("entry.urgency")}
         options={options}
         value={urgency}

@@ -1,28 +1,44 @@
 import { dayOf, type LocalTime, localTimeAt, minuteOf } from "../diary/localTime";
 import { t } from "../i18n/t";
+import { usePresent } from "../services/Present";
+import { Button } from "../ui/Button";
+import { ErrorText } from "../ui/ErrorText";
 import { Wrap } from "../ui/Wrap";
 
 import { DayField, MinuteField } from "./PickerFields";
 
-type Props = { time: LocalTime; onChange: (time: LocalTime) => void };
+type Props = { time: LocalTime; error: string | null; onChange: (time: LocalTime) => void };
 
 /** Two controls, because Android has no picker for a date and a time together. */
-export function WhenFields({ time, onChange }: Props) {
+export function WhenFields({ time, error, onChange }: Props) {
+  const { today } = usePresent();
   const day = dayOf(time);
   const minute = minuteOf(time);
 
   return (
-    <Wrap>
-      <DayField
-        label={t("entry.date")}
-        value={day}
-        onChange={(picked) => onChange(localTimeAt(picked, minute))}
-      />
-      <MinuteField
-        label={t("entry.time")}
-        value={minute}
-        onChange={(picked) => onChange(localTimeAt(day, picked))}
-      />
-    </Wrap>
+    <>
+      <Wrap>
+        <DayField
+          label={t("entry.date")}
+          value={day}
+          onChange={(picked) => onChange(localTimeAt(picked, minute))}
+        />
+        <MinuteField
+          label={t("entry.time")}
+          value={minute}
+          onChange={(picked) => onChange(localTimeAt(day, picked))}
+        />
+      </Wrap>
+      {error && (
+        <>
+          <ErrorText message={error} />
+          <Button
+            label={t("entry.makeYesterday")}
+            variant="accent"
+            onPress={() => onChange(localTimeAt(today - 1, minute))}
+          />
+        </>
+      )}
+    </>
   );
 }

@@ -10,26 +10,26 @@ import Soup from "lucide-react-native/icons/soup";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import Wine from "lucide-react-native/icons/wine";
 
-import {
-  type DrinkType,
-  type Entry,
-  type EntryKind,
-  isDrink,
-  isMark,
-  type MarkType,
-} from "../diary/entry";
+import { type DrinkType, type Entry, isDrink } from "../diary/entry";
 import type { Hue } from "../ui/Icon";
 
-export const KIND_HUES = {
+import { type Loggable, loggableOf } from "./loggables";
+
+export const KIND_HUES: Record<Loggable, Hue> = {
   void: "accent",
   intake: "sage",
   leak: "amber",
-  mark: "dusk",
-} satisfies Record<EntryKind, Hue>;
+  up: "dusk",
+  bed: "dusk",
+};
 
-export const KIND_ICONS = { void: Droplet, intake: GlassWater, leak: Droplets };
-
-export const MARK_ICONS: Record<MarkType, LucideIcon> = { up: Sunrise, bed: Bed };
+export const KIND_ICONS: Record<Loggable, LucideIcon> = {
+  void: Droplet,
+  intake: GlassWater,
+  leak: Droplets,
+  up: Sunrise,
+  bed: Bed,
+};
 
 export const DRINK_ICONS: Record<DrinkType, LucideIcon> = {
   water: GlassWater,
@@ -41,6 +41,5 @@ export const DRINK_ICONS: Record<DrinkType, LucideIcon> = {
 };
 
 export function iconOf(entry: Entry): LucideIcon {
-  if (isDrink(entry)) return DRINK_ICONS[entry.type];
-  return isMark(entry) ? MARK_ICONS[entry.type] : KIND_ICONS[entry.kind];
+  return isDrink(entry) ? DRINK_ICONS[entry.type] : KIND_ICONS[loggableOf(entry)];
 }

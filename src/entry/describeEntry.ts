@@ -1,15 +1,17 @@
-import { type Entry, type EntryWithSymptoms, hasVolume, isDrink, isMark } from "../diary/entry";
-import { dayOf, localTimeOf } from "../diary/localTime";
+import { type Entry, type EntryWithSymptoms, hasVolume, isDrink } from "../diary/entry";
+import { dayOf, type LocalTime, localTimeOf } from "../diary/localTime";
 import type { VolumeUnit } from "../diary/units";
 import { formatRelativeDay, formatTime } from "../i18n/dates";
 import { t } from "../i18n/t";
 import { formatWithUnit } from "../i18n/volumes";
 import type { Present } from "../services/Present";
 
+import { loggableOf } from "./loggables";
+
 /** The words of an entry's row, and the one sentence that a screen reader makes of them. */
-export function describeEntry(entry: Entry, unit: VolumeUnit, { today, clockStyle }: Present) {
+export function describeEntry(entry: Entry, unit: VolumeUnit, present: Present) {
   const localTime = localTimeOf(entry);
-  const time = formatTime(localTime, clockStyle);
+  const time = formatTime(localTime, present.clockStyle);
   const title = isDrink(entry) ? t(`entry.drinks.${entry.type}`) : kindName(entry);
   const volume = hasVolume(entry) ? formatWithUnit(entry.volumeMl, unit) : null;
   const isUnmeasured = hasVolume(entry) && entry.volumeMl === null;
@@ -18,7 +20,7 @@ export function describeEntry(entry: Entry, unit: VolumeUnit, { today, clockStyl
 
   // In the order in which the row shows them, so that voice control knows it by what is on screen.
   const sentence = [
-    t("entry.when", { day: formatRelativeDay(dayOf(localTime), today, "short"), time }),
+    dayAndTime(localTime, present),
     title,
     isUnmeasured ? null : volume,
     ...badges,
@@ -31,9 +33,31 @@ export function describeEntry(entry: Entry, unit: VolumeUnit, { today, clockStyl
   return { time, title, volume, badges, note, sentence };
 }
 
+/** Enough to tell it from its neighbours: Tea · 300 mL · Yesterday at 23:50 */
+export function identifyEntry(entry: Entry, unit: VolumeUnit, present: Present): string {
+  const time = localTimeOf(entry);
+  return [
+    isDrink(entry) && t(`entry.drinks.${entry.type}`),
+    hasVolume(entry) && entry.volumeMl !== null && formatWithUnit(entry.volumeMl, unit),
+    dayOf(time) === present.today
+      ? formatTime(time, present.clockStyle)
+      : dayAndTime(time, present),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+/** Yesterday at 23:50 */
+export function dayAndTime(time: LocalTime, { today, clockStyle }: Present): string {
+  return t("entry.when", {
+    day: formatRelativeDay(dayOf(time), today, "short"),
+    time: formatTime(time, clockStyle),
+  });
+}
+
 /** Void, Drink, Leak, Got up or Going to bed. */
 export function kindName(entry: Entry): string {
-  return t(`entry.kinds.${isMark(entry) ? entry.type : entry.kind}`);
+  return t(`entry.kinds.${loggableOf(entry)}`);
 }
 
 function badgesOf(entry: Entry): (string | null)[] {

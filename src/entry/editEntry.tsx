@@ -7,5 +7,5 @@ import { EntrySheet } from "./EntrySheet";
 /** Opens an entry's sheet. Its toast goes, since that holds the entry as it was before the edit. */
 export function editEntry(entry: Entry): void {
   dismissToast(entryKey(entry));
-  openSheet(<EntrySheet entry={entry} />);
+  openSheet(<EntrySheet purpose="edit" entry={entry} />);
 }

@@ -4,7 +4,8 @@ import { createStore, type StoreApi, useStore } from "zustand";
 import type { Limits } from "../diary/limits";
 import { useSettings } from "../store/usePreferences";
 
-import { type Amount, amountInMl, brokenLimit, prefilledAmount } from "./amount";
+import { type Amount, amountInMl, prefilledAmount } from "./amount";
+import { limitError } from "./amountText";
 
 export type AmountStore = StoreApi<Amount>;
 
@@ -16,7 +17,8 @@ export function useAmount(volumeMl: number | null, limits: Limits) {
   return {
     store,
     isBlank: useStore(store, (amount) => amount.text === ""),
-    isOutOfLimits: useStore(store, (amount) => brokenLimit(amount) !== null),
+    isTouched: useStore(store, (amount) => amount !== store.getInitialState()),
+    error: useStore(store, limitError),
     readMl: () => amountInMl(store.getState()),
   };
 }

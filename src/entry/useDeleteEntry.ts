@@ -1,26 +1,26 @@
-import { type Entry, entryKey } from "../diary/entry";
+import type { Entry } from "../diary/entry";
 import { t } from "../i18n/t";
-import { useToast } from "../services/useToast";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 
-/** Deletes at once, with a toast whose Undo puts back the same entry. */
+import { loggableOf } from "./loggables";
+import { useEntryToast } from "./useEntryToast";
+
+/** Deletes at once, with a toast whose Undo puts back the same entry. Gives whether it did. */
 export function useDeleteEntry() {
   const write = useDiaryWrite();
-  const toast = useToast();
+  const toast = useEntryToast();
 
   function putBack(entry: Entry) {
-    write((diary) => diary.saveEntry(entry), { failure: "undo", retryFor: entry });
+    const isBack = write((diary) => diary.saveEntry(entry), { failure: null, adds: entry });
+    if (isBack) toast.show(entry, t(`entry.restored.${loggableOf(entry)}`));
+    else toast.showError(entry, t("errors.undo"), () => putBack(entry));
   }
 
-  return function deleteEntry(entry: Entry, onDeleted?: () => void): void {
-    write((diary) => diary.deleteEntry(entry), {
+  return function deleteEntry(entry: Entry): boolean {
+    const undo = { label: t("actions.undo"), run: () => putBack(entry) };
+    return write((diary) => diary.deleteEntry(entry), {
       failure: "delete",
-      onSaved() {
-        onDeleted?.();
-        toast.show(entryKey(entry), t(`entry.deleted.${entry.kind}`), [
-          { label: t("actions.undo"), run: () => putBack(entry) },
-        ]);
-      },
+      onSaved: () => toast.show(entry, t(`entry.deleted.${loggableOf(entry)}`), [undo]),
     });
   };
 }

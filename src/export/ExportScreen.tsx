@@ -1,9 +1,6 @@
-import { router } from "expo-router";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../i18n/t";
 import { useReport } from "../report/useReport";
@@ -11,9 +8,8 @@ import { usePresent } from "../services/Present";
 import { useSettings } from "../store/usePreferences";
 import { ActionRow } from "../ui/ActionRow";
 import { Card } from "../ui/Card";
-import { IconButton } from "../ui/IconButton";
 import { Progress } from "../ui/Progress";
-import { Screen, ScreenBody } from "../ui/Screen";
+import { PushedScreen } from "../ui/PushedScreen";
 import { Section } from "../ui/Section";
 import { openSheet } from "../ui/sheet/sheets";
 
@@ -28,7 +24,6 @@ import { summaryOf } from "./summary/summary";
 import { useExportRange } from "./useExportRange";
 
 export function ExportScreen() {
-  const insets = useSafeAreaInsets();
   const exportRange = useExportRange();
   // Reading years of entries takes a moment, so the choice shows first and the report follows.
   const range = useDeferredValue(exportRange.range);
@@ -41,47 +36,37 @@ export function ExportScreen() {
   );
   const image = useSummaryImage(summary, exportFileName(range, "png"));
 
-  const back = <IconButton label={t("actions.back")} icon={ArrowLeft} onPress={goBack} />;
-
   return (
     <View style={styles.screen}>
       {/* iOS captures only a view that is on screen and opaque, so it lies behind the page. */}
       <View aria-hidden style={styles.behind}>
         {image.page}
       </View>
-      <Screen title={t("actions.export")} leading={back} bottomInset={insets.bottom}>
-        <ScreenBody bottomInset={insets.bottom}>
-          <RangePicker {...exportRange} />
-          {range === exportRange.range ? (
-            <>
-              <LeftOut {...exportRange} count={report.entries.length} />
-              <ShareButtons report={report} image={image.file} />
-              <Card>
-                <ActionRow
-                  title={t("export.name")}
-                  hint={patientName ?? t("export.noName")}
-                  icon={UserRound}
-                  hue="sage"
-                  onPress={() => openSheet(<NameSheet name={patientName} />)}
-                />
-              </Card>
-              <Section title={t("export.preview")}>
-                <ImagePreview image={image} range={range} />
-              </Section>
-            </>
-          ) : (
-            <Progress message={t("export.creating")} />
-          )}
-        </ScreenBody>
-      </Screen>
+      <PushedScreen title={t("actions.export")}>
+        <RangePicker {...exportRange} />
+        {range === exportRange.range ? (
+          <>
+            <LeftOut {...exportRange} report={report} />
+            <ShareButtons key={image.key} report={report} image={image.file} />
+            <Card>
+              <ActionRow
+                title={t("export.name")}
+                hint={patientName ?? t("export.noName")}
+                icon={UserRound}
+                hue="sage"
+                onPress={() => openSheet(<NameSheet name={patientName} />)}
+              />
+            </Card>
+            <Section title={t("export.preview")}>
+              <ImagePreview image={image} range={range} />
+            </Section>
+          </>
+        ) : (
+          <Progress message={t("export.creating")} />
+        )}
+      </PushedScreen>
     </View>
   );
-}
-
-/** A link can open Export with nothing under it. */
-function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
 }
 
 const styles = StyleSheet.create({

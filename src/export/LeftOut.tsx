@@ -1,21 +1,23 @@
 import { useMemo } from "react";
 
-import { countDays, daysEndingOn, holds } from "../diary/ranges";
+import { holds } from "../diary/ranges";
 import { formatRange } from "../i18n/dates";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
 import { ElsewhereNote } from "../report/ElsewhereNote";
 import { NearestEntries } from "../report/NearestEntries";
+import type { RangeReport } from "../report/readRange";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 import { Text } from "../ui/Text";
 import { Warning } from "../ui/Warning";
 
 import type { ExportRange } from "./useExportRange";
 
-type Props = Pick<ExportRange, "range" | "shortDiary" | "setCustom"> & { count: number };
+type Props = Pick<ExportRange, "shortDiary" | "setCustom"> & { report: RangeReport };
 
 /** Says what the range leaves out, and offers the dates that hold it. */
-export function LeftOut({ range, shortDiary, setCustom, count }: Props) {
+export function LeftOut({ report: { range, entries, stats }, shortDiary, setCustom }: Props) {
+  const count = entries.length;
   const total = useEntryCount();
   const missesDiary = shortDiary !== null && !holds(range, shortDiary);
 
@@ -34,11 +36,8 @@ export function LeftOut({ range, shortDiary, setCustom, count }: Props) {
           onPress={() => setCustom(shortDiary)}
         />
       )}
-      {!missesDiary && count === 0 && (
-        <NearestEntries
-          to={range.last}
-          onGo={(day) => setCustom(daysEndingOn(day, countDays(range)))}
-        />
+      {!missesDiary && stats.daysWithEntries === 0 && (
+        <NearestEntries range={range} onGo={(_, moved) => setCustom(moved)} />
       )}
     </>
   );

@@ -12,6 +12,7 @@ export function NameSheet({ name }: { name: string | null }) {
   const write = useDiaryWrite();
   const { close } = useSheet();
   const [typed, setTyped] = useState(name ?? "");
+  const error = nameFits(typed) ? null : t("field.tooLong", { max: MAX_NAME_LENGTH });
 
   function save() {
     const patientName = tidyText(typed.replace(/\s+/g, " "));
@@ -21,7 +22,9 @@ export function NameSheet({ name }: { name: string | null }) {
   return (
     <Sheet
       title={t("pdf.name")}
-      confirm={{ label: t("actions.save"), disabled: !nameFits(typed), onPress: save }}
+      confirm={{ label: t("actions.save"), disabled: error !== null, onPress: save }}
+      blockedBecause={error}
+      hasChanges={typed !== (name ?? "")}
     >
       <Text color="textSoft" centered>
         {t("export.nameHint")}
@@ -34,7 +37,7 @@ export function NameSheet({ name }: { name: string | null }) {
         autoCorrect={false}
         value={typed}
         onChangeText={setTyped}
-        error={nameFits(typed) ? null : t("field.tooLong", { max: MAX_NAME_LENGTH })}
+        error={error}
       />
     </Sheet>
   );

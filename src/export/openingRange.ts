@@ -1,9 +1,9 @@
-import { nearestDay } from "../db/nearestDay";
 import type { DiaryRepository } from "../db/repository";
 import { latestDiary } from "../diary/clinic/latestDiary";
 import { dayOf, type LocalDay, type LocalTime } from "../diary/localTime";
 import { countDays, type DayRange, daysEndingOn, holds } from "../diary/ranges";
 import type { Settings } from "../diary/settings";
+import { nearestDay } from "../report/nearestDay";
 import { readDays } from "../report/readRange";
 
 /** Over three weeks of even 40 entries a day. Looking no further keeps Export quick for good. */
@@ -29,9 +29,9 @@ export function readShortDiary(diary: DiaryRepository, now: LocalTime): DayRange
 
 type Hints = {
   today: LocalDay;
-  fromChart: DayRange | null;
   /** Custom dates that the user set earlier today. */
   ownDates: DayRange | null;
+  fromChart: DayRange | null;
   shortDiary: DayRange | null;
 };
 
@@ -42,16 +42,18 @@ export function openingSelection(
 ): RangeSelection {
   const remembered = diary.settings().lastExportRangeDays;
   const lastDays = daysEndingOn(today, remembered);
-  const hasEntries = ({ first, last }: DayRange) =>
-    (diary.dayReached(last, "earlier", 1) ?? -Infinity) >= first;
+  const hasEntries = (range: DayRange) => {
+    const day = nearestDay(diary, range);
+    return day !== null && holds(range, daysEndingOn(day, 1));
+  };
   const asRemembered: RangeSelection = { choice: remembered, custom: fromChart ?? lastDays };
   const asCustom = (custom: DayRange): RangeSelection => ({ choice: "custom", custom });
 
-  if (fromChart && hasEntries(fromChart)) return asCustom(fromChart);
   if (ownDates) return asCustom(ownDates);
+  if (fromChart && hasEntries(fromChart)) return asCustom(fromChart);
   if (shortDiary) return holds(lastDays, shortDiary) ? asRemembered : asCustom(shortDiary);
 
-  const latestDay = nearestDay(diary, today + 1);
+  const latestDay = nearestDay(diary, lastDays);
   return latestDay === null || hasEntries(lastDays)
     ? asRemembered
     : asCustom(daysEndingOn(latestDay, remembered));

@@ -20,7 +20,7 @@ export function useExportRange() {
   const span = useDiarySpan();
   const write = useDiaryWrite();
   const fromChart = useHandedRange();
-  const { ownDates, keepOwnDates } = useOwnDates();
+  const { ownDates, keepOwnDates } = useOwnDates(fromChart);
   const [shortDiary] = useState(() => readShortDiary(diary, localTimeOf(presentMoment(clock))));
   const [{ choice, custom }, select] = useState(() =>
     openingSelection(diary, { today, fromChart, ownDates, shortDiary }),

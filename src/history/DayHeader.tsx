@@ -7,16 +7,31 @@ import { t } from "../i18n/t";
 import { formatMeasured, formatWithUnit } from "../i18n/volumes";
 import { usePresent } from "../services/Present";
 import { Text } from "../ui/Text";
+import { useColors } from "../ui/theme";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
 
 import type { DayHeading } from "./readHistory";
 
-export function DayHeader({ heading, unit }: { heading: DayHeading; unit: VolumeUnit }) {
+type Props = {
+  heading: DayHeading;
+  unit: VolumeUnit;
+  /** It is the one that stays at the top of the list, which a screen reader need not read again. */
+  isCopy: boolean;
+};
+
+export function DayHeader({ heading, unit, isCopy }: Props) {
+  const backgroundColor = useColors().page;
   const { today } = usePresent();
 
   return (
-    <Wrap spread accessible role="heading" style={styles.header}>
+    <Wrap
+      spread
+      accessible
+      role="heading"
+      aria-hidden={isCopy}
+      style={[styles.header, { backgroundColor }]}
+    >
       <Text variant="eyebrow" color="textSoft">
         {formatRelativeDay(heading.day, today, "weekdayShort")}
       </Text>

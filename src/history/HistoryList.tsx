@@ -1,32 +1,48 @@
-import { FlashList } from "@shopify/flash-list";
-import { useCallback, useState } from "react";
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { LocalDay } from "../diary/localTime";
+import { type Entry, entryKey } from "../diary/entry";
 import { t } from "../i18n/t";
 import { TextButton } from "../ui/TextButton";
-import { space } from "../ui/tokens";
+import { size, space } from "../ui/tokens";
 
 import { DayHeader } from "./DayHeader";
-import type { HistoryItem } from "./readHistory";
+import { type HistoryItem, isHeading } from "./readHistory";
 import { SwipeableRow } from "./SwipeableRow";
 import type { History } from "./useHistory";
 
-type Props = { history: History; latestDay: LocalDay | undefined };
+/** About a screen and a half. */
+const LONG_SCROLL = 1000;
 
-export function HistoryList({ history, latestDay }: Props) {
-  const { items, unit, hasLater, loadEarlier, loadLater } = history;
+type Props = { history: History; onScrolledFar: (isFar: boolean) => void };
 
-  // The list holds its place as rows come and go, which at the very top would hide a new day above
-  // it. So there, and only there, a new latest day starts the list afresh.
-  const [isAtTop, setIsAtTop] = useState(true);
-  const [latestDaySeenAtTop, setLatestDaySeenAtTop] = useState(latestDay);
-  if (isAtTop && latestDaySeenAtTop !== latestDay) setLatestDaySeenAtTop(latestDay);
+export function HistoryList({ history, onScrolledFar }: Props) {
+  const { items, unit, toReveal, hasLater, loadEarlier, loadLater } = history;
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const headings = useMemo(
+    () => items.flatMap((item, index) => (isHeading(item) ? index : [])),
+    [items],
+  );
+
+  const reveal = useEffectEvent((entry: Entry) => {
+    const index = items.findIndex((item) => keyOf(item) === entryKey(entry));
+    if (!list.current || index === -1) return;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    // The first of those may lie under the day's heading, and the last under a toast.
+    const isInView = index > startIndex + 1 && index < endIndex - 1;
+    if (!isInView) void list.current.scrollToIndex({ index, viewPosition: 0.4 });
+  });
+
+  useEffect(() => {
+    if (isLoaded && toReveal) reveal(toReveal);
+  }, [isLoaded, toReveal]);
 
   const renderItem = useCallback(
-    ({ item }: { item: HistoryItem }) =>
-      item.kind === "day" ? (
-        <DayHeader heading={item} unit={unit} />
+    ({ item, target }: ListRenderItemInfo<HistoryItem>) =>
+      isHeading(item) ? (
+        <DayHeader heading={item} unit={unit} isCopy={target === "StickyHeader"} />
       ) : (
         <SwipeableRow entry={item} unit={unit} />
       ),
@@ -35,13 +51,15 @@ export function HistoryList({ history, latestDay }: Props) {
 
   return (
     <FlashList
-      key={latestDaySeenAtTop}
+      ref={list}
       testID="history"
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < 1)}
+      stickyHeaderIndices={headings}
+      onLoad={() => setIsLoaded(true)}
+      onScroll={({ nativeEvent }) => onScrolledFar(nativeEvent.contentOffset.y > LONG_SCROLL)}
       onEndReached={loadEarlier}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.list}
@@ -54,9 +72,10 @@ export function HistoryList({ history, latestDay }: Props) {
   );
 }
 
-const keyOf = (item: HistoryItem) => item.id;
-const typeOf = (item: HistoryItem) => (item.kind === "day" ? "heading" : "row");
+const keyOf = (item: HistoryItem) => (isHeading(item) ? item.id : entryKey(item));
+const typeOf = (item: HistoryItem) => (isHeading(item) ? "heading" : "row");
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: space.xl },
+  // Room for the last row to rise above a toast.
+  list: { paddingBottom: size.key + space.xl },
 });

@@ -1,30 +1,33 @@
+import type { LucideIcon } from "lucide-react-native";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import List from "lucide-react-native/icons/list";
-import { StyleSheet } from "react-native";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { lastReachableDay } from "../diary/ranges";
 import { t } from "../i18n/t";
 import { ExportButton } from "../report/ExportButton";
-import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
-import { useDiarySpan } from "../store/useDiarySpan";
+import { useLastReachableDay } from "../store/useDiarySpan";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
+import { useIsTextLarge } from "../ui/LargeText";
 import { Screen, ScreenBody } from "../ui/Screen";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
 
 import { HistoryList } from "./HistoryList";
-import { useHistory } from "./useHistory";
+import { useAddForgotten } from "./useAddForgotten";
+import { type History, useHistory } from "./useHistory";
 
 export function HistoryScreen() {
   const history = useHistory();
-  const span = useDiarySpan();
-  const lastDay = lastReachableDay(usePresent().today, span);
+  const lastDay = useLastReachableDay();
   const { pickDay } = usePicker();
-  const { topDay, jumpTo } = history;
+  const { topDay, hasLater, jumpTo } = history;
+  const addForgotten = useAddForgotten(hasLater ? topDay : undefined);
 
   const actions = (
     <Wrap>
@@ -44,26 +47,50 @@ export function HistoryScreen() {
 
   return (
     <Screen title={t("tabs.history")} trailing={actions}>
-      {history.hasLater && (
-        <Button
-          label={t("history.latest")}
-          icon={ArrowUpToLine}
-          variant="neutral"
-          onPress={history.jumpToLatest}
-          style={styles.latest}
-        />
-      )}
-      {history.items.length > 0 ? (
-        <HistoryList key={history.jumps} history={history} latestDay={span?.last} />
-      ) : (
-        <ScreenBody>
-          <EmptyState icon={List} message={t("history.empty")} />
-        </ScreenBody>
-      )}
+      <Timeline key={history.jumps} history={history} onAdd={addForgotten} />
     </Screen>
   );
 }
 
+function Timeline({ history, onAdd }: { history: History; onAdd: () => void }) {
+  const [isScrolledFar, setIsScrolledFar] = useState(false);
+  const isEmpty = history.items.length === 0;
+
+  return (
+    <>
+      <View style={styles.tools}>
+        <Tool label={t("history.add")} icon={Plus} onPress={onAdd} />
+        {!isEmpty && (history.hasLater || isScrolledFar) && (
+          <Tool label={t("history.latest")} icon={ArrowUpToLine} onPress={history.jumpToLatest} />
+        )}
+      </View>
+      {isEmpty ? (
+        <ScreenBody>
+          <EmptyState icon={List} message={t("history.empty")} />
+        </ScreenBody>
+      ) : (
+        <HistoryList history={history} onScrolledFar={setIsScrolledFar} />
+      )}
+    </>
+  );
+}
+
+/** With large text the names of two would leave no room for the list. */
+function Tool(props: { label: string; icon: LucideIcon; onPress: () => void }) {
+  return useIsTextLarge() ? (
+    <IconButton color="accent" {...props} />
+  ) : (
+    <Button variant="neutral" style={styles.tool} {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
-  latest: { marginHorizontal: space.lg },
+  tools: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xs,
+  },
+  tool: { flexShrink: 1, paddingHorizontal: space.md, paddingVertical: 0 },
 });

@@ -1,4 +1,3 @@
-import { nearestDay } from "../db/nearestDay";
 import type { DiaryRepository } from "../db/repository";
 import type { LocalDay } from "../diary/localTime";
 import type { DayRange } from "../diary/ranges";
@@ -13,7 +12,8 @@ export const latestPage: Loaded = { first: null, last: null };
 
 /** Opens at a date, or at the nearest one with entries, earlier for choice. */
 export function pageAt(diary: DiaryRepository, day: LocalDay): Loaded {
-  return { first: null, last: openIfLatest(diary, nearestDay(diary, day)) };
+  const nearest = diary.dayReached(day, "earlier", 1) ?? diary.dayReached(day, "later", 1);
+  return { first: null, last: openIfLatest(diary, nearest) };
 }
 
 export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | null {

@@ -9,6 +9,10 @@ import { hasDaysAfter, type Loaded, loadedRange } from "./pages";
 export type DayHeading = { kind: "day"; id: string; day: LocalDay; totals: Totals };
 export type HistoryItem = DayHeading | Entry;
 
+export function isHeading(item: HistoryItem): item is DayHeading {
+  return item.kind === "day";
+}
+
 /** The loaded days as one flat list, latest first: a heading, its entries, the next heading. */
 export function readHistory(diary: DiaryRepository, loaded: Loaded) {
   const settings = diary.settings();

@@ -1,5 +1,7 @@
 import { useMemo, useState } from "react";
 
+import { entryDay } from "../diary/days";
+import type { Entry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
 import { formatDay } from "../i18n/dates";
 import { t } from "../i18n/t";
@@ -7,7 +9,7 @@ import { useToast } from "../services/useToast";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 
 import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
-import { readHistory } from "./readHistory";
+import { isHeading, readHistory } from "./readHistory";
 
 /** History's list and the ways to move through it. */
 export function useHistory() {
@@ -18,7 +20,19 @@ export function useHistory() {
   const [jumps, setJumps] = useState(0);
   const list = useMemo(() => readHistory(diary, loaded), [diary, loaded]);
 
+  const [lastAdded, setLastAdded] = useState(diary.lastAdded);
+  const [toReveal, setToReveal] = useState<Entry | null>(null);
+
+  if (diary.lastAdded && diary.lastAdded !== lastAdded) {
+    const day = entryDay(diary.lastAdded);
+    const isLoaded = list.items.some((item) => isHeading(item) && item.day === day);
+    if (!isLoaded) jump(pageAt(diary, day));
+    setLastAdded(diary.lastAdded);
+    setToReveal(diary.lastAdded);
+  }
+
   function jump(page: Loaded) {
+    setToReveal(null);
     setLoaded(page);
     setJumps(jumps + 1);
   }
@@ -26,13 +40,15 @@ export function useHistory() {
   function jumpTo(day: LocalDay) {
     jump(pageAt(diary, day));
     if (diary.dayReached(day, "earlier", 1) !== day) {
-      toast.show("jump", t("history.nothingOn", { date: formatDay(day, "dayMonthYear") }));
+      const message = t("history.nothingOn", { date: formatDay(day, "dayMonthYear") });
+      toast.show({ key: "jump", message });
     }
   }
 
   return {
     ...list,
     jumps,
+    toReveal,
     jumpTo,
     jumpToLatest: () => jump(latestPage),
     loadEarlier: () => setLoaded(withEarlierPage(diary, loaded)),

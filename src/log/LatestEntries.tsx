@@ -1,27 +1,43 @@
+import { router } from "expo-router";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { entryDay } from "../diary/days";
-import type { Entry } from "../diary/entry";
-import type { LocalDay } from "../diary/localTime";
+import { type Entry, isVoid } from "../diary/entry";
+import { type LocalDay, MINUTE_MS } from "../diary/localTime";
 import type { VolumeUnit } from "../diary/units";
-import { KIND_ICONS } from "../entry/appearance";
 import { editEntry } from "../entry/editEntry";
 import { EntryRow } from "../entry/EntryRow";
 import { formatRelativeDay } from "../i18n/dates";
 import { t } from "../i18n/t";
+import { usePresentMinute } from "../services/Present";
+import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 
+/** Long enough to find the jug, read it and wash. */
+const RECENT_MS = 60 * MINUTE_MS;
+
 type Props = { entries: Entry[]; today: LocalDay; unit: VolumeUnit };
 
 export function LatestEntries({ entries, today, unit }: Props) {
+  const now = usePresentMinute().occurredAt;
+  const newestVoid = entries.find(isVoid);
+  const awaitsAmount = newestVoid?.volumeMl === null && now - newestVoid.occurredAt < RECENT_MS;
   return (
     <View style={styles.list}>
       <Section title={t("log.latest")}>
-        {entries.length === 0 && <EmptyState icon={KIND_ICONS.void} message={t("log.empty")} />}
+        {entries.length === 0 && (
+          <EmptyState message={t("log.empty")}>
+            <Button
+              label={t("help.title")}
+              variant="neutral"
+              onPress={() => router.navigate("/help")}
+            />
+          </EmptyState>
+        )}
         {entries.map((entry, index) => {
           const day = entryDay(entry);
           const above = entries[index - 1];
@@ -33,7 +49,12 @@ export function LatestEntries({ entries, today, unit }: Props) {
                   {formatRelativeDay(day, today, "weekdayShort")}
                 </Text>
               )}
-              <EntryRow entry={entry} unit={unit} onPress={editEntry} />
+              <EntryRow
+                entry={entry}
+                unit={unit}
+                onPress={editEntry}
+                offersAmount={awaitsAmount && entry === newestVoid}
+              />
             </Fragment>
           );
         })}

@@ -1,9 +1,10 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePresent } from "../services/Present";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Page } from "../ui/Page";
+import { Scroller } from "../ui/Scroller";
 
 import { LatestEntries } from "./LatestEntries";
 import { OtherButtons } from "./OtherButtons";
@@ -24,11 +25,11 @@ export function LogScreen() {
       {isTextLarge ? <View style={{ height: insets.top }} /> : <TodayHeader {...counts} />}
       <VoidButton />
       {!isTextLarge && <OtherButtons />}
-      <ScrollView>
+      <Scroller>
         {isTextLarge && <OtherButtons />}
         {isTextLarge && <TodayCard {...counts} />}
         <LatestEntries entries={latest} today={today} unit={unit} />
-      </ScrollView>
+      </Scroller>
     </Page>
   );
 }

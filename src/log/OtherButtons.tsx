@@ -2,12 +2,10 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MARK_TYPES, type MarkType, newEntry } from "../diary/entry";
-import { KIND_HUES, KIND_ICONS, MARK_ICONS } from "../entry/appearance";
 import { EntrySheet } from "../entry/EntrySheet";
-import { t } from "../i18n/t";
+import { KindButton } from "../entry/KindButton";
 import { presentMoment } from "../services/Present";
 import { useServices } from "../services/services";
-import { Button } from "../ui/Button";
 import { openSheet } from "../ui/sheet/sheets";
 import { size, space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
@@ -34,31 +32,13 @@ export const OtherButtons = memo(function OtherButtons() {
 function SheetButton({ kind }: { kind: "intake" | "leak" }) {
   const { clock, newId } = useServices();
 
-  return (
-    <Button
-      label={t(`entry.kinds.${kind}`)}
-      icon={KIND_ICONS[kind]}
-      variant={KIND_HUES[kind]}
-      onPress={() =>
-        openSheet(<EntrySheet isNew entry={newEntry(kind, newId(), presentMoment(clock))} />)
-      }
-      style={styles[kind]}
-    />
-  );
+  const open = () =>
+    openSheet(<EntrySheet purpose="new" entry={newEntry(kind, newId(), presentMoment(clock))} />);
+  return <KindButton what={kind} onPress={open} style={styles[kind]} />;
 }
 
 function MarkButton({ type }: { type: MarkType }) {
-  const logMark = useLogNow(type);
-
-  return (
-    <Button
-      label={t(`entry.kinds.${type}`)}
-      icon={MARK_ICONS[type]}
-      variant={KIND_HUES.mark}
-      onPress={logMark}
-      style={styles.mark}
-    />
-  );
+  return <KindButton what={type} onPress={useLogNow(type)} style={styles.mark} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,10 +4,12 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { KIND_ICONS } from "../entry/appearance";
 import { t } from "../i18n/t";
 import { Icon } from "../ui/Icon";
+import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
+import { useIsScreenShort } from "../ui/useIsScreenShort";
 
 import { useLogNow } from "./useLogNow";
 
@@ -17,11 +19,13 @@ export const VoidButton = memo(function VoidButton() {
   const colors = useColors();
   const surface = useCardSurface();
   const minHeight = useWindowDimensions().height * SHARE_OF_SCREEN;
+  const isShort = useIsScreenShort();
+  const isTextLarge = useIsTextLarge();
   const logVoid = useLogNow("void");
 
   return (
     <Touchable
-      label={t("entry.kinds.void")}
+      label={`${t("entry.kinds.void")}, ${t("log.voidMeaning")}`}
       accessibilityHint={t("log.voidHint")}
       onPress={logVoid}
       style={[
@@ -30,9 +34,12 @@ export const VoidButton = memo(function VoidButton() {
         { minHeight, backgroundColor: colors.hero, borderColor: colors.accent },
       ]}
     >
-      <Icon glyph={KIND_ICONS.void} color="onHero" size={44} />
+      {!isTextLarge && <Icon glyph={KIND_ICONS.void} color="onHero" size={isShort ? 30 : 44} />}
       <Text variant="hero" color="onHero">
         {t("entry.kinds.void")}
+      </Text>
+      <Text color="onHero" centered>
+        {t("log.voidMeaning")}
       </Text>
     </Touchable>
   );

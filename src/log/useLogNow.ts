@@ -1,52 +1,30 @@
-import { useRef } from "react";
-
-import { type Entry, entryKey, isVoid, type MarkType, newEntry } from "../diary/entry";
+import { isVoid, type MarkType } from "../diary/entry";
 import { editEntry } from "../entry/editEntry";
+import { newLoggable } from "../entry/loggables";
+import { useDeleteEntry } from "../entry/useDeleteEntry";
+import { useEntryToast } from "../entry/useEntryToast";
+import { useKeepUnsaved } from "../entry/useKeepUnsaved";
 import { t } from "../i18n/t";
 import { presentMoment } from "../services/Present";
 import { useServices } from "../services/services";
-import { useToast } from "../services/useToast";
 import { useDiaryWrite } from "../store/useDiaryWrite";
-
-/** A second tap this soon is a tremor or a double tap, not a second trip. */
-const SAME_TAP_MS = 1000;
 
 /** The one tap: saves a void or a mark at the present moment, then confirms it. */
 export function useLogNow(what: "void" | MarkType) {
   const { clock, newId, hapticTap } = useServices();
   const write = useDiaryWrite();
-  const toast = useToast();
-  const lastTapAt = useRef(-Infinity);
-
-  function undo(entry: Entry) {
-    write((diary) => diary.deleteEntry(entry), { failure: "undo", retryFor: entry });
-  }
-
-  function confirm(entry: Entry) {
-    hapticTap();
-    const undoIt = { label: t("actions.undo"), run: () => undo(entry) };
-    const addDetails = { label: t("log.addDetails"), run: () => editEntry(entry) };
-    toast.show(
-      entryKey(entry),
-      t(`log.logged.${what}`),
-      isVoid(entry) ? [undoIt, addDetails] : [undoIt],
-    );
-  }
+  const toast = useEntryToast();
+  const deleteEntry = useDeleteEntry();
+  const keepUnsaved = useKeepUnsaved();
 
   return function logNow(): void {
-    const moment = presentMoment(clock);
-    // The distance either way, so that a clock set back does not swallow taps.
-    if (Math.abs(moment.occurredAt - lastTapAt.current) < SAME_TAP_MS) return;
-    lastTapAt.current = moment.occurredAt;
+    const entry = newLoggable(what, newId(), presentMoment(clock));
+    const isSaved = write((diary) => diary.saveEntry(entry), { failure: null, adds: entry });
+    if (!isSaved) return keepUnsaved(entry);
 
-    const entry =
-      what === "void"
-        ? newEntry("void", newId(), moment)
-        : { ...newEntry("mark", newId(), moment), type: what };
-    write((diary) => diary.saveEntry(entry), {
-      failure: isVoid(entry) ? "void" : "save",
-      retryFor: entry,
-      onSaved: () => confirm(entry),
-    });
+    const undo = { label: t("actions.undo"), run: () => deleteEntry(entry) };
+    const addDetails = { label: t("log.addDetails"), run: () => editEntry(entry) };
+    hapticTap();
+    toast.show(entry, t(`log.logged.${what}`), isVoid(entry) ? [undo, addDetails] : [undo]);
   };
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "../ui/Button";
 import { Landscape } from "../ui/Landscape";
 import { Page } from "../ui/Page";
+import { Scroller } from "../ui/Scroller";
 import { useColors } from "../ui/theme";
 import { size, space } from "../ui/tokens";
 
@@ -18,12 +19,12 @@ export function NoticePage({ heading, action, onAction, children }: Props) {
   return (
     <View style={[styles.page, { backgroundColor: colors.page, paddingBottom: insets.bottom }]}>
       <Page>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <Scroller bounces={false} contentContainerStyle={styles.content}>
           <Landscape>
             <View style={styles.heading}>{heading}</View>
           </Landscape>
           <View style={styles.body}>{children}</View>
-        </ScrollView>
+        </Scroller>
       </Page>
       <Button label={action} onPress={onAction} style={styles.action} />
     </View>

@@ -1,4 +1,4 @@
-import type { ClinicDay, DayPart } from "../diary/clinic/clinicDays";
+import { type ClinicDay, type DayPart, wasLogged } from "../diary/clinic/clinicDays";
 import type { Per24Hours } from "../diary/clinic/per24Hours";
 import type { VolumeTotal } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
@@ -49,9 +49,8 @@ export function dayFigures(day: ClinicDay, unit: VolumeUnit) {
   };
 }
 
-/** A part that was not logged is not a part with no voids. */
-function voidsIn({ voids, isFull, isCounted }: DayPart): string {
-  return voids > 0 || isCounted ? bracketUnless(isFull, formatNumber(voids)) : t("app.noValue");
+function voidsIn(part: DayPart): string {
+  return wasLogged(part) ? bracketUnless(part.isFull, formatNumber(part.voids)) : t("app.noValue");
 }
 
 function bracketUnless(isFull: boolean, value: string): string {

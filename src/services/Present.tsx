@@ -5,7 +5,6 @@ import { shallow } from "zustand/shallow";
 import type { Moment } from "../diary/entry";
 import { dayOf, type LocalDay, localTimeOf, MINUTE_MS } from "../diary/localTime";
 import type { ClockStyle } from "../i18n/dates";
-import { dismissExpiredToasts } from "../ui/toast/toasts";
 
 import { type Clock, useServices } from "./services";
 
@@ -31,7 +30,6 @@ export function FollowPresent({ children }: { children: ReactNode }) {
       const latest = readPresent(clock);
       setPresent((shown) => (shallow(shown, latest) ? shown : latest));
       setMinute(readMinute(clock));
-      dismissExpiredToasts(clock.now());
       waitForNextMinute();
     }
 

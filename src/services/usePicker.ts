@@ -1,8 +1,9 @@
 import { dayOf, type LocalDay, localTimeAt, minuteOf } from "../diary/localTime";
 import { t } from "../i18n/t";
+import { dismissToast } from "../ui/toast/toasts";
 
 import { usePresent } from "./Present";
-import { useServices } from "./services";
+import { type DateTimeRequest, useServices } from "./services";
 import { useToast } from "./useToast";
 
 const NOON = 12 * 60;
@@ -12,10 +13,14 @@ type MinuteRequest = { title: string; minute: number; onPick(minute: number): vo
 
 /** The phone's date and time pickers, in the diary's own terms. */
 export function usePicker() {
-  const { pickDateTime } = useServices();
+  const services = useServices();
   const { today } = usePresent();
   const toast = useToast();
-  const onError = () => toast.showError("picker", t("errors.picker"));
+  function pickDateTime(request: Omit<DateTimeRequest, "onError">) {
+    const onError = () => toast.showError({ key: "picker", message: t("errors.picker") });
+    dismissToast("picker");
+    services.pickDateTime({ ...request, onError });
+  }
 
   return {
     pickDay({ title, day, lastDay, onPick }: DayRequest): void {
@@ -25,7 +30,6 @@ export function usePicker() {
         title,
         value,
         lastDay,
-        onError,
         onPick: (time) => onPick(dayOf(time)),
       });
     },
@@ -36,7 +40,6 @@ export function usePicker() {
         mode: "time",
         title,
         value,
-        onError,
         onPick: (time) => onPick(minuteOf(time)),
       });
     },

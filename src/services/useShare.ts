@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from "react";
 
 import { t } from "../i18n/t";
 import { nextPaint } from "../ui/nextPaint";
+import { dismissToast } from "../ui/toast/toasts";
 
 import { type ExportedFile, useServices } from "./services";
 import { useToast } from "./useToast";
@@ -24,10 +25,12 @@ export function useShare() {
   const isSharing = useRef(false);
 
   // iOS never answers if it declines to show the sheet, so leaving the screen lifts the guard.
+  // A failure's Retry goes too, since it would share what is no longer shown.
   useFocusEffect(
     useCallback(
       () => () => {
         isSharing.current = false;
+        dismissToast("share");
       },
       [],
     ),
@@ -36,6 +39,7 @@ export function useShare() {
   async function share(format: Format, create: () => Promise<ExportedFile>): Promise<void> {
     if (isSharing.current) return;
     isSharing.current = true;
+    dismissToast("share");
     setPreparing(format);
 
     let file: ExportedFile | undefined;
@@ -47,11 +51,11 @@ export function useShare() {
     } catch (error) {
       services.reportError(error);
       setPreparing(null);
-      toast.showError(
-        "share",
-        file ? t("export.shareFailed") : t(`export.failed.${format}`),
-        () => void share(format, create),
-      );
+      toast.showError({
+        key: "share",
+        message: file ? t("export.shareFailed") : t(`export.failed.${format}`),
+        retry: () => void share(format, create),
+      });
     }
     isSharing.current = false;
   }

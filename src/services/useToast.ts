@@ -3,20 +3,22 @@ import { postToast, type ToastContent } from "../ui/toast/toasts";
 
 import { useServices } from "./services";
 
+type Failure = Pick<ToastContent, "key" | "message" | "detail"> & { retry?: () => void };
+
 export function useToast() {
   const { clock } = useServices();
 
   return {
-    show(key: string, message: string, actions?: ToastContent["actions"]): void {
-      postToast({ key, message, actions }, clock.now());
+    show(content: ToastContent): void {
+      postToast(content, clock);
     },
 
-    showError(key: string, message: string, retry?: () => void): void {
+    showError({ retry, ...content }: Failure): void {
       const actions = retry && [
         { label: t("actions.dismiss") },
         { label: t("actions.retry"), run: retry },
       ];
-      postToast({ key, message, actions, isError: true }, clock.now());
+      postToast({ ...content, actions, isError: true }, clock);
     },
   };
 }

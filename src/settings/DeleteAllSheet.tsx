@@ -8,7 +8,7 @@ import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
 import { TextField } from "../ui/TextField";
-import { dismissAllToasts } from "../ui/toast/toasts";
+import { removeAllToasts } from "../ui/toast/toasts";
 import { Warning } from "../ui/Warning";
 
 export function DeleteAllSheet() {
@@ -26,7 +26,7 @@ export function DeleteAllSheet() {
       failure: "delete",
       onSaved() {
         // A pending Undo or Retry would bring an entry back.
-        dismissAllToasts();
+        removeAllToasts();
         startNewEra();
         close();
         removeFiles();
@@ -37,16 +37,22 @@ export function DeleteAllSheet() {
   function removeFiles() {
     try {
       removeExportedFiles(Infinity);
-      toast.show("delete all", t("settings.deletedAll"));
+      toast.show({ key: "delete all", message: t("settings.deletedAll") });
     } catch (error) {
       reportError(error);
-      toast.showError("delete all", t("settings.filesRemain"), removeFiles);
+      toast.showError({
+        key: "delete all",
+        message: t("settings.filesRemain"),
+        retry: removeFiles,
+      });
     }
   }
 
   return (
     <Sheet
       title={t("settings.deleteAll")}
+      hasChanges={typed !== ""}
+      blockedBecause={isConfirmed ? null : t("settings.deleteAllPrompt", { word })}
       confirm={{
         label: t("actions.delete"),
         variant: "danger",

@@ -16,14 +16,16 @@ export function NightSheet({ night }: { night: NightWindow }) {
   const [nightStartMin, setStart] = useState(night.nightStartMin);
   const [nightEndMin, setEnd] = useState(night.nightEndMin);
   const settings = { nightStartMin, nightEndMin };
-  const isValid = isValidNight(settings);
+  const error = isValidNight(settings) ? null : t("settings.nightInvalid");
 
   const save = () => write((diary) => diary.savePreferences({ settings }), { onSaved: close });
 
   return (
     <Sheet
       title={t("settings.night")}
-      confirm={{ label: t("actions.save"), disabled: !isValid, onPress: save }}
+      confirm={{ label: t("actions.save"), disabled: error !== null, onPress: save }}
+      blockedBecause={error}
+      hasChanges={nightStartMin !== night.nightStartMin || nightEndMin !== night.nightEndMin}
     >
       <Text color="textSoft" centered>
         {t("settings.nightHint")}
@@ -32,7 +34,7 @@ export function NightSheet({ night }: { night: NightWindow }) {
         <MinuteField label={t("settings.nightStart")} value={nightStartMin} onChange={setStart} />
         <MinuteField label={t("settings.nightEnd")} value={nightEndMin} onChange={setEnd} />
       </Wrap>
-      {!isValid && <ErrorText message={t("settings.nightInvalid")} />}
+      {error && <ErrorText message={error} />}
     </Sheet>
   );
 }

@@ -11,7 +11,8 @@ import { formatWithUnit } from "../i18n/volumes";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
-import { space } from "../ui/tokens";
+import { useColors } from "../ui/theme";
+import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
@@ -30,7 +31,12 @@ export function PresetRow({ preset, unit, onEdit, onMoveUp, onMoveDown, onDelete
   const name = t(`settings.presetName.${preset.kind}`, { volume });
 
   return (
-    <Wrap spread>
+    <Wrap
+      spread
+      role="group"
+      aria-label={volume}
+      style={[styles.row, { backgroundColor: useColors().page }]}
+    >
       <Touchable label={t("settings.editPreset", { name })} onPress={onEdit} style={styles.value}>
         <Text variant="strong">{volume}</Text>
         <Icon glyph={Pencil} color="textSoft" size={16} />
@@ -54,12 +60,13 @@ export function PresetRow({ preset, unit, onEdit, onMoveUp, onMoveDown, onDelete
 }
 
 const styles = StyleSheet.create({
+  row: { borderRadius: radius.sm },
   value: {
     flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
-    paddingLeft: space.xs,
+    paddingLeft: space.md,
   },
   actions: { flexDirection: "row", marginLeft: "auto" },
 });

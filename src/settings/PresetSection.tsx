@@ -1,12 +1,11 @@
 import Plus from "lucide-react-native/icons/plus";
 
 import { PRESETS_PER_KIND } from "../diary/limits";
-import { type Preset, type PresetKind, withList } from "../diary/presets";
+import type { Preset, PresetKind } from "../diary/presets";
 import type { VolumeUnit } from "../diary/units";
 import { KIND_HUES } from "../entry/appearance";
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
-import { useDiaryWrite } from "../store/useDiaryWrite";
 import { usePresets } from "../store/usePreferences";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -16,54 +15,45 @@ import { Text } from "../ui/Text";
 
 import { PresetRow } from "./PresetRow";
 import { PresetSheet } from "./PresetSheet";
+import { usePresetEdits } from "./usePresetEdits";
 
 /** One kind's presets, to edit, add to, delete from and reorder. */
 export function PresetSection({ kind, unit }: { kind: PresetKind; unit: VolumeUnit }) {
   const { newId } = useServices();
-  const write = useDiaryWrite();
+  const { save, move, remove } = usePresetEdits(unit);
   const list = usePresets(kind);
+  const isLastLeft = list.length <= PRESETS_PER_KIND.min;
 
-  function save(changed: Preset[], onSaved?: () => void) {
-    write((diary) => diary.savePreferences({ presets: withList(diary.presets(), kind, changed) }), {
-      onSaved,
-    });
+  function add() {
+    const preset = { id: newId(), kind, sortOrder: list.length };
+    openSheet(<PresetSheet valueMl={null} onSave={(valueMl) => save({ ...preset, valueMl })} />);
   }
 
-  function askForValue(currentMl: number | null, listWith: (valueMl: number) => Preset[]) {
+  function edit(preset: Preset) {
     openSheet(
-      <PresetSheet
-        valueMl={currentMl}
-        onSave={(valueMl, close) => save(listWith(valueMl), close)}
-      />,
+      <PresetSheet valueMl={preset.valueMl} onSave={(valueMl) => save({ ...preset, valueMl })} />,
     );
   }
-
-  const add = () =>
-    askForValue(null, (valueMl) => [
-      ...list,
-      { id: newId(), kind, valueMl, sortOrder: list.length },
-    ]);
 
   return (
     <Section title={t(`settings.presets.${kind}`)}>
       <Card>
-        {list.map((preset, index) => {
-          const others = list.toSpliced(index, 1);
-          const moveTo = (position: number) => save(others.toSpliced(position, 0, preset));
-          return (
-            <PresetRow
-              key={preset.id}
-              preset={preset}
-              unit={unit}
-              onEdit={() =>
-                askForValue(preset.valueMl, (valueMl) => list.with(index, { ...preset, valueMl }))
-              }
-              onMoveUp={index > 0 ? () => moveTo(index - 1) : undefined}
-              onMoveDown={index < others.length ? () => moveTo(index + 1) : undefined}
-              onDelete={list.length > PRESETS_PER_KIND.min ? () => save(others) : undefined}
-            />
-          );
-        })}
+        {list.map((preset, index) => (
+          <PresetRow
+            key={preset.id}
+            preset={preset}
+            unit={unit}
+            onEdit={() => edit(preset)}
+            onMoveUp={index > 0 ? () => move(preset, -1) : undefined}
+            onMoveDown={index < list.length - 1 ? () => move(preset, 1) : undefined}
+            onDelete={isLastLeft ? undefined : () => remove(preset)}
+          />
+        ))}
+        {isLastLeft && (
+          <Text variant="detail" color="textSoft" centered>
+            {t("settings.lastPreset")}
+          </Text>
+        )}
         {list.length < PRESETS_PER_KIND.max ? (
           <Button
             label={t(`settings.addPreset.${kind}`)}

@@ -1,19 +1,25 @@
 import { PRESET_ML } from "../diary/limits";
-import { AmountInput } from "../entry/AmountInput";
+import { AmountDisplay } from "../entry/AmountDisplay";
+import { Keypad } from "../entry/Keypad";
 import { useAmount } from "../entry/useAmount";
 import { t } from "../i18n/t";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
 
-type Props = { valueMl: number | null; onSave: (valueMl: number, close: () => void) => void };
+type Props = {
+  valueMl: number | null;
+  /** Gives whether it was saved. */
+  onSave: (valueMl: number) => boolean;
+};
 
 export function PresetSheet({ valueMl, onSave }: Props) {
   const amount = useAmount(valueMl, PRESET_ML);
   const { close } = useSheet();
+  const blockedBecause = amount.isBlank ? t("amount.blank") : amount.error;
 
   function save() {
     const typedMl = amount.readMl();
-    if (typedMl !== null) onSave(typedMl, close);
+    if (typedMl !== null && onSave(typedMl)) close();
   }
 
   return (
@@ -21,11 +27,14 @@ export function PresetSheet({ valueMl, onSave }: Props) {
       title={t("settings.preset")}
       confirm={{
         label: t("actions.save"),
-        disabled: amount.isBlank || amount.isOutOfLimits,
+        disabled: blockedBecause !== null,
         onPress: save,
       }}
+      blockedBecause={blockedBecause}
+      hasChanges={amount.isTouched}
     >
-      <AmountInput store={amount.store} />
+      <AmountDisplay store={amount.store} />
+      <Keypad store={amount.store} />
     </Sheet>
   );
 }

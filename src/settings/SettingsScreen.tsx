@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import BookOpen from "lucide-react-native/icons/book-open";
 import Moon from "lucide-react-native/icons/moon";
 import Trash from "lucide-react-native/icons/trash";
 
@@ -26,6 +28,15 @@ export function SettingsScreen() {
   return (
     <Screen title={t("tabs.settings")}>
       <ScreenBody>
+        <Card>
+          <ActionRow
+            title={t("help.title")}
+            hint={t("help.hint")}
+            icon={BookOpen}
+            hue="sage"
+            onPress={() => router.navigate("/help")}
+          />
+        </Card>
         <UnitSection unit={settings.volumeUnit} />
         <Section title={t("settings.night")}>
           <Card>

@@ -7,14 +7,19 @@ import { Section } from "../ui/Section";
 import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
 
+import { dismissPresetUndos } from "./usePresetEdits";
+
 export function UnitSection({ unit }: { unit: VolumeUnit }) {
   const write = useDiaryWrite();
 
   function choose(volumeUnit: VolumeUnit) {
-    write((diary) => {
-      const presets = presetsInUnit(diary.presets(), unit, volumeUnit);
-      diary.savePreferences({ settings: { volumeUnit }, presets });
-    });
+    write(
+      (diary) => {
+        const presets = presetsInUnit(diary.presets(), unit, volumeUnit);
+        diary.savePreferences({ settings: { volumeUnit }, presets });
+      },
+      { onSaved: dismissPresetUndos },
+    );
   }
 
   return (

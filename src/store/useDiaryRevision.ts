@@ -1,17 +1,15 @@
 import { useFocusEffect } from "expo-router";
 import { startTransition, useCallback, useMemo, useState } from "react";
 
-import type { DiaryRepository } from "../db/repository";
-
 import { useDiaryStore } from "./OpenDiary";
 
 /**
  * The diary to draw from: a new object after each write, so that it can be a dependency of
  * `useMemo`. A screen that is out of focus sleeps through writes and catches up when it is shown.
  */
-export function useDiaryRevision(): DiaryRepository & { revision: number } {
+export function useDiaryRevision() {
   const store = useDiaryStore();
-  const [{ diary, revision }, setSeen] = useState(store.getState);
+  const [{ diary, revision, lastAdded }, setSeen] = useState(store.getState);
 
   useFocusEffect(
     useCallback(() => {
@@ -21,5 +19,5 @@ export function useDiaryRevision(): DiaryRepository & { revision: number } {
     }, [store]),
   );
 
-  return useMemo(() => ({ ...diary, revision }), [diary, revision]);
+  return useMemo(() => ({ ...diary, revision, lastAdded }), [diary, revision, lastAdded]);
 }

@@ -1,6 +1,5 @@
 import { useMemo } from "react";
 
-import { nearestDay } from "../db/nearestDay";
 import type { LocalDay } from "../diary/localTime";
 import { type DayRange, lastReachableDay } from "../diary/ranges";
 import { usePresent } from "../services/Present";
@@ -15,9 +14,4 @@ export function useDiarySpan(): DayRange | null {
 /** How far forward arrows and date pickers go. */
 export function useLastReachableDay(): LocalDay {
   return lastReachableDay(usePresent().today, useDiarySpan());
-}
-
-export function useNearestDay(to: LocalDay): LocalDay | null {
-  const diary = useDiaryRevision();
-  return useMemo(() => nearestDay(diary, to), [diary, to]);
 }

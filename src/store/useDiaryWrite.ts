@@ -1,5 +1,5 @@
 import type { DiaryRepository } from "../db/repository";
-import { type Entry, entryKey } from "../diary/entry";
+import type { Entry } from "../diary/entry";
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
 import { useToast } from "../services/useToast";
@@ -10,30 +10,32 @@ import { useDiaryStore } from "./OpenDiary";
 type Options = {
   /** Runs once the change is on disk. */
   onSaved?: () => void;
-  /** What the user is told has failed. */
-  failure?: "save" | "void" | "delete" | "undo" | "restore";
-  /** Offers Retry, for a change to an entry that no open sheet holds and that would be lost. */
-  retryFor?: Entry;
+  /** What the user is told has failed. Null if the caller tells them itself. */
+  failure?: "save" | "delete" | "restore" | null;
+  /** The entry that the change brings into the diary. */
+  adds?: Entry;
 };
 
-/** Writes to the diary and tells the readers, or shows an error toast if the write fails. */
+/** Writes to the diary and tells the readers, or shows an error toast. Gives whether it saved. */
 export function useDiaryWrite() {
   const store = useDiaryStore();
   const { reportError } = useServices();
   const toast = useToast();
 
-  return function write(change: (diary: DiaryRepository) => void, options: Options = {}): void {
-    const { onSaved, failure = "save", retryFor } = options;
-    const errorKey = retryFor ? `${failure} failed for ${entryKey(retryFor)}` : `${failure} failed`;
+  return function write(change: (diary: DiaryRepository) => void, options: Options = {}): boolean {
+    const { onSaved, failure = "save", adds } = options;
+    const { diary, revision, lastAdded } = store.getState();
     try {
-      change(store.getState().diary);
+      change(diary);
     } catch (error) {
       reportError(error);
-      toast.showError(errorKey, t(`errors.${failure}`), retryFor && (() => write(change, options)));
-      return;
+      if (failure) toast.showError({ key: "write", message: t(`errors.${failure}`) });
+      return false;
     }
-    dismissToast(errorKey);
-    store.setState(({ revision }) => ({ revision: revision + 1 }));
+    dismissToast("write");
+    // A copy, so that an entry put back twice is news both times.
+    store.setState({ revision: revision + 1, lastAdded: adds ? { ...adds } : lastAdded });
     onSaved?.();
+    return true;
   };
 }

@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 import { Wrap } from "./Wrap";
 
 /** One choice among several whose names are too long to share a line. */
-export function Choices<Value extends string>({
+export function Choices<Value extends string | number>({
   label,
   options,
   value,
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: "100%",
     justifyContent: "center",
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.lg,
   },

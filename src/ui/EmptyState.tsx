@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "./Card";
@@ -6,17 +7,20 @@ import { IconTile } from "./Icon";
 import { Text } from "./Text";
 import { space } from "./tokens";
 
-export function EmptyState({ icon, message }: { icon: LucideIcon; message: string }) {
+type Props = { icon?: LucideIcon; message: string; children?: ReactNode };
+
+export function EmptyState({ icon, message, children }: Props) {
   return (
     <Card style={styles.card}>
-      <IconTile glyph={icon} hue="accent" />
+      {icon && <IconTile glyph={icon} hue="accent" />}
       <Text color="textSoft" centered>
         {message}
       </Text>
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", gap: space.md, padding: space.xl },
+  card: { alignItems: "center", gap: space.md },
 });

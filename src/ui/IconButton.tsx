@@ -9,6 +9,7 @@ type Props = {
   label: string;
   icon: LucideIcon;
   color?: ColorName;
+  isKey?: boolean;
   onPress: (() => void) | undefined;
 };
 

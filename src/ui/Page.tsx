@@ -22,7 +22,7 @@ export function Page({ bottomInset = 0, children }: Props) {
   return (
     <View style={[styles.page, { backgroundColor: colors.page }]}>
       {children}
-      {isFocused && !isUnderSheet && <ToastStack style={{ bottom: bottomInset + space.sm }} />}
+      {isFocused && !isUnderSheet && <ToastStack bottom={bottomInset + space.sm} />}
     </View>
   );
 }

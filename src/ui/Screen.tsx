@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Page } from "./Page";
+import { Scroller } from "./Scroller";
 import { Text } from "./Text";
 import { size, space } from "./tokens";
 import { Wrap } from "./Wrap";
@@ -42,14 +43,14 @@ export function ScreenBody({
   children: ReactNode;
 }) {
   return (
-    <ScrollView contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottomInset }]}>
+    <Scroller contentContainerStyle={[styles.body, { paddingBottom: space.xl + bottomInset }]}>
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  title: { flexDirection: "row", alignItems: "center", minHeight: size.touch },
+  title: { flexShrink: 1, flexDirection: "row", alignItems: "center", minHeight: size.touch },
   body: { paddingHorizontal: space.lg, gap: space.md },
 });

@@ -1,11 +1,14 @@
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { useCardSurface, useColors } from "./theme";
-import { radius, space } from "./tokens";
+import { durationMs, radius, space } from "./tokens";
 import { Touchable } from "./Touchable";
+
+const TRAVEL = 20;
 
 type Props = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
 
@@ -13,6 +16,9 @@ type Props = { label: string; isOn: boolean; onChange: (isOn: boolean) => void }
 export function Toggle({ label, isOn, onChange }: Props) {
   const colors = useColors();
   const surface = useCardSurface();
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? TRAVEL : 0, { duration: durationMs.slide }) }],
+  }));
 
   return (
     <Touchable
@@ -24,9 +30,9 @@ export function Toggle({ label, isOn, onChange }: Props) {
     >
       <Text variant="strong">{label}</Text>
       <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.outline }]}>
-        <View style={[styles.knob, isOn && styles.knobOn, { backgroundColor: colors.card }]}>
+        <Animated.View testID="knob" style={[styles.knob, { backgroundColor: colors.card }, slide]}>
           {isOn && <Icon glyph={Check} color="accent" size={16} />}
-        </View>
+        </Animated.View>
       </View>
     </Touchable>
   );
@@ -50,5 +56,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  knobOn: { alignSelf: "flex-end" },
 });

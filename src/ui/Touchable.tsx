@@ -6,12 +6,27 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from "react-native-reanimated";
 
 import { size } from "./tokens";
 import { useSteadyPress } from "./useSteadyPress";
 
-type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
+const SpringyPressable = Animated.createAnimatedComponent(Pressable);
+
+const DIPPED_SCALE = 0.96;
+const DIP = { duration: 80 };
+const REBOUND = { duration: 260, dampingRatio: 0.55 };
+
+type Props = Omit<PressableProps, "style" | "children" | `on${string}Press${string}`> & {
   onPress: (() => void) | undefined;
+  onLongPress?: () => void;
+  /** Every tap counts, however quick. */
+  isKey?: boolean;
   /** What a screen reader calls it. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -19,31 +34,38 @@ type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
 };
 
 /**
- * The base of every control: named, large enough for a thumb, and dipping when pressed. With
+ * The base of every control: named, large enough for a thumb, and springing back from a press. With
  * nothing to do when pressed, it is disabled.
  */
 export function Touchable({
   label,
   role = "button",
   onPress,
+  onLongPress,
+  isKey,
   disabled = !onPress,
   style,
   ...rest
 }: Props) {
-  const press = useSteadyPress(onPress);
+  const steady = useSteadyPress({ onPress, onLongPress, isKey });
+  const scale = useSharedValue(1);
+  const motion = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
-    <Pressable
+    <SpringyPressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      {...steady}
+      onPressIn={(event) => {
+        steady.onPressIn(event);
+        scale.set(withTiming(DIPPED_SCALE, DIP));
+      }}
+      onPressOut={(event) => {
+        steady.onPressOut(event);
+        scale.set(withSpring(1, REBOUND));
+      }}
+      style={[styles.target, style, disabled && styles.disabled, motion]}
       {...rest}
     />
   );
@@ -51,6 +73,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minWidth: size.touch, minHeight: size.touch },
-  pressed: { opacity: 0.85, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.4 },
 });

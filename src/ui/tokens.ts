@@ -84,7 +84,7 @@ export const fonts = {
 };
 
 export const typography = {
-  display: { fontFamily: fonts.light, fontSize: 52 },
+  display: { fontFamily: fonts.light, fontSize: 44, lineHeight: 52 },
   numeral: { fontFamily: fonts.light, fontSize: 40 },
   figure: { fontFamily: fonts.light, fontSize: 32 },
   hero: { fontFamily: fonts.extraBold, fontSize: 34 },
@@ -117,4 +117,4 @@ export const radius = { sm: 12, md: 20, lg: 24, xl: 36, pill: 999 };
 
 export const size = { icon: 22, iconTile: 40, touch: 48, key: 56 };
 
-export const durationMs = { slide: 220, toast: 6000 };
+export const durationMs = { slide: 220, confirmation: 4000, toast: 6000 };

@@ -232,3 +232,11 @@ describe.each(["/chart", "/export"])("on %s", (route) => {
     expect(drawn).not.toMatch(/NaN|Infinity/);
   });
 });
+
+test("from an empty week before the diary, one tap shows the whole diary", async () => {
+  await renderChart([aVoid(at("2026-01-01 09:00")), ...threeDays(NOW)]);
+
+  await tap("Week", "Previous week", "Show them");
+
+  expect(screen.getByText("23 voids over 4 days covered")).toBeOnTheScreen();
+});

@@ -39,6 +39,8 @@ const everyRead = (diary) => [
   diary.span(),
   diary.dayReached(day("2027-01-06"), "earlier", 3),
   diary.dayReached(day("2026-12-30"), "later", 3),
+  diary.dayReached(day("2027-01-06"), "earlier", 1, ["void", "leak"]),
+  diary.latestDrinks(2),
   diary.countEntries(),
   diary.updateTimes("leak"),
   diary.presets(),

@@ -1,26 +1,41 @@
-import { defaultPresets, presetList, presetsInUnit, withList } from "../presets";
+import {
+  defaultPresets,
+  presetList,
+  presetsInUnit,
+  withoutPreset,
+  withPreset,
+  withPresetMoved,
+} from "../presets";
 
 const valuesOf = (presets, kind) => presetList(presets, kind).map(({ valueMl }) => valueMl);
-const withVoidValues = (values) =>
-  withList(
-    defaultPresets,
-    "void",
-    values.map((valueMl) => ({ id: `${valueMl}`, kind: "void", valueMl, sortOrder: 0 })),
-  );
+const withVoidValues = (values) => [
+  ...values.map((valueMl, sortOrder) => ({ id: `${valueMl}`, kind: "void", valueMl, sortOrder })),
+  ...presetList(defaultPresets, "intake"),
+];
 
 test("a list follows its sort order", () => {
   expect(valuesOf(defaultPresets.toReversed(), "intake")).toEqual([100, 250, 500]);
 });
 
-test("a replaced list is numbered in the order given", () => {
-  expect(presetList(withVoidValues([300, 20]), "void")).toMatchObject([
+test("a list is numbered afresh when a preset is moved", () => {
+  const presets = withVoidValues([20, 300]);
+
+  expect(presetList(withPresetMoved(presets, presets[0], 1), "void")).toMatchObject([
     { valueMl: 300, sortOrder: 0 },
     { valueMl: 20, sortOrder: 1 },
   ]);
 });
 
-test("replacing one list leaves the other", () => {
-  expect(valuesOf(withVoidValues([300]), "intake")).toEqual([100, 250, 500]);
+test("changing one list leaves the other", () => {
+  const changed = withPreset(defaultPresets, { ...defaultPresets[0], valueMl: 300 });
+
+  expect(valuesOf(changed, "intake")).toEqual([100, 250, 500]);
+});
+
+test("the last preset of a list cannot be removed", () => {
+  const presets = withVoidValues([300]);
+
+  expect(withoutPreset(presets, presets[0])).toEqual(presets);
 });
 
 test("default presets become round ounces", () => {

@@ -118,3 +118,8 @@ function countNightAsItStands(day: ClinicDay): ClinicDay {
 export function nextEnd(days: readonly ClinicDay[], now: LocalTime): LocalTime {
   return days.flatMap(({ night }) => [night.start, night.end]).find((end) => end > now) ?? Infinity;
 }
+
+/** A part that was not logged is not a part with no voids. */
+export function wasLogged({ voids, isCounted }: DayPart): boolean {
+  return voids > 0 || isCounted;
+}

@@ -57,7 +57,9 @@ describe("what the user was doing", () => {
 
     await tap("Void", "Add details", "Full", "On the way to the toilet", "Save");
 
-    expect(rows()).toEqual(["Today at 14:00, Void, Leak: full, On the way, not measured"]);
+    expect(rows()).toEqual([
+      "Today at 14:00, Void, Leak: full, On the way, not measured, Add amount",
+    ]);
   });
 
   test.each(["None", "Asleep"])("is cleared by a tap on %s", async (button) => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { threeDays } from "../../../dev/samples/threeDays";
 import { summaryTexts } from "../../../test/chart";
-import { at, aVoid, jan, NOW, times, usualDays, voidAt } from "../../../test/entries";
+import { at, aVoid, bedAt, jan, NOW, times, usualDays, voidAt } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
 import { control, returnAt, tap } from "../../../test/user";
 
@@ -94,4 +94,20 @@ describe("Custom dates", () => {
 
     expect(rangeOnThePage()).toBe("4–7 January 2027");
   });
+});
+
+test("Custom dates survive a return through the same week on Chart", async () => {
+  const { pick } = await renderApp({ route: "/chart", entries: threeDays(NOW) });
+  await tap("Week", "Export");
+  await pick(/^From/, "2027-01-05");
+
+  await tap("Back", "History", "Chart", "Export");
+
+  expect(rangeOnThePage()).toBe("5–7 January 2027");
+});
+
+test("a stray mark does not draw Export away from the entries", async () => {
+  await openExport([voidAt("4 09:00"), bedAt("20 23:00")], { now: jan("21 14:00") });
+
+  expect(rangeOnThePage()).toBe("2–4 January 2027");
 });

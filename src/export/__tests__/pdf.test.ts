@@ -139,3 +139,7 @@ describe("the chart", () => {
     );
   });
 });
+
+test("a night that was not logged is no night of 0 voids", () => {
+  expect(textOf([aVoid()])).toContain("1 void (1 daytime, — overnight)");
+});

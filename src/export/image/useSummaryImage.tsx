@@ -26,6 +26,7 @@ export function useSummaryImage(summary: Summary, fileName: string) {
         onCaptured={(file) => setLastOutcome({ key, file })}
       />
     ),
+    key,
     file: outcome?.file ?? null,
     hasFailed: outcome?.file === null,
     retry: () => setAttempt(attempt + 1),

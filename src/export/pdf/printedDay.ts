@@ -1,4 +1,4 @@
-import type { ClinicDay } from "../../diary/clinic/clinicDays";
+import { type ClinicDay, type DayPart, wasLogged } from "../../diary/clinic/clinicDays";
 import { entryDay } from "../../diary/days";
 import {
   byInstant,
@@ -98,11 +98,13 @@ function totalLines(day: ClinicDay): string[] {
     volume: formatWithUnit(volumeMl, "ml"),
     measured: formatMeasured(measured, count),
   });
+  const voidsIn = (part: DayPart) =>
+    wasLogged(part) ? formatNumber(part.voids) : t("app.noValue");
   const counts = [
     t("pdf.voidsTotal", {
       voids: t("counts.voids", { count: day.voided.count }),
-      daytime: formatNumber(day.daytime.voids),
-      overnight: formatNumber(day.overnight.voids),
+      daytime: voidsIn(day.daytime),
+      overnight: voidsIn(day.overnight),
     }),
     t("counts.leaks", { count: day.leaks }),
     t("counts.padChanges", { count: day.padChanges }),

@@ -51,8 +51,8 @@ export function summaryOf(report: RangeReport, { patientName, clockStyle }: Page
 
 /** By instant: after a flight across the date line, the last entry can have the earlier date. */
 function firstAndLast({ range, entries }: RangeReport, clockStyle: ClockStyle): string {
-  const first = entries.find((entry) => !isMark(entry)) ?? entries[0];
-  const last = entries.findLast((entry) => !isMark(entry)) ?? entries.at(-1);
+  const first = entries.find((entry) => !isMark(entry));
+  const last = entries.findLast((entry) => !isMark(entry));
   const when = (entry: Entry) =>
     t("dates.dayAndTime", {
       day: formatDay(entryDay(entry), isInOneYear(range) ? "short" : "shortYear"),
@@ -64,8 +64,8 @@ function firstAndLast({ range, entries }: RangeReport, clockStyle: ClockStyle): 
 }
 
 function sectionsOf(report: RangeReport, clockStyle: ClockStyle): SummarySection[] {
-  const { entries, days, per24Hours, stats } = report;
-  if (entries.length === 0) return [byHour(report, clockStyle)];
+  const { days, per24Hours, stats } = report;
+  if (stats.daysWithEntries === 0) return [byHour(report, clockStyle)];
 
   const byDay = days.length > MOST_DAY_ROWS ? dayBars(days) : dayRows(days, clockStyle);
   return per24Hours

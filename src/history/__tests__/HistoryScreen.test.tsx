@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { aDrink, aLeak, at, aVoid } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
-import { control, drag, rows, tap, wait } from "../../../test/user";
+import { drag, longPress, rows, tap, wait } from "../../../test/user";
 
 const renderHistory = (entries) => renderApp({ route: "/history", entries });
 
@@ -65,7 +65,7 @@ test("an entry logged while History was hidden is there on return", async () => 
 test("a long press deletes", async () => {
   await renderHistory([aVoid()]);
 
-  fireEvent(control(/, Void/), "longPress");
+  await longPress(/, Void/);
 
   expect(rows()).toEqual([]);
 });
@@ -83,9 +83,9 @@ test("deletions at 0 s and 4 s can be undone until 6 s and 10 s", async () => {
   const drink = aDrink({ type: "tea", volumeMl: 250, note: "Green" });
   const { stored } = await renderHistory([aVoid(), drink]);
 
-  fireEvent(control(/, Void/), "longPress");
+  await longPress(/, Void/);
   await wait(4000);
-  fireEvent(control(/, Tea/), "longPress");
+  await longPress(/, Tea/);
   expect(screen.getAllByText("Undo")).toHaveLength(2);
 
   await wait(5999);

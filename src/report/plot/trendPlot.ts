@@ -1,12 +1,13 @@
 import { trendOf, type TrendStep } from "../../diary/clinic/trend";
-import { formatDay } from "../../i18n/dates";
+import { formatDay, isInOneYear } from "../../i18n/dates";
 import { t } from "../../i18n/t";
 
 import { type Bar, inSlot, type Plot } from "./plot";
 import { voidsMaximum } from "./scale";
 
 const SHARE_OF_SLOT = 0.76;
-const LABEL_COUNT = 4;
+/** The share of the plot's width that a date needs. */
+const LABEL_WIDTH = 0.24;
 
 /** A bar a step, with overnight voids at the foot and daytime voids on top of them. */
 export function trendPlot({ period, steps }: ReturnType<typeof trendOf>): Plot {
@@ -30,23 +31,18 @@ export function trendPlot({ period, steps }: ReturnType<typeof trendOf>): Plot {
     })
     .filter(({ height }) => height > 0);
 
-  const slotsPerLabel = Math.ceil(slots.length / LABEL_COUNT);
-  const labels = slots.flatMap((step, slot) => {
-    const hasRoom = slots.length - slot >= slots.length / (LABEL_COUNT + 1);
-    const isDue = slot % slotsPerLabel === 0 || (slot % slotsPerLabel === 1 && !slots[slot - 1]);
-    if (!step || !isDue || !hasRoom) return [];
-    return {
-      left: slot / slots.length,
-      text: formatDay(step.dates.first, period === "day" ? "short" : "shortMonthYear"),
-    };
-  });
+  const span = { first: steps[0]?.dates.first ?? 0, last: steps.at(-1)?.dates.last ?? 0 };
+  const dayPattern = isInOneYear(span) ? "short" : "numeric";
 
   return {
     bands: [],
     bars,
     leftAxis: { name: t("days.voids"), max, color: "text" },
     rightAxis: null,
-    labels,
+    labels: datedSlots(slots).map(({ left, date }) => ({
+      left,
+      text: formatDay(date, period === "day" ? dayPattern : "shortMonthYear"),
+    })),
     legend: [
       { look: "daytime", text: t("stats.daytime") },
       { look: "overnight", text: t("days.overnight") },
@@ -61,4 +57,19 @@ function withGaps(steps: TrendStep[]): (TrendStep | null)[] {
     const previous = steps[index - 1];
     return previous && step.dates.first > previous.dates.last + 1 ? [null, step] : [step];
   });
+}
+
+/** As many as have room. The first bar after a gap comes first, since nothing else tells its date. */
+function datedSlots(slots: (TrendStep | null)[]) {
+  const candidates = slots.flatMap((step, slot) =>
+    step ? { left: slot / slots.length, date: step.dates.first, startsRun: !slots[slot - 1] } : [],
+  );
+  const chosen: typeof candidates = [];
+  for (const candidate of [...candidates.filter(({ startsRun }) => startsRun), ...candidates]) {
+    const neighbours = [1, ...chosen.map(({ left }) => left)];
+    if (neighbours.every((left) => Math.abs(left - candidate.left) >= LABEL_WIDTH)) {
+      chosen.push(candidate);
+    }
+  }
+  return chosen.sort((a, b) => a.left - b.left);
 }

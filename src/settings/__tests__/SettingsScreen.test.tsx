@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { shadedHours } from "../../../test/chart";
 import { aVoid } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
-import { control, tap, type } from "../../../test/user";
+import { control, press, tap, toasts, type } from "../../../test/user";
 
 const renderSettings = (options) => renderApp({ route: "/settings", ...options });
 
@@ -33,6 +33,24 @@ describe("presets", () => {
     await tap("Delete void preset 50 mL", "Delete void preset 100 mL");
 
     expect(control("Delete void preset 200 mL")).toBeDisabled();
+    expect(screen.getByText(/needs at least one preset/)).toBeOnTheScreen();
+  });
+
+  test("come back in their places on Undo", async () => {
+    await renderSettings();
+    await tap("Delete void preset 50 mL", "Delete void preset 100 mL");
+
+    for (const undo of screen.getAllByLabelText("Undo")) press(undo);
+
+    expect(presetsOf("void")).toEqual([50, 100, 200]);
+  });
+
+  test("have no Undo once their list has changed again", async () => {
+    await renderSettings();
+
+    await tap("Delete void preset 50 mL", "Move void preset 200 mL up");
+
+    expect(toasts()).toEqual([]);
   });
 
   test("are at most six of a kind", async () => {

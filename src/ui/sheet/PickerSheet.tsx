@@ -23,7 +23,11 @@ export function PickerSheet({ title, initial, onDone, children }: Props) {
   }
 
   return (
-    <Sheet title={title} confirm={{ label: t("actions.done"), onPress: finish }}>
+    <Sheet
+      title={title}
+      hasChanges={value !== initial}
+      confirm={{ label: t("actions.done"), onPress: finish }}
+    >
       {children(value, setValue)}
     </Sheet>
   );

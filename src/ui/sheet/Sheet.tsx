@@ -3,10 +3,11 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native"
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, type ButtonProps } from "../Button";
+import type { ButtonProps } from "../Button";
 import { useIsTextLarge } from "../LargeText";
+import { Text } from "../Text";
 import { useColors } from "../theme";
-import { ToastStack } from "../toast/ToastStack";
+import { SheetErrors } from "../toast/ToastStack";
 import { radius, space } from "../tokens";
 import { useSteadyPress } from "../useSteadyPress";
 
@@ -19,10 +20,13 @@ import { useSheetMotion } from "./useSheetMotion";
 
 type Props = {
   title: string;
+  subtitle?: string;
   /** The header's main button. */
-  confirm: ButtonProps;
-  /** A second way to finish, fixed under the body. */
-  alternative?: ButtonProps | null;
+  confirm?: ButtonProps;
+  /** Why that button is disabled. It is repeated at the foot when text is large. */
+  blockedBecause?: string | null;
+  /** The user has filled something in, which a stray touch on the backdrop must not discard. */
+  hasChanges?: boolean;
   /** Takes the whole height, so that nothing moves under a finger when the content changes. */
   tall?: boolean;
   /** Work is under way that cannot be cancelled. */
@@ -30,16 +34,20 @@ type Props = {
   children: ReactNode;
 };
 
-/** The one bottom sheet. A drag down, the backdrop and Android's back button all mean Cancel. */
-export function Sheet({ title, confirm, alternative, tall, isBusy, children }: Props) {
+/** The one bottom sheet. A drag down and Android's back button both mean Cancel. */
+export function Sheet(props: Props) {
+  const { title, subtitle, confirm, blockedBecause, hasChanges, tall, isBusy, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
-  const { isOpen, isOnTop, close, whileOpen } = useSheet();
+  const { isOpen, isOnTop, close } = useSheet();
   const cancel = isBusy ? undefined : close;
-  const { drag, panelStyle, scrimStyle } = useSheetMotion(isOpen, cancel);
+  const { drag, onLayout, panelStyle, scrimStyle } = useSheetMotion(isOpen, cancel);
 
-  const pressBackdrop = useSteadyPress(cancel);
+  const heading = <SheetTitle title={title} subtitle={subtitle} />;
+  const errors = <SheetErrors isShown={isOnTop} />;
+
+  const backdrop = useSteadyPress({ onPress: hasChanges ? undefined : cancel });
   useAndroidBack(isOnTop, () => cancel?.());
 
   return (
@@ -47,51 +55,52 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       >
-        <Pressable
-          testID="backdrop"
-          aria-hidden
-          tabIndex={-1}
-          onPress={pressBackdrop}
-          style={styles.fill}
-        />
+        <Pressable testID="backdrop" aria-hidden tabIndex={-1} {...backdrop} style={styles.fill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.stage, { paddingTop: insets.top + space.sm }]}
+        style={[styles.stage, { paddingTop: insets.top + space.xs }]}
       >
         <Animated.View
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={cancel}
-          style={[
-            styles.panel,
-            tall && styles.fill,
-            { backgroundColor: colors.page, borderColor: colors.track },
-            panelStyle,
-          ]}
+          onLayout={onLayout}
+          style={[tall ? styles.fill : styles.shrink, !isOpen && styles.leaving, panelStyle]}
         >
-          <SheetHeader
-            title={isTextLarge ? null : title}
-            confirm={{ ...confirm, onPress: whileOpen(confirm.onPress) }}
-            drag={drag}
-            onCancel={cancel}
-          />
-          <View style={styles.body}>
-            <SheetBody bottomInset={alternative ? 0 : insets.bottom}>
-              {isTextLarge && <SheetTitle title={title} />}
+          {!tall && errors}
+          <View
+            style={[
+              styles.panel,
+              {
+                backgroundColor: colors.page,
+                borderColor: colors.track,
+                paddingBottom: insets.bottom,
+              },
+            ]}
+          >
+            <SheetHeader confirm={confirm} drag={drag} onCancel={cancel}>
+              {!isTextLarge && heading}
+            </SheetHeader>
+            <SheetBody>
+              {isTextLarge && heading}
               {children}
             </SheetBody>
-            {/* An Undo here would lie over the sheet's first controls, and be hit by mistake. */}
-            {isOnTop && <ToastStack errorsOnly style={styles.toasts} />}
+            {isTextLarge && blockedBecause && (
+              <Text
+                aria-hidden
+                testID="blocked-because"
+                variant="small"
+                color="danger"
+                centered
+                style={[styles.reason, { borderColor: colors.track }]}
+              >
+                {blockedBecause}
+              </Text>
+            )}
+            {tall && errors}
           </View>
-          {alternative && (
-            <Button
-              {...alternative}
-              onPress={whileOpen(alternative.onPress)}
-              style={[styles.alternative, { marginBottom: space.sm + insets.bottom }]}
-            />
-          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -101,13 +110,19 @@ export function Sheet({ title, confirm, alternative, tall, isBusy, children }: P
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  shrink: { flexShrink: 1 },
   panel: {
+    flexGrow: 1,
     flexShrink: 1,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     borderTopWidth: 1,
   },
-  body: { flexGrow: 1, flexShrink: 1 },
-  toasts: { top: 0 },
-  alternative: { marginHorizontal: space.lg, marginTop: space.sm },
+  leaving: { pointerEvents: "box-only" },
+  reason: {
+    flexShrink: 0,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+  },
 });

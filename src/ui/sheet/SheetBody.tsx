@@ -1,12 +1,13 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 
+import { Scroller } from "../Scroller";
 import { space } from "../tokens";
-
-type Props = { bottomInset: number; children: ReactNode };
+import { useTightGap } from "../useIsScreenShort";
 
 /** A sheet's text field comes last, so holding the end in view keeps it above the keyboard. */
-export function SheetBody({ bottomInset, children }: Props) {
+export function SheetBody({ children }: { children: ReactNode }) {
+  const gap = useTightGap();
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -21,20 +22,20 @@ export function SheetBody({ bottomInset, children }: Props) {
   }
 
   return (
-    <ScrollView
+    <Scroller
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
       // Scrolling away puts the keyboard down, so that nothing pulls the user back to the end.
       onScrollBeginDrag={Keyboard.dismiss}
       onLayout={followKeyboard}
       onContentSizeChange={followKeyboard}
-      contentContainerStyle={[styles.content, { paddingBottom: space.lg + bottomInset }]}
+      contentContainerStyle={[styles.content, { gap }]}
     >
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, gap: space.sm },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
@@ -5,19 +6,17 @@ import { t } from "../../i18n/t";
 import { Button, type ButtonProps } from "../Button";
 import { TextButton } from "../TextButton";
 import { useColors } from "../theme";
-import { radius, space } from "../tokens";
-
-import { SheetTitle } from "./SheetTitle";
+import { radius, size, space } from "../tokens";
 
 type Props = {
-  title: string | null;
-  confirm: ButtonProps;
+  children: ReactNode;
+  confirm: ButtonProps | undefined;
   drag: PanGesture;
   onCancel: (() => void) | undefined;
 };
 
 /** The part of a sheet that stays put, and the only part that drags. */
-export function SheetHeader({ title, confirm, drag, onCancel }: Props) {
+export function SheetHeader({ children, confirm, drag, onCancel }: Props) {
   const colors = useColors();
 
   return (
@@ -26,8 +25,12 @@ export function SheetHeader({ title, confirm, drag, onCancel }: Props) {
         <View style={[styles.grip, { backgroundColor: colors.outline }]} />
         <View style={styles.row}>
           <TextButton label={t("actions.cancel")} color="textSoft" onPress={onCancel} />
-          {title && <SheetTitle title={title} />}
-          <Button {...confirm} />
+          {children}
+          {confirm ? (
+            <Button {...confirm} style={styles.confirm} />
+          ) : (
+            <View style={styles.noConfirm} />
+          )}
         </View>
       </View>
     </GestureDetector>
@@ -35,7 +38,9 @@ export function SheetHeader({ title, confirm, drag, onCancel }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: space.sm, gap: space.xs },
+  header: { paddingVertical: space.xs },
+  confirm: { paddingHorizontal: space.lg },
+  noConfirm: { width: size.touch },
   grip: { alignSelf: "center", width: 40, height: 4, borderRadius: radius.pill, opacity: 0.5 },
   row: {
     flexDirection: "row",

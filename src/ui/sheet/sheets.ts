@@ -14,32 +14,24 @@ export const SheetId = createContext(0);
 
 let lastId = 0;
 
-/** Draws a `<Sheet>` at the app's root, above any that is open. A double tap opens only one. */
+/** Draws a `<Sheet>` at the app's root, above any that is open. */
 export function openSheet(content: ReactElement): void {
-  if (topLayer()?.content.type === content.type) return;
   Keyboard.dismiss();
   changeLayers((layers) => [...layers, { id: ++lastId, content, isOpen: true }]);
 }
 
 /** The id of the sheet that the user is in, if any. */
 export function useTopSheetId(): number | undefined {
-  return useSheets((state) => topLayer(state)?.id);
+  return useSheets(({ layers }) => layers.findLast((layer) => layer.isOpen)?.id);
 }
 
 /** The sheet that the calling component is in. */
 export function useSheet() {
   const id = useContext(SheetId);
-  const isOpenIn = ({ layers } = useSheets.getState()) =>
-    layers.some((layer) => layer.id === id && layer.isOpen);
-
   return {
-    isOpen: useSheets(isOpenIn),
+    isOpen: useSheets(({ layers }) => layers.some((layer) => layer.id === id && layer.isOpen)),
     isOnTop: useTopSheetId() === id,
     close: () => closeSheet(id),
-    /** Guards an action that closes the sheet, so that a double tap does it once. */
-    whileOpen: (action: () => void) => () => {
-      if (isOpenIn()) action();
-    },
   };
 }
 
@@ -55,10 +47,6 @@ function closeSheet(id: number): void {
     layers.map((layer) => (layer.id === id ? { ...layer, isOpen: false } : layer)),
   );
   setTimeout(remove, durationMs.slide);
-}
-
-function topLayer({ layers } = useSheets.getState()): SheetLayer | undefined {
-  return layers.findLast((layer) => layer.isOpen);
 }
 
 function changeLayers(change: (layers: SheetLayer[]) => SheetLayer[]): void {

@@ -1,36 +1,35 @@
-import { useEffect } from "react";
 import { useWindowDimensions } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { durationMs } from "../tokens";
+import { GLIDE, useEntrance } from "../useEntrance";
 
 const PULL_TO_CLOSE = 100;
 
-// Reanimated skips a timing when the phone asks for reduced motion.
-const SLIDE = { duration: durationMs.slide, easing: Easing.out(Easing.cubic) };
+/** A quick flick closes the sheet too, if it is longer than a tremor. */
+const FLICK = { distance: 32, speed: 900 };
 
 /** Slides a sheet in and out, and lets it be dragged away if there is an `onDismiss`. */
 export function useSheetMotion(isOpen: boolean, onDismiss?: () => void) {
   const { height } = useWindowDimensions();
-  const offset = useSharedValue(height);
-
-  useEffect(() => {
-    offset.set(withTiming(isOpen ? 0 : height, SLIDE));
-  }, [isOpen, height, offset]);
+  const { progress, onLayout } = useEntrance(isOpen);
+  const pulled = useSharedValue(0);
 
   const drag = Gesture.Pan()
     .withTestId("sheet-drag")
     .activeOffsetY(12)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }, completed) => {
-      if (completed && onDismiss && translationY > PULL_TO_CLOSE) scheduleOnRN(onDismiss);
-      else offset.set(withTiming(0, SLIDE));
+    .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }, completed) => {
+      const enough = velocityY > FLICK.speed ? FLICK.distance : PULL_TO_CLOSE;
+      if (completed && onDismiss && translationY > enough) scheduleOnRN(onDismiss);
+      else pulled.set(withTiming(0, GLIDE));
     });
 
-  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * height + pulled.get() }],
+  }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
-  return { drag, panelStyle, scrimStyle };
+  return { drag, onLayout, panelStyle, scrimStyle };
 }

@@ -1,58 +1,45 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Icon } from "../Icon";
-import { Text } from "../Text";
-import { TextButton } from "../TextButton";
-import { useColors } from "../theme";
-import { durationMs, radius, size, space } from "../tokens";
-import { Wrap } from "../Wrap";
+import { useIsTextLarge } from "../LargeText";
+import { space } from "../tokens";
 
-import { answerToast, type Toast, useToasts } from "./toasts";
+import { ToastBar } from "./ToastBar";
+import { useToasts } from "./toasts";
 
-const RISE = FadeInDown.duration(durationMs.slide);
-
-type Props = { errorsOnly?: boolean; style: StyleProp<ViewStyle> };
-
-/** Floats over its parent, at the `top` or `bottom` that `style` gives. */
-export function ToastStack({ errorsOnly, style }: Props) {
-  const toasts = useToasts((state) => state.toasts).filter(({ isError }) => isError || !errorsOnly);
+/** Floats at the foot of a page. So few show that they never reach Void, and the rest wait. */
+export function ToastStack({ bottom }: { bottom: number }) {
+  const toasts = useToasts((state) => state.toasts);
+  const room = useIsTextLarge() ? 1 : 2;
+  const newest = [...toasts].sort((a, b) => b.serial - a.serial).slice(0, room);
 
   return (
-    <View style={[styles.stack, style]}>
-      {toasts.map((toast) => (
-        <Animated.View key={toast.id} entering={RISE}>
-          <ToastBar toast={toast} />
-        </Animated.View>
-      ))}
+    <View style={[styles.stack, { bottom }]}>
+      {toasts
+        .filter((toast) => newest.includes(toast))
+        .map((toast) => (
+          <ToastBar key={toast.key} toast={toast} />
+        ))}
     </View>
   );
 }
 
-function ToastBar({ toast }: { toast: Toast }) {
-  const colors = useColors();
-
-  return (
-    <Wrap spread style={[styles.bar, { backgroundColor: colors.toast }]}>
-      <View style={styles.message}>
-        {toast.isError && <Icon glyph={CircleAlert} color="toastAction" />}
-        <Text role={toast.isError ? "alert" : "status"} color="onToast">
-          {toast.message}
-        </Text>
-      </View>
-      <View style={styles.actions}>
-        {toast.actions?.map(({ label, run }) => (
-          <TextButton
-            key={label}
-            label={label}
-            color="toastAction"
-            onPress={() => answerToast(toast, run)}
-          />
-        ))}
-      </View>
-    </Wrap>
+/**
+ * The errors that arise while a sheet is open, in a place of their own that covers nothing. Other
+ * toasts wait for it to close, since an Undo among its controls would be hit by mistake.
+ */
+export function SheetErrors({ isShown }: { isShown: boolean }) {
+  const toasts = useToasts((state) => state.toasts);
+  const [earlier] = useState(toasts);
+  const errors = toasts.filter(
+    (toast) => isShown && toast.isError && !toast.isGone && !earlier.includes(toast),
   );
+
+  return errors.map((toast) => (
+    <View key={toast.key} style={styles.error}>
+      <ToastBar toast={toast} />
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
@@ -63,14 +50,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: "box-none",
   },
-  bar: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.md },
-  message: {
-    flexDirection: "row",
-    flexShrink: 1,
-    alignItems: "center",
-    gap: space.sm,
-    minHeight: size.touch,
-    paddingHorizontal: space.sm,
-  },
-  actions: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, marginLeft: "auto" },
+  error: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -3,55 +3,79 @@ import { create } from "zustand";
 import { announce } from "../announce";
 import { durationMs } from "../tokens";
 
+import { type Countdown, createCountdown } from "./countdown";
+
+/** A slow hand is still on its way to a toast that has just run out. */
+const LATE_TAP_MS = 2000;
+
 export type ToastContent = {
-  /** What it is about. A toast replaces an earlier one with the same key. */
+  /** What it is about. A toast takes the place of an earlier one with the same key. */
   key: string;
   message: string;
+  /** Names the thing that the message is about. */
+  detail?: string;
   isError?: boolean;
   /** Pressing one dismisses the toast. */
   actions?: { label: string; run?: () => void }[];
 };
 
-export type Toast = ToastContent & { id: number; expiresAt: number };
+export type Toast = ToastContent & {
+  /** Higher for a later toast. */
+  serial: number;
+  /** An error that asks for an answer has none, and waits. */
+  countdown: Countdown | null;
+  /** It is fading or has faded, and only keeps taps from what lies under it. */
+  isGone: boolean;
+};
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
-let lastId = 0;
+let lastSerial = 0;
 
-/** Toasts stack, each with its own deadline. An error that asks for an answer waits for it. */
-export function postToast(content: ToastContent, now: number): void {
-  const waits = content.isError && content.actions;
-  const toast = { ...content, id: ++lastId, expiresAt: waits ? Infinity : now + durationMs.toast };
+export function postToast(content: ToastContent, clock: { now(): number }): void {
+  const { key, message, detail, isError, actions } = content;
+  const lastsMs = isError || actions ? durationMs.toast : durationMs.confirmation;
+  const countdown = isError && actions ? null : createCountdown(lastsMs, clock);
+  const toast = { ...content, serial: ++lastSerial, countdown, isGone: false };
 
-  dismissToast(toast.key);
-  useToasts.setState(({ toasts }) => ({ toasts: [...toasts, toast] }));
-  if (!waits) setTimeout(() => dismissToasts(({ id }) => id === toast.id), durationMs.toast);
-  announce(toast.message);
+  changeToasts((toasts) => {
+    const index = toasts.findIndex((earlier) => earlier.key === key);
+    return index === -1 ? [...toasts, toast] : toasts.with(index, toast);
+  });
+  announce(detail ? `${message}, ${detail}` : message);
 }
 
-/** Runs an action once, however often it is tapped. */
-export function answerToast(toast: Toast, run?: () => void): void {
-  if (!useToasts.getState().toasts.includes(toast)) return;
-  dismissToasts(({ id }) => id === toast.id);
-  run?.();
+export function hasToast(key: string): boolean {
+  return useToasts.getState().toasts.some((toast) => toast.key === key && !toast.isGone);
 }
 
-/** Timers stop in the background, so deadlines are checked again on return. */
-export function dismissExpiredToasts(now: number): void {
-  dismissToasts(({ expiresAt }) => expiresAt <= now);
+export function expireToast(toast: Toast): void {
+  fadeOut(toast, toast.actions ? LATE_TAP_MS : durationMs.slide);
 }
 
 export function dismissToast(key: string): void {
-  dismissToasts((toast) => toast.key === key);
+  dismissToasts((other) => other === key);
 }
 
-export function dismissAllToasts(): void {
-  dismissToasts(() => true);
-}
-
-function dismissToasts(shouldGo: (toast: Toast) => boolean): void {
-  const { toasts } = useToasts.getState();
-  if (toasts.some(shouldGo)) {
-    useToasts.setState({ toasts: toasts.filter((toast) => !shouldGo(toast)) });
+export function dismissToasts(hasKey: (key: string) => boolean): void {
+  for (const toast of useToasts.getState().toasts) {
+    if (hasKey(toast.key)) fadeOut(toast, durationMs.slide);
   }
+}
+
+export function removeAllToasts(): void {
+  changeToasts(() => []);
+}
+
+function fadeOut(toast: Toast, keepsPlaceMs: number): void {
+  const gone = { ...toast, countdown: null, isGone: true };
+  changeToasts((toasts) => toasts.map((other) => (other === toast ? gone : other)));
+  setTimeout(
+    () => changeToasts((toasts) => toasts.filter((other) => other !== gone)),
+    keepsPlaceMs,
+  );
+}
+
+function changeToasts(change: (toasts: Toast[]) => Toast[]): void {
+  useToasts.setState(({ toasts }) => ({ toasts: change(toasts) }));
 }

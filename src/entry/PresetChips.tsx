@@ -11,40 +11,28 @@ import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
 import { addPreset } from "./amount";
-import { AmountDisplay } from "./AmountDisplay";
 import { KIND_HUES } from "./appearance";
-import { Keypad } from "./Keypad";
 import type { AmountStore } from "./useAmount";
 
-type Props = { store: AmountStore; presetKind?: PresetKind };
-
-/** The display line, the preset chips of a kind, and the keypad. */
-export function AmountInput({ store, presetKind }: Props) {
-  return (
-    <>
-      <AmountDisplay store={store} />
-      {presetKind && <PresetChips store={store} presetKind={presetKind} />}
-      <Keypad hasDecimalPoint={store.getState().unit === "floz"} onEdit={store.setState} />
-    </>
-  );
-}
-
-function PresetChips({ store, presetKind }: Required<Props>) {
+/** Each adds its amount to the sum. Even six share one line, so that the keypad stays in view. */
+export function PresetChips({ store, kind }: { store: AmountStore; kind: PresetKind }) {
   const colors = useColors();
-  const presets = usePresets(presetKind);
+  const presets = usePresets(kind);
   const { unit } = store.getState();
-  const hue = KIND_HUES[presetKind];
+  const hue = KIND_HUES[kind];
+  const isCrowded = presets.length > 4;
 
   return (
-    <Wrap>
+    <Wrap style={isCrowded && styles.crowded}>
       {presets.map(({ id, valueMl }) => (
         <Touchable
           key={id}
+          isKey
           label={t("amount.add", { volume: formatWithUnit(valueMl, unit) })}
           onPress={() => store.setState((shown) => addPreset(shown, valueMl))}
           style={[styles.chip, { backgroundColor: colors[`${hue}Tint`] }]}
         >
-          <Text variant="strong" color={hue}>
+          <Text variant={isCrowded ? "label" : "strong"} color={hue}>
             {t("amount.chip", { amount: formatAmount(valueMl, unit) })}
           </Text>
         </Touchable>
@@ -54,12 +42,12 @@ function PresetChips({ store, presetKind }: Required<Props>) {
 }
 
 const styles = StyleSheet.create({
+  crowded: { gap: space.xs },
   chip: {
     flexGrow: 1,
-    minWidth: "30%",
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 2,
     borderRadius: radius.pill,
   },
 });

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import type { DrinkType } from "../diary/entry";
+import { RECENT_DRINK_COUNT, type UsualDrink, usualDrinks } from "../diary/usualDrinks";
+import { t } from "../i18n/t";
+import { formatAmount, formatWithUnit } from "../i18n/volumes";
+import { useDiary } from "../store/OpenDiary";
+import { useIsTextLarge } from "../ui/LargeText";
+import { Text } from "../ui/Text";
+import { useColors } from "../ui/theme";
+import { radius, space } from "../ui/tokens";
+import { Touchable } from "../ui/Touchable";
+import { Wrap } from "../ui/Wrap";
+
+import { prefilledAmount } from "./amount";
+import { AmountDisplay } from "./AmountDisplay";
+import type { AmountStore } from "./useAmount";
+
+type Props = { store: AmountStore; onChoose: (type: DrinkType) => void };
+
+/** The usual drinks lie where the amount will be, so that they cost no height and no key moves. */
+export function AmountOrUsualDrinks({ store, onChoose }: Props) {
+  const colors = useColors();
+  const usuals = useUsualDrinks();
+  const isBlank = useStore(store, ({ text }) => text === "");
+  const isTextLarge = useIsTextLarge();
+  const { unit, limitsMl } = store.getState();
+  if (usuals.length === 0) return <AmountDisplay store={store} />;
+
+  function choose({ type, volumeMl }: UsualDrink) {
+    onChoose(type);
+    store.setState(prefilledAmount(volumeMl, unit, limitsMl));
+  }
+
+  const chips = usuals.map((usual) => {
+    const drink = t(`entry.drinks.${usual.type}`);
+    return (
+      <Touchable
+        key={`${usual.type} ${usual.volumeMl}`}
+        label={t("entry.usual", { drink, amount: formatWithUnit(usual.volumeMl, unit) })}
+        onPress={() => choose(usual)}
+        style={[styles.chip, { borderColor: colors.sage }]}
+      >
+        <Text variant="label" color="sage" centered>
+          {t("entry.usual", { drink, amount: formatAmount(usual.volumeMl, unit) })}
+        </Text>
+      </Touchable>
+    );
+  });
+
+  // Large text makes them taller than the amount, so they then keep a place of their own.
+  const isCovered = isBlank && !isTextLarge;
+  return (
+    <View>
+      {isTextLarge && <Wrap>{chips}</Wrap>}
+      <View aria-hidden={isCovered} style={isCovered && styles.covered}>
+        <AmountDisplay store={store} />
+      </View>
+      {isCovered && <View style={[StyleSheet.absoluteFill, styles.cover]}>{chips}</View>}
+    </View>
+  );
+}
+
+function useUsualDrinks(): UsualDrink[] {
+  const diary = useDiary();
+  const [usuals] = useState(() => usualDrinks(diary.latestDrinks(RECENT_DRINK_COUNT)));
+  return usuals;
+}
+
+const styles = StyleSheet.create({
+  covered: { opacity: 0 },
+  cover: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  chip: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: "center",
+    paddingHorizontal: space.xs,
+    borderWidth: 1.5,
+    borderRadius: radius.lg,
+  },
+});

@@ -1,0 +1,20 @@
+import { t } from "../i18n/t";
+import { Button, type ButtonProps } from "../ui/Button";
+
+import { KIND_HUES, KIND_ICONS } from "./appearance";
+import type { Loggable } from "./loggables";
+
+/** A button in the name, icon and colour of what it logs. */
+export function KindButton({
+  what,
+  ...rest
+}: { what: Loggable } & Pick<ButtonProps, "onPress" | "style">) {
+  return (
+    <Button
+      label={t(`entry.kinds.${what}`)}
+      icon={KIND_ICONS[what]}
+      variant={KIND_HUES[what]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { type Entry, entryKey } from "../diary/entry";
+import { usePresent } from "../services/Present";
+import { useToast } from "../services/useToast";
+import { useDiary } from "../store/OpenDiary";
+import type { ToastContent } from "../ui/toast/toasts";
+
+import { identifyEntry } from "./describeEntry";
+
+/** Shows a toast that names its entry, in place of any earlier one about that entry. */
+export function useEntryToast() {
+  const diary = useDiary();
+  const present = usePresent();
+  const toast = useToast();
+
+  const about = (entry: Entry) => ({
+    key: entryKey(entry),
+    detail: identifyEntry(entry, diary.settings().volumeUnit, present),
+  });
+
+  return {
+    show(entry: Entry, message: string, actions?: ToastContent["actions"]): void {
+      toast.show({ ...about(entry), message, actions });
+    },
+    showError(entry: Entry, message: string, retry: () => void): void {
+      toast.showError({ ...about(entry), message, retry });
+    },
+  };
+}

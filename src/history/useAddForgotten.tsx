@@ -1,0 +1,58 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef } from "react";
+
+import {
+  type LocalDay,
+  type LocalTime,
+  localTimeAt,
+  localTimeOf,
+  minuteOf,
+} from "../diary/localTime";
+import { EntrySheet } from "../entry/EntrySheet";
+import { KindButton } from "../entry/KindButton";
+import { type Loggable, LOGGABLES, newLoggable } from "../entry/loggables";
+import { t } from "../i18n/t";
+import { presentMoment } from "../services/Present";
+import { useServices } from "../services/services";
+import { Sheet } from "../ui/sheet/Sheet";
+import { openSheet, useSheet } from "../ui/sheet/sheets";
+
+/** Asks what was forgotten, and opens its sheet on a date: the one given, or else today. */
+export function useAddForgotten(day: LocalDay | undefined) {
+  const { clock, newId } = useServices();
+  // Each of several in a row starts from the one before, until History is left.
+  const lastTime = useRef<LocalTime>(undefined);
+  useFocusEffect(useCallback(() => void (lastTime.current = undefined), []));
+
+  function add(what: Loggable) {
+    const now = presentMoment(clock);
+    const onThatDay = day === undefined ? undefined : localTimeAt(day, minuteOf(localTimeOf(now)));
+    openSheet(
+      <EntrySheet
+        purpose="forgotten"
+        entry={newLoggable(what, newId(), now)}
+        time={lastTime.current ?? onThatDay}
+        onSaved={(saved) => (lastTime.current = localTimeOf(saved))}
+      />,
+    );
+  }
+
+  return () => openSheet(<ForgottenKindSheet onChoose={add} />);
+}
+
+function ForgottenKindSheet({ onChoose }: { onChoose: (what: Loggable) => void }) {
+  const { close } = useSheet();
+
+  function choose(what: Loggable) {
+    close();
+    onChoose(what);
+  }
+
+  return (
+    <Sheet title={t("history.add")}>
+      {LOGGABLES.map((what) => (
+        <KindButton key={what} what={what} onPress={() => choose(what)} />
+      ))}
+    </Sheet>
+  );
+}
