@@ -4,6 +4,7 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
+import en from "./src/i18n/locales/en.json";
 import { palettes } from "./src/ui/tokens";
 
 const APP_ID = "app.rill.diary";
@@ -19,7 +20,10 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
+    appleTeamId: process.env.RILL_APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
+    // Without this text, Save Image in the share sheet is missing or crashes. Only it ever asks.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: en.system.saveImage },
   },
   android: {
     package: APP_ID,
@@ -50,6 +54,14 @@ const config: ExpoConfig = {
         dark: { image: "./assets/mark-dark.png", backgroundColor: palettes.dark.page },
       },
     ],
+    // An app built for iOS 27 stops at launch unless it uses scenes.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    ["expo-localization", { supportsRTL: false }],
+    [
+      "./plugins/withAndroidTheme.ts",
+      { accent: palettes.light.accent, darkAccent: palettes.dark.accent },
+    ],
+    "./plugins/withUploadKey.ts",
     "./plugins/withoutICloudBackup.ts",
     "./plugins/withoutInternetInRelease.ts",
   ],

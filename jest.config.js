@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   "lucide-react-native",
   "gifted-charts-core",
   "@shopify/flash-list",
+  "yaml",
 ];
 
 const project = (platform) => ({

@@ -6,4 +6,4 @@ tags: [android]
 - assertVisible: "Save without amount"
 - back
 - assertNotVisible: "Save without amount"
-- assertVisible: "Void"
+- assertVisible: "Void, I passed urine"

@@ -1,7 +1,7 @@
 appId: app.rill.diary
 ---
 - runFlow: start.yaml
-- tapOn: "Void"
+- tapOn: "Void, I passed urine"
 - tapOn: "Settings"
 - scrollUntilVisible:
     element: "Delete all data.*"

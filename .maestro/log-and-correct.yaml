@@ -1,7 +1,7 @@
 appId: app.rill.diary
 ---
 - runFlow: start.yaml
-- tapOn: "Void"
+- tapOn: "Void, I passed urine"
 - tapOn: "Add details"
 - tapOn: "Add 200 mL"
 - tapOn: "Add 50 mL"

@@ -7,12 +7,12 @@ import { App } from "../src/App";
 import { routes } from "../src/routes";
 
 import { treatMouseAsFinger } from "./mouseAsFinger";
-import { openPreviewDiary } from "./previewDiary";
+import { openPreviewStorage } from "./previewDiary";
 import { previewServices } from "./previewServices";
 
 treatMouseAsFinger();
 
-void openPreviewDiary().then((openDiary) => {
-  const services = { ...previewServices, openDiary };
+void openPreviewStorage().then((storage) => {
+  const services = { ...previewServices, ...storage };
   registerRootComponent(() => <App services={services} routes={routes} />);
 });

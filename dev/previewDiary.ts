@@ -1,55 +1,56 @@
-import initSqlJs, { type Database } from "sql.js";
+import initSqlJs from "sql.js";
 import wasmUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
-import type { SqlConnection } from "../src/db/connection";
-import { openSqlRepository } from "../src/db/sqlRepository";
+import {
+  type DatabaseFolder,
+  DIARY_FILE,
+  diaryStorage,
+  type DiaryStorage,
+} from "../src/db/diaryStorage";
 import { presentMoment } from "../src/services/Present";
-import type { Services } from "../src/services/services";
 
 import { previewServices } from "./previewServices";
 import { addEntries, sampleNamed } from "./samples/samples";
-import { sqlJsConnection } from "./sqlJsConnection";
-
-const FILE_NAME = "rill.db";
+import { sqlJsFolder } from "./sqlJsFolder";
 
 /** Long enough that copying a large database does not hold up the frame that shows the write. */
 const SAVE_DELAY_MS = 150;
 
-/** The app's own SQL repository on sql.js, kept in the browser's private file system. */
-export async function openPreviewDiary(): Promise<Services["openDiary"]> {
+/** The app's own storage on sql.js, kept in the browser's private file system. */
+export async function openPreviewStorage(): Promise<DiaryStorage> {
   const SQL = await initSqlJs({ locateFile: () => wasmUrl });
-  const folder = await navigator.storage.getDirectory();
-  const file = await folder.getFileHandle(FILE_NAME, { create: true });
-  const stored = await (await file.getFile()).arrayBuffer();
-  const connection = savingTo(file, new SQL.Database(new Uint8Array(stored)));
-
-  const sample = new URLSearchParams(location.search).get("sample");
-  if (sample) {
-    addEntries(
-      openSqlRepository(connection),
-      sampleNamed(sample, presentMoment(previewServices.clock)),
-    );
-  }
-
-  return () => openSqlRepository(connection);
-}
-
-function savingTo(file: FileSystemFileHandle, db: Database): SqlConnection {
-  const connection = sqlJsConnection(db);
+  const directory = await navigator.storage.getDirectory();
   let timer: ReturnType<typeof setTimeout>;
 
-  async function save() {
-    const writable = await file.createWritable();
-    await writable.write(new Uint8Array(db.export()));
+  const folder = sqlJsFolder(SQL, await loadFiles(directory), () => {
+    const save = () => navigator.locks.request(DIARY_FILE, () => saveFiles(folder, directory));
+    clearTimeout(timer);
+    timer = setTimeout(save, SAVE_DELAY_MS);
+  });
+  const storage = diaryStorage(folder);
+
+  const sample = new URLSearchParams(location.search).get("sample");
+  if (sample)
+    {addEntries(storage.openDiary(), sampleNamed(sample, presentMoment(previewServices.clock)));}
+  return storage;
+}
+
+async function loadFiles(directory: FileSystemDirectoryHandle) {
+  const files: Record<string, Uint8Array> = {};
+  for await (const name of directory.keys()) {
+    const file = await (await directory.getFileHandle(name)).getFile();
+    files[name] = new Uint8Array(await file.arrayBuffer());
+  }
+  return files;
+}
+
+async function saveFiles(folder: DatabaseFolder, directory: FileSystemDirectoryHandle) {
+  for (const name of folder.list()) {
+    const writable = await (await directory.getFileHandle(name, { create: true })).createWritable();
+    await writable.write(new Uint8Array(folder.read(name)));
     await writable.close();
   }
-
-  return {
-    ...connection,
-    run(sql, paramLists) {
-      connection.run(sql, paramLists);
-      clearTimeout(timer);
-      timer = setTimeout(() => void navigator.locks.request(FILE_NAME, save), SAVE_DELAY_MS);
-    },
-  };
+  for await (const name of directory.keys()) {
+    if (!folder.list().includes(name)) await directory.removeEntry(name);
+  }
 }

@@ -1,6 +1,7 @@
 import { captureRef } from "react-native-view-shot";
 
 import { version } from "../package.json";
+import type { DiaryStorage } from "../src/db/diaryStorage";
 import type { ExportedFile, PickedFile, Services } from "../src/services/services";
 import { PickerSheet } from "../src/ui/sheet/PickerSheet";
 import { openSheet } from "../src/ui/sheet/sheets";
@@ -8,7 +9,7 @@ import { openSheet } from "../src/ui/sheet/sheets";
 import { DateTimeInput } from "./DateTimeInput";
 
 /** The nearest thing that a browser has to each of the phone's services. */
-export const previewServices: Omit<Services, "openDiary"> = {
+export const previewServices: Omit<Services, keyof DiaryStorage> = {
   appVersion: version,
   clock: {
     now: () => Date.now(),
@@ -51,9 +52,17 @@ export const previewServices: Omit<Services, "openDiary"> = {
 
   printPdf: async (name, html) => inMemory(name.replace(/\.pdf$/, ".html"), html),
 
-  share: async ({ uri, name }) =>
-    Object.assign(document.createElement("a"), { href: uri, download: name }).click(),
+  share: async (file) => download(file),
+
+  async saveToFolder(file) {
+    download(file);
+    return true;
+  },
 };
+
+function download({ uri, name }: ExportedFile): void {
+  Object.assign(document.createElement("a"), { href: uri, download: name }).click();
+}
 
 function inMemory(name: string, text: string): ExportedFile {
   return { name, uri: URL.createObjectURL(new Blob([text])) };

@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import axe from "axe-core";
 
 import { test } from "./preview";
-import { reach, STATES } from "./states";
+import { ERROR_STATES, reach, STATES } from "./states";
 
 async function seriousViolations(page: Page) {
   await page.addScriptTag({ content: axe.source });
@@ -41,7 +41,7 @@ test.describe("with reduced motion", () => {
 
   for (const [state, steps] of Object.entries(STATES)) {
     test.describe(state, () => {
-      test.use({ expectsErrors: ["crash", "log-failed"].includes(state), locale: "en-US" });
+      test.use({ expectsErrors: ERROR_STATES.includes(state), locale: "en-US" });
 
       test("has no serious axe violation, light or dark", async ({ app, page }) => {
         await reach(app, steps);

@@ -1,5 +1,8 @@
 import { expect } from "@playwright/test";
 
+import { aVoid } from "../test/entries";
+import { fileOf, zeroPage } from "../test/sqlite";
+
 import { test } from "./preview";
 
 test("from first launch to a downloaded PNG and CSV", async ({ app }) => {
@@ -38,7 +41,7 @@ test("entries are still there after a reload", async ({ app, page }) => {
 test("a backup brings the diary back after Delete all", async ({ app, page }) => {
   await app.start("month");
   await app.tap("Settings", "US fl oz");
-  const backup = await app.download(/^Save backup/);
+  const backup = await app.saveBackup();
   await app.tap(/^Delete all data/);
   await app.control("Type DELETE to confirm").fill("delete");
   await app.tap("Delete");
@@ -48,5 +51,15 @@ test("a backup brings the diary back after Delete all", async ({ app, page }) =>
   await app.tap("Restore");
   await expect(page.getByText("Backup restored")).toBeVisible();
 
-  expect((await app.download(/^Save backup/)).buffer.toString()).toBe(backup.buffer.toString());
+  expect((await app.saveBackup()).buffer.toString()).toBe(backup.buffer.toString());
+});
+
+test("a repaired diary is still there after a reload", async ({ app, page }) => {
+  await app.launchWithDatabase(zeroPage(await fileOf([aVoid({ note: "Kept" })]), 1));
+  await app.tap("Repair diary", "Continue");
+  await expect.poll(() => app.hasStored("SQLite format")).toBe(true);
+
+  await page.reload();
+
+  await expect(app.control(/Void, Kept/)).toBeVisible();
 });

@@ -2,11 +2,10 @@ import { readFile } from "node:fs/promises";
 
 import { test as base, expect, type Page } from "@playwright/test";
 
-import { addEntries } from "../dev/samples/samples";
 import type { Entry } from "../src/diary/entry";
 import type { Settings } from "../src/diary/settings";
 import { labelPattern } from "../test/names";
-import { openSqlDiary } from "../test/sqlite";
+import { fileOf } from "../test/sqlite";
 
 const NOW = Date.parse("2027-01-07T20:45:00Z");
 
@@ -34,10 +33,7 @@ export class Preview {
 
   /** Starts on a diary of one's own. */
   async startWith(entries: Entry[], settings: Partial<Settings> = {}) {
-    const { diary, fileBytes } = await openSqlDiary();
-    addEntries(diary, entries);
-    diary.savePreferences({ settings: { disclaimerAccepted: true, ...settings } });
-    await this.launchWithDatabase(fileBytes());
+    await this.launchWithDatabase(await fileOf(entries, settings));
   }
 
   async slowProcessor(rate: number) {
@@ -84,7 +80,7 @@ export class Preview {
       const { x, y } = await this.centerOf(name);
       // The app takes a quick second tap on one spot for a tremor.
       const distance = Math.hypot(x - this.lastTap.x, y - this.lastTap.y);
-      if (distance < 40) await this.page.waitForTimeout(distance < 1 ? 1000 : 500);
+      if (distance < 40) await this.page.waitForTimeout(1000);
       this.lastTap = { x, y };
       await this.control(name).tap();
     }
@@ -142,6 +138,11 @@ export class Preview {
     return page;
   }
 
+  async saveBackup() {
+    await this.tap(/^Save backup/);
+    return this.download(/^Save to a folder/);
+  }
+
   async chooseBackup(buffer: Buffer) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent("filechooser"),
@@ -163,19 +164,19 @@ export class Preview {
     );
   }
 
-  /** Puts other bytes where the preview keeps its database, and starts it again. */
+  /** Puts bytes where the preview keeps its database, and starts it. */
   async launchWithDatabase(bytes: Uint8Array) {
-    await this.launch();
-    await this.control("Got it").waitFor();
-    await this.page.evaluate(
-      async (content) => {
-        const folder = await navigator.storage.getDirectory();
-        const writable = await (await folder.getFileHandle("rill.db")).createWritable();
-        await writable.write(new Uint8Array(content));
-        await writable.close();
-      },
-      [...bytes],
+    // Any page of the preview's origin will do, so long as it is not the app.
+    await this.page.route("/blank", (route) =>
+      route.fulfill({ contentType: "text/html", body: "" }),
     );
+    await this.page.goto("/blank");
+    await this.page.evaluate(async (base64) => {
+      const folder = await navigator.storage.getDirectory();
+      const file = await folder.getFileHandle("rill.db", { create: true });
+      const content = await fetch(`data:;base64,${base64}`);
+      await content.body?.pipeTo(await file.createWritable());
+    }, Buffer.from(bytes).toString("base64"));
     await this.launch();
   }
 }

@@ -29,6 +29,15 @@ for (const { viewport, bars } of PHONES) {
       });
     }
 
+    test("Make it yesterday comes into view", async ({ app }) => {
+      await app.start();
+      await app.tap("Drink");
+
+      await app.pick(/^Time/, "23:50");
+
+      await expect(app.control("Make it yesterday")).toBeInViewport({ ratio: 1 });
+    });
+
     test("the drink tiles form even columns", async ({ app }) => {
       await app.start();
       await app.tap("Drink");

@@ -1,7 +1,10 @@
 import initSqlJs from "sql.js";
 
+import { threeDays } from "../dev/samples/threeDays";
 import { sqlJsConnection } from "../dev/sqlJsConnection";
 import { openSqlRepository } from "../src/db/sqlRepository";
+import { NOW } from "../test/entries";
+import { fileOf, zeroPage } from "../test/sqlite";
 
 import type { Preview } from "./preview";
 
@@ -58,9 +61,11 @@ export const STATES: Record<string, Reach[]> = {
     empty("Settings", /^Delete all data/),
     (app) => app.control(/^Type/).fill("delete"),
   ],
+  privacy: [empty("Settings", "Privacy policy")],
+  "backup-where": [empty("Settings", /^Save backup/)],
   restore: [
     filled("Settings"),
-    async (app) => app.chooseBackup((await app.download(/^Save backup/)).buffer),
+    async (app) => app.chooseBackup((await app.saveBackup()).buffer),
     shows("Entries"),
   ],
   "restore-refused": [
@@ -68,10 +73,15 @@ export const STATES: Record<string, Reach[]> = {
     (app) => app.chooseBackup(Buffer.from("kind,local_datetime")),
     shows(/CSV export/),
   ],
-  "cannot-open": [(app) => app.launchWithDatabase(Buffer.alloc(4096, "x")), shows("Retry")],
+  damaged: [withZeroedPage(1), shows("Repair diary")],
+  repaired: [withZeroedPage(2), taps("Repair diary"), shows("Continue")],
+  "repair-sheet": [withZeroedPage(3), taps("Void"), shows("Repair diary")],
   "newer-database": [withDatabase("PRAGMA user_version = 999"), shows("Retry")],
-  crash: [withDatabase("DROP TABLE leak_entries"), taps("Got it"), shows("Retry")],
+  "cannot-open": [withDatabase("PRAGMA user_version = 2"), shows("Retry")],
 };
+
+/** Those that the app reaches by way of an error, which it reports to the console. */
+export const ERROR_STATES = ["log-failed", "repaired", "repair-sheet"];
 
 export async function reach(app: Preview, steps: Reach[]) {
   for (const step of steps) await step(app);
@@ -91,6 +101,10 @@ function withDatabase(sql: string): Reach {
     db.exec(sql);
     await app.launchWithDatabase(db.export());
   };
+}
+
+function withZeroedPage(page: number): Reach {
+  return async (app) => app.launchWithDatabase(zeroPage(await fileOf(threeDays(NOW)), page));
 }
 
 function taps(...names: string[]): Reach {

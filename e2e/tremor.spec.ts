@@ -31,7 +31,7 @@ test("a double tap on Drink presses nothing in its sheet", async ({ app, page })
 test("2 and 5 at their shared edge, and then 0, make 250", async ({ app, page }) => {
   await app.start();
   await app.tap("Drink");
-  await page.waitForTimeout(600);
+  await page.waitForTimeout(1000);
   const { x, y } = await app.centerOf("2");
 
   await app.tapQuickly([{ x, y: y + 22 }, { x, y: y + 38 }, await app.centerOf("0")], 100);
@@ -79,4 +79,15 @@ test("Backspace four times on a saved drink presses nothing else", async ({ app,
   await expect(page.getByLabel("No amount")).toBeVisible();
   await app.tap("Cancel");
   await expect(app.control(/Water, 400 mL/)).toBeVisible();
+});
+
+test("a toast stays where it is while others come and go", async ({ app, page }) => {
+  await app.start();
+  await app.tap("Leak", "Save", "Void");
+  const spot = await app.centerOf("Add details");
+
+  await expect(page.getByTestId("toast").first()).toHaveAttribute("aria-hidden", "true");
+  await page.waitForTimeout(300);
+
+  expect(await app.centerOf("Add details")).toEqual(spot);
 });

@@ -4,7 +4,7 @@ import { Nunito_600SemiBold } from "@expo-google-fonts/nunito/600SemiBold";
 import { Nunito_800ExtraBold } from "@expo-google-fonts/nunito/800ExtraBold";
 import { useFonts } from "expo-font";
 import { ExpoRoot } from "expo-router";
-import { type ComponentProps, useEffect } from "react";
+import type { ComponentProps } from "react";
 
 import { type Services, ServicesContext } from "./services/services";
 import { fonts } from "./ui/tokens";
@@ -22,10 +22,6 @@ export function App({ services, routes }: Props) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   // The diary in the system's font is better than no diary.
   const isReady = areFontsLoaded || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) services.hideSplash();
-  }, [isReady, services]);
 
   return (
     <ServicesContext value={services}>{isReady && <ExpoRoot context={routes} />}</ServicesContext>

@@ -5,9 +5,9 @@ import { memo, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { NewerDatabaseError } from "./db/migrate";
 import { TroubleScreen } from "./notice/TroubleScreen";
 import { FollowPresent } from "./services/Present";
+import { useServices } from "./services/services";
 import { useSweepExports } from "./services/useSweepExports";
 import { OpenDiary } from "./store/OpenDiary";
 import { useSettings } from "./store/usePreferences";
@@ -22,10 +22,7 @@ export function RootLayout() {
     <Surface>
       <OpenDiary
         renderFailure={(error, retry) => (
-          <TroubleScreen
-            trouble={error instanceof NewerDatabaseError ? "newer" : "open"}
-            onRetry={retry}
-          />
+          <TroubleScreen during="open" error={error} onRetry={retry} />
         )}
       >
         <FollowPresent>
@@ -39,7 +36,7 @@ export function RootLayout() {
 }
 
 /** The router shows this in place of `RootLayout` after a render error. */
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   function startAgain() {
     // The error may have come from a sheet, which would only fail again.
     removeAllSheets();
@@ -48,14 +45,17 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 
   return (
     <Surface>
-      <TroubleScreen trouble="crash" onRetry={startAgain} />
+      <TroubleScreen during="crash" error={error} onRetry={startAgain} />
     </Surface>
   );
 }
 
 function Surface({ children }: { children: ReactNode }) {
+  const { hideSplash } = useServices();
+
   return (
-    <GestureHandlerRootView>
+    // The router draws nothing until the phone has answered it, so the splash waits for a layout.
+    <GestureHandlerRootView onLayout={() => hideSplash()}>
       <StatusBar style="auto" />
       <NavigationBar style="auto" />
       <Theme>

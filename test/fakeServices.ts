@@ -21,6 +21,10 @@ export function fakeServices(diary: DiaryRepository) {
   const services = {
     appVersion: "1.2.3",
     openDiary: jest.fn(() => diary),
+    isDiaryDamaged: jest.fn(() => false),
+    repairDiary: jest.fn<number, []>(),
+    removeDamagedDiaries: jest.fn(),
+    saveToFolder: null,
     clock: { now: () => Date.now(), zone: jest.fn(LONDON), style: jest.fn<12 | 24, []>(() => 24) },
     newId: () => `new-${++lastId}`,
     region: jest.fn(() => "GB"),

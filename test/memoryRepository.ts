@@ -21,6 +21,10 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
   let shouldFail = false;
 
   const inOrder = () => [...entries.values()].sort(byInstant);
+  const latestFirst = (until: number) =>
+    inOrder()
+      .filter(({ occurredAt }) => occurredAt <= until)
+      .reverse();
   const entriesIn = ({ first, last }: DayRange) =>
     inOrder().filter((entry) => entryDay(entry) >= first && entryDay(entry) <= last);
 
@@ -37,8 +41,8 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
 
     entriesIn,
     marksIn: (range) => entriesIn(range).filter(isMark),
-    latestEntries: (count) => inOrder().reverse().slice(0, count),
-    latestDrinks: (count) => inOrder().filter(isDrink).reverse().slice(0, count),
+    latestEntries: (count, until) => latestFirst(until).slice(0, count),
+    latestDrinks: (count, until) => latestFirst(until).filter(isDrink).slice(0, count),
     span: () => spanOf(inOrder()),
     dayReached(from, direction, count, kinds = ENTRY_KINDS) {
       const sign = direction === "later" ? 1 : -1;

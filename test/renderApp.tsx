@@ -9,6 +9,7 @@ import { ownDatesStore } from "../src/export/ownDates";
 import { ServicesContext } from "../src/services/services";
 import { removeAllSheets } from "../src/ui/sheet/sheets";
 import { removeAllToasts } from "../src/ui/toast/toasts";
+import { recentTouches } from "../src/ui/useSteadyPress";
 
 import { ALL_TIME, localTime, NOW } from "./entries";
 import { fakeServices } from "./fakeServices";
@@ -39,6 +40,7 @@ export async function renderApp({
   removeAllSheets();
   removeAllToasts();
   ownDatesStore.setState(null);
+  recentTouches.setState(recentTouches.getInitialState());
 
   const diary = memoryRepository();
   addEntries(diary, entries);

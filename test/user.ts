@@ -13,7 +13,11 @@ const laidOut = new WeakSet<object>();
 export async function settle(): Promise<void> {
   await wait(0);
   const waiting = screen.UNSAFE_root.findAll(
-    (view) => String(view.type) === "View" && view.props.onLayout && !laidOut.has(view),
+    (view) =>
+      typeof view.type === "string" &&
+      /^(RNGestureHandlerRoot)?View$/.test(String(view.type)) &&
+      view.props.onLayout &&
+      !laidOut.has(view),
   );
   const event = { nativeEvent: { layout: { x: 0, y: 0, width: 300, height: 20 } }, persist() {} };
   await act(async () => {

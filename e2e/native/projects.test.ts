@@ -51,8 +51,10 @@ test("iOS excludes the database's folder from backup at each launch", () => {
   );
 });
 
-test("iOS asks for no permission and has no entitlement", () => {
-  assert.doesNotMatch(read("ios/Rill/Info.plist"), /UsageDescription|UIFileSharingEnabled/);
+test("iOS can ask only to add a photo, for Save Image, and has no entitlement", () => {
+  assert.deepEqual(read("ios/Rill/Info.plist").match(/\w+UsageDescription|UIFileSharingEnabled/g), [
+    "NSPhotoLibraryAddUsageDescription",
+  ]);
   assert.doesNotMatch(read("ios/Rill/Rill.entitlements"), /<key>/);
 });
 
@@ -68,5 +70,43 @@ test("iOS follows the dark theme, splash included", () => {
   assert.match(
     read("ios/Rill/Images.xcassets/SplashScreenBackground.colorset/Contents.json"),
     /"dark"/,
+  );
+});
+
+const RESOURCES = "android/app/src/main/res";
+
+test("iOS uses scenes", () => {
+  assert.match(
+    read("ios/Rill/Info.plist"),
+    /UIApplicationSceneManifest.+UISceneDelegateClassName/s,
+  );
+});
+
+test("Android breaks lines as React Native measures them", () => {
+  const styles = read(`${RESOURCES}/values/styles.xml`);
+
+  assert.match(styles, /"android:textViewStyle">@style\/RillTextView</);
+  assert.match(
+    styles,
+    /"RillTextView" parent="Widget.AppCompat.TextView">\s*<item name="android:useBoundsForWidth"[^>]*>false/,
+  );
+});
+
+test("Android's pickers have Rill's accent, by day and by night", () => {
+  assert.match(read(`${RESOURCES}/values/styles.xml`), /"colorAccent">@color\/accent</);
+  assert.match(read(`${RESOURCES}/values/colors.xml`), /"accent">#A34F2E/);
+  assert.match(read(`${RESOURCES}/values-night/colors.xml`), /"accent">#DB9068/);
+});
+
+test("right-to-left layout is off", () => {
+  assert.match(read("ios/Rill/Info.plist"), /ExpoLocalization_supportsRTL<\/key>\s*<false/);
+  assert.doesNotMatch(read("ios/Rill/Info.plist"), /forcesRTL/);
+  assert.match(read(`${RESOURCES}/values/strings.xml`), /ExpoLocalization_supportsRTL[^>]+>false/);
+});
+
+test("an Android release takes its key from the environment, after the template has set the debug key", () => {
+  assert.match(
+    read("android/app/build.gradle"),
+    /signingConfig signingConfigs.debug.+getenv\("RILL_UPLOAD_KEYSTORE"\).+release.signingConfig = android.signingConfigs.upload/s,
   );
 });

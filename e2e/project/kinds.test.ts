@@ -11,6 +11,7 @@ const MUST_HANDLE = [
   "src/backup/schema.ts",
   "src/backup/writeBackup.ts",
   "src/db/entryTables.ts",
+  "src/diary/recordSchemas.ts",
   "src/export/csv.ts",
   "test/arbitraries.ts",
 ];

@@ -4,22 +4,22 @@ import { getMockContext } from "expo-router/testing-library";
 
 import { fakeServices } from "../../test/fakeServices";
 import { memoryRepository } from "../../test/memoryRepository";
-import { settle } from "../../test/user";
+import { settle, wait } from "../../test/user";
 import { App } from "../App";
 
 jest.mock("expo-font");
 
-async function launchWithFonts({ areLoaded = false, error = null }) {
+function launchWithFonts({ areLoaded = false, error = null }) {
   jest.useFakeTimers();
   useFonts.mockReturnValue([areLoaded, error]);
   const { services } = fakeServices(memoryRepository());
   render(<App services={services} routes={getMockContext("./app")} />);
-  await settle();
   return services;
 }
 
 test("the splash stays while the fonts load", async () => {
-  const services = await launchWithFonts({ areLoaded: false });
+  const services = launchWithFonts({ areLoaded: false });
+  await settle();
 
   expect(services.hideSplash).not.toHaveBeenCalled();
   expect(screen.queryByText("Got it")).toBeNull();
@@ -29,7 +29,11 @@ test.each([
   ["have loaded", { areLoaded: true }],
   ["have failed", { error: new Error("No such font") }],
 ])("the first screen replaces the splash once the fonts %s", async (_, fonts) => {
-  const services = await launchWithFonts(fonts);
+  const services = launchWithFonts(fonts);
+  await wait(0);
+  expect(services.hideSplash).not.toHaveBeenCalled();
+
+  await settle();
 
   expect(services.hideSplash).toHaveBeenCalled();
   expect(screen.getByText("Got it")).toBeOnTheScreen();

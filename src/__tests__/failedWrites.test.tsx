@@ -112,6 +112,14 @@ describe("five voids that could not be saved", () => {
     expect(toasts()).toEqual(["Couldn't save this void|14:00|Dismiss|Retry"]);
   });
 
+  test("are not lost by a slip onto Dismiss", async () => {
+    const { stored } = await failFiveTimes();
+
+    await tap("Dismiss", "Undo", "Retry");
+
+    expect(stored()).toHaveLength(5);
+  });
+
   test("do not return with the next failure once they are dismissed", async () => {
     const { diary } = await failFiveTimes();
 

@@ -43,7 +43,7 @@ function readsEveryRow({ sql, detail }) {
 const december = day("2026-12-20");
 
 test.each([
-  ["opening on Log", (diary) => readLog(diary, day("2027-01-07"))],
+  ["opening on Log", (diary) => readLog(diary, NOW)],
   ["saving", (diary) => diary.saveEntry(aVoid())],
   ["deleting", (diary) => diary.deleteEntry(aVoid())],
   ["paging History back", (diary) => readHistory(diary, withEarlierPage(diary, latestPage))],

@@ -1,7 +1,16 @@
-import { aDrink, aVoid, NOW } from "../../test/entries";
+import { aDrink, aVoid, jan, NOW } from "../../test/entries";
 import { aFile } from "../../test/fakeServices";
 import { renderApp } from "../../test/renderApp";
-import { control, longPress, press, tap, toasts, wait, waitAMoment } from "../../test/user";
+import {
+  control,
+  longPress,
+  press,
+  returnAt,
+  tap,
+  toasts,
+  wait,
+  waitAMoment,
+} from "../../test/user";
 import { writeBackup } from "../backup/writeBackup";
 
 test("each toast names its entry", async () => {
@@ -100,6 +109,16 @@ test.each([
 
   await tap(button);
   await waitAMoment();
+
+  expect(toasts()).toEqual([]);
+});
+
+test("an Undo that a sheet has hidden all night is gone in the morning", async () => {
+  await renderApp();
+  await tap("Void", "Drink");
+
+  await returnAt(jan("8 07:00"));
+  await tap("Cancel");
 
   expect(toasts()).toEqual([]);
 });

@@ -36,7 +36,7 @@ export function RestoreSheet({ contents, preview }: Props) {
         close();
         // An Undo from before would overwrite what was restored. An unsaved entry is still unsaved.
         dismissToasts((key) => key !== UNSAVED_TOAST);
-        toast.show({ key: "restored", message: t("backup.restored") });
+        toast.show({ key: "restore", message: t("backup.restored") });
       },
     });
     setIsRestoring(false);
@@ -62,6 +62,7 @@ export function RestoreSheet({ contents, preview }: Props) {
       </Card>
       <Card>
         <Text>{t("backup.keepsEntries")}</Text>
+        {preview.added > 0 && <Text>{t("backup.deletedReturn")}</Text>}
         <Text>{t("backup.replacesSettings")}</Text>
       </Card>
     </Sheet>

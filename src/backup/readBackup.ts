@@ -1,34 +1,34 @@
 import * as v from "valibot";
 
 import type { DiaryContents } from "../db/repository";
-import { type Entry, ENTRY_KINDS } from "../diary/entry";
+import { ENTRY_KINDS } from "../diary/entry";
+import { withKind } from "../diary/recordSchemas";
 import { formatNumber } from "../i18n/numbers";
 import { t } from "../i18n/t";
 import type { PickedFile } from "../services/services";
 
-import { BACKUP_VERSION, listName } from "./format";
-import { type BackupFile, labelSchema, schemaOf } from "./schema";
+import { BACKUP_FORMAT, BACKUP_VERSION, listName, MAX_FILE_BYTES, MAX_FILE_MB } from "./format";
+import { type BackupFile, backupSchema, labelSchema } from "./schema";
 
-const MAX_FILE_MB = 128;
 const LISTS = [...ENTRY_KINDS.map(listName), "presets"] as const;
 
 /** The CSV's header, also after a spreadsheet has quoted it or changed its separator. */
 const LOOKS_LIKE_OUR_CSV = /^"?kind\W+local_datetime/m;
 const BACKUP_OPENING = '{"format":"rill-backup"';
-const LOOKS_LIKE_A_BACKUP = /"(rill-backup|tzOffsetMin|valueMl|nightStartMin)"/;
+const LOOKS_LIKE_A_BACKUP = /"(tzOffsetMin|valueMl|nightStartMin)"/;
+const OPENING_BYTES = 4096;
 
 /** A file that cannot be restored. The message tells the user why. */
 export class BadBackupError extends Error {}
 
 /** Checks a whole backup file and gives what it holds. It touches no diary. */
 export async function readBackup(file: Omit<PickedFile, "discard">): Promise<DiaryContents> {
-  if (file.sizeBytes > MAX_FILE_MB * 2 ** 20) {
+  if (file.sizeBytes > MAX_FILE_BYTES) {
     throw new BadBackupError(t("backup.problems.tooLarge", { max: MAX_FILE_MB }));
   }
   const backup = validate(parse(decode(await file.read())));
   const entries = ENTRY_KINDS.flatMap((kind) =>
-    // The checked records are fresh copies already, and a long diary should not be copied again.
-    backup[listName(kind)].map((record) => Object.assign(record, { kind }) as Entry),
+    backup[listName(kind)].map((record) => withKind(kind, record)),
   );
   return { entries, presets: backup.presets, settings: backup.settings };
 }
@@ -38,19 +38,28 @@ function decode(bytes: Uint8Array): string {
     // As a stream, so that a file cut inside a character is reported as cut short.
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true });
   } catch {
-    throw new BadBackupError(t("backup.problems.notUtf8"));
+    // UTF-16 puts a NUL beside each letter.
+    const opening = new TextDecoder().decode(bytes.subarray(0, OPENING_BYTES)).replaceAll("\0", "");
+    throw new BadBackupError(
+      t(`backup.problems.${namesTheFormat(opening) ? "notUtf8" : "notBackup"}`),
+    );
   }
 }
 
 function parse(text: string): unknown {
+  if (!namesTheFormat(text)) throw new BadBackupError(t(`backup.problems.${whatElseItIs(text)}`));
   try {
     return JSON.parse(text);
   } catch {
-    throw new BadBackupError(t(`backup.problems.${whyNotJson(text)}`));
+    throw new BadBackupError(t("backup.problems.cutShort"));
   }
 }
 
-function whyNotJson(text: string) {
+function namesTheFormat(text: string): boolean {
+  return text.includes(`"${BACKUP_FORMAT}"`);
+}
+
+function whatElseItIs(text: string) {
   if (text.trim() === "") return "empty";
   if (LOOKS_LIKE_OUR_CSV.test(text)) return "csv";
   return LOOKS_LIKE_A_BACKUP.test(text) || BACKUP_OPENING.startsWith(text)
@@ -64,7 +73,10 @@ function validate(json: unknown): BackupFile {
     throw new BadBackupError(t("backup.problems.newer"));
   }
 
-  const result = v.safeParse(schemaOf(json.version), json, { abortEarly: true });
+  const schema = backupSchema(json.version, (reason, values) =>
+    t(`backup.reasons.${reason}`, { ...values }),
+  );
+  const result = v.safeParse(schema, json, { abortEarly: true });
   if (!result.success) {
     const [{ path = [], message }] = result.issues;
     throw invalid(

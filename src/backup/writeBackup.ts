@@ -1,8 +1,12 @@
+import * as v from "valibot";
+
+import { DamagedDiaryError } from "../db/damage";
 import type { DiaryRepository } from "../db/repository";
 import { entriesOfKind, type Entry, ENTRY_KINDS, type PerField } from "../diary/entry";
 import { type LocalDay, toIsoDate } from "../diary/localTime";
 
-import { BACKUP_FORMAT, BACKUP_VERSION, listName } from "./format";
+import { BACKUP_FORMAT, BACKUP_VERSION, listName, MAX_FILE_BYTES } from "./format";
+import { backupSchema } from "./schema";
 
 const SHARED = {
   id: true,
@@ -27,7 +31,9 @@ export function backupFileName(today: LocalDay): string {
   return `${BACKUP_FORMAT}-${toIsoDate(today)}.json`;
 }
 
-/** The whole diary as compact JSON. */
+export class BackupTooLargeError extends Error {}
+
+/** The whole diary as compact JSON. Throws rather than write a file that Rill would refuse. */
 export function writeBackup(diary: DiaryRepository): string {
   const span = diary.span();
   const entries = span ? diary.entriesIn(span) : [];
@@ -36,14 +42,19 @@ export function writeBackup(diary: DiaryRepository): string {
     listName(kind),
     entriesOfKind(entries, kind).map(recordOf),
   ]);
-
-  return JSON.stringify({
+  const backup = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     ...Object.fromEntries(lists),
     presets: diary.presets(),
     settings: { nightStartMin, nightEndMin, volumeUnit, patientName },
-  });
+  };
+  if (!v.is(backupSchema(BACKUP_VERSION, String), backup))
+    {throw new DamagedDiaryError("A stored value is out of its limits");}
+
+  const json = JSON.stringify(backup);
+  if (new TextEncoder().encode(json).length > MAX_FILE_BYTES) throw new BackupTooLargeError();
+  return json;
 }
 
 function recordOf(entry: Entry) {

@@ -24,8 +24,8 @@ export function ChartScreen() {
 function Chart() {
   const chartRange = useChartRange();
   const { period, range, lastDay, goTo } = chartRange;
-  const report = useReport(range);
   const unit = useSettings().volumeUnit;
+  const report = useReport(range, unit);
   const isOneDay = period === "day";
   const isEmpty = report.stats.daysWithEntries === 0;
   // One day's chart shows totals. A longer one shows averages, and says so.

@@ -2,13 +2,14 @@ import type { Preset } from "../diary/presets";
 import { defaultSettings, type Settings } from "../diary/settings";
 
 import type { SqlConnection } from "./connection";
+import { DamagedDiaryError } from "./damage";
 
 /** Columns are named as the settings are. */
 const SETTINGS_COLUMNS = Object.keys(defaultSettings) as (keyof Settings)[];
 
 export function selectSettings(db: SqlConnection): Settings {
   const [row] = db.all<Settings>(`SELECT ${SETTINGS_COLUMNS.join()} FROM settings`);
-  if (!row) throw new Error("The settings row is missing");
+  if (!row) throw new DamagedDiaryError("The settings row is missing");
   return { ...row, disclaimerAccepted: Boolean(row.disclaimerAccepted) };
 }
 

@@ -20,10 +20,10 @@ export interface DiaryRepository {
   entriesIn(range: DayRange): Entry[];
   /** The marks among those. */
   marksIn(range: DayRange): MarkEntry[];
-  /** Latest instant first. */
-  latestEntries(count: number): Entry[];
+  /** The last entries up to an instant, latest first. */
+  latestEntries(count: number, until: number): Entry[];
   /** The same, of drinks alone. */
-  latestDrinks(count: number): IntakeEntry[];
+  latestDrinks(count: number, until: number): IntakeEntry[];
   /** From the first local date with an entry to the last. */
   span(): DayRange | null;
   /**

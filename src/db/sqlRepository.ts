@@ -10,7 +10,7 @@ import { migrate } from "./migrate";
 import { replacePresets, selectPresets, selectSettings, updateSettings } from "./preferenceTables";
 import type { DiaryRepository, Direction } from "./repository";
 
-const LATEST = "ORDER BY occurredAt DESC, createdAt DESC, id DESC LIMIT ?";
+const LATEST = "WHERE occurredAt <= ? ORDER BY occurredAt DESC, createdAt DESC, id DESC LIMIT ?";
 const IN_RANGE = `WHERE ${LOCAL_TIME} BETWEEN ? AND ?`;
 const boundsOf = ({ first, last }: DayRange) => [localTimeAt(first), endOf(last)];
 
@@ -30,9 +30,11 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
     marksIn: (range) =>
       selectKind(db, "mark", IN_RANGE, boundsOf(range)).filter(isMark).sort(byInstant),
 
-    latestEntries: (count) => selectEntries(db, LATEST, [count]).reverse().slice(0, count),
+    latestEntries: (count, until) =>
+      selectEntries(db, LATEST, [until, count]).reverse().slice(0, count),
 
-    latestDrinks: (count) => selectKind(db, "intake", LATEST, [count]).filter(isDrink),
+    latestDrinks: (count, until) =>
+      selectKind(db, "intake", LATEST, [until, count]).filter(isDrink),
 
     span() {
       const first = walk(db, Number.MIN_SAFE_INTEGER, "later", 1);

@@ -4,6 +4,7 @@ import { dayOf, type LocalDay, localTimeOf } from "./localTime";
 import type { NightWindow } from "./night";
 import type { DayRange } from "./ranges";
 import { type Totals, totalsOf } from "./totals";
+import { roundedAsShown, type VolumeUnit } from "./units";
 
 export type DiaryDay = { day: LocalDay; entries: Entry[]; totals: Totals };
 
@@ -12,9 +13,16 @@ export function entryDay(entry: Entry): LocalDay {
 }
 
 /** The local dates that have entries, earliest first. Each keeps its entries in the given order. */
-export function groupByDay(entries: readonly Entry[], night: NightWindow): DiaryDay[] {
+export function groupByDay(
+  entries: readonly Entry[],
+  settings: NightWindow & { volumeUnit: VolumeUnit },
+): DiaryDay[] {
   return [...gather(entries, entryDay)]
-    .map(([day, sameDay]) => ({ day, entries: sameDay, totals: totalsOf(sameDay, night) }))
+    .map(([day, sameDay]) => ({
+      day,
+      entries: sameDay,
+      totals: totalsOf(roundedAsShown(sameDay, settings.volumeUnit), settings),
+    }))
     .sort((a, b) => a.day - b.day);
 }
 

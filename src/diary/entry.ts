@@ -114,10 +114,12 @@ export function entriesOfKind(entries: readonly Entry[], kind: EntryKind): Entry
 
 /** Names one entry among all. An id alone is unique only within its kind. */
 export function entryKey({ kind, id }: Entry): string {
-  return `${kind} ${id}`;
+  return `${id} ${kind}`;
 }
 
-/** Earliest first. The id settles a tie, so that the order never depends on the storage. */
+/** Earliest first. The key settles a tie, so that the order never depends on the storage. */
 export function byInstant(a: Entry, b: Entry): number {
-  return a.occurredAt - b.occurredAt || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+  return (
+    a.occurredAt - b.occurredAt || a.createdAt - b.createdAt || (entryKey(a) < entryKey(b) ? -1 : 1)
+  );
 }

@@ -9,12 +9,16 @@ export const MAX_NAME_LENGTH = 60;
 export const MAX_FUTURE_MIN = 5;
 
 /** Counts code points, as SQLite does, so an emoji is not charged double. */
+export function lengthOfText(text: string): number {
+  return [...text].length;
+}
+
 export function noteFits(note: string): boolean {
-  return [...note].length <= MAX_NOTE_LENGTH;
+  return lengthOfText(note) <= MAX_NOTE_LENGTH;
 }
 
 export function nameFits(name: string): boolean {
-  return [...name].length <= MAX_NAME_LENGTH;
+  return lengthOfText(name) <= MAX_NAME_LENGTH;
 }
 
 /** Typed text as it is stored. SQLite on iOS would drop whatever follows a pasted NUL. */

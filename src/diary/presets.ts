@@ -25,7 +25,7 @@ export function withPreset(presets: readonly Preset[], preset: Preset): Preset[]
   return withList(
     presets,
     preset.kind,
-    index === -1 ? [...list, preset] : list.with(index, preset),
+    index === -1 ? [...list, preset].slice(0, PRESETS_PER_KIND.max) : list.with(index, preset),
   );
 }
 
@@ -62,7 +62,7 @@ export function presetsInUnit(
 ): Preset[] {
   return PRESET_KINDS.flatMap((kind) => {
     const list = presetList(presets, kind);
-    return haveSameValues(list, defaultList(kind, from)) ? defaultList(kind, to) : list;
+    return isSameList(list, defaultList(kind, from)) ? defaultList(kind, to) : list.map(asOwn);
   });
 }
 
@@ -75,6 +75,12 @@ function defaultList(kind: PresetKind, unit: VolumeUnit): Preset[] {
   }));
 }
 
-function haveSameValues(a: Preset[], b: Preset[]): boolean {
-  return a.length === b.length && a.every((preset, index) => preset.valueMl === b[index]?.valueMl);
+/** Without a default's id it cannot pass for one, even if its values are the other unit's. */
+function asOwn(preset: Preset): Preset {
+  return { ...preset, id: preset.id.replace(/^default-/, "own-") };
+}
+
+function isSameList(a: Preset[], b: Preset[]): boolean {
+  const describe = (list: Preset[]) => list.map(({ id, valueMl }) => `${id} ${valueMl}`).join();
+  return describe(a) === describe(b);
 }

@@ -1,3 +1,5 @@
+import { type Entry, hasVolume } from "./entry";
+
 export const VOLUME_UNITS = ["ml", "floz"] as const;
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 
@@ -18,4 +20,14 @@ export function toMl(amount: number, unit: VolumeUnit): number {
 export function fromMl(volumeMl: number, unit: VolumeUnit): number {
   if (unit === "ml" || volumeMl === 0) return Math.round(volumeMl);
   return Math.max(0.1, roundToTenth(volumeMl / ML_PER_UNIT[unit]));
+}
+
+/** The entries with each volume as its row shows it, so that a total is the sum of the rows. */
+export function roundedAsShown(entries: Entry[], unit: VolumeUnit): Entry[] {
+  if (unit === "ml") return entries;
+  return entries.map((entry) =>
+    hasVolume(entry) && entry.volumeMl !== null
+      ? { ...entry, volumeMl: fromMl(entry.volumeMl, unit) * ML_PER_UNIT[unit] }
+      : entry,
+  );
 }

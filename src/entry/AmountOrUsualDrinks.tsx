@@ -3,9 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import type { DrinkType } from "../diary/entry";
+import { latestAllowed } from "../diary/retime";
 import { RECENT_DRINK_COUNT, type UsualDrink, usualDrinks } from "../diary/usualDrinks";
 import { t } from "../i18n/t";
 import { formatAmount, formatWithUnit } from "../i18n/volumes";
+import { useServices } from "../services/services";
 import { useDiary } from "../store/OpenDiary";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
@@ -65,7 +67,10 @@ export function AmountOrUsualDrinks({ store, onChoose }: Props) {
 
 function useUsualDrinks(): UsualDrink[] {
   const diary = useDiary();
-  const [usuals] = useState(() => usualDrinks(diary.latestDrinks(RECENT_DRINK_COUNT)));
+  const { clock } = useServices();
+  const [usuals] = useState(() =>
+    usualDrinks(diary.latestDrinks(RECENT_DRINK_COUNT, latestAllowed(clock.now()))),
+  );
   return usuals;
 }
 

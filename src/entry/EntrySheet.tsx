@@ -14,7 +14,7 @@ import { useSheet } from "../ui/sheet/sheets";
 import { TextField } from "../ui/TextField";
 
 import { dayAndTime, kindName } from "./describeEntry";
-import { type Draft, draftOf, finishDraft, isInTheFuture } from "./draft";
+import { type Draft, draftOf, finishDraft, isInTheFuture, isUnchanged } from "./draft";
 import { KindFields } from "./KindFields";
 import { loggableOf } from "./loggables";
 import { useAmount } from "./useAmount";
@@ -58,7 +58,8 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
   function save() {
     const finished = finishDraft(draft, amount.readMl(), clock);
     const adds = purpose === "edit" ? undefined : finished;
-    if (!write((diary) => diary.saveEntry(finished), { adds })) return;
+    const needsWrite = purpose !== "edit" || !isUnchanged(entry, finished);
+    if (needsWrite && !write((diary) => diary.saveEntry(finished), { adds })) return;
     close();
     toast.show(finished, t(`entry.saved.${loggableOf(finished)}`));
     onSaved?.(finished);
@@ -80,6 +81,7 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
     <Sheet
       title={kindName(draft.entry)}
       subtitle={dayAndTime(shownTime, present)}
+      showsEnd={timeError !== null && purpose !== "forgotten"}
       tall={hasVolume(entry)}
       hasChanges={draft !== untouched || amount.isTouched}
       confirm={{ label: t("actions.save"), disabled: blockedBecause !== null, onPress: save }}

@@ -1,3 +1,5 @@
+import { shallow } from "zustand/shallow";
+
 import { type Entry, hasVolume, type Moment } from "../diary/entry";
 import { tidyText } from "../diary/limits";
 import type { LocalTime } from "../diary/localTime";
@@ -18,7 +20,7 @@ export function draftOf(entry: Entry, time: LocalTime | null): Draft {
 }
 
 function momentOf({ entry, time }: Draft, now: Moment, zone: Zone): Moment {
-  return time === null ? now : retime(entry, time, zone);
+  return time === null ? now : retime(entry, time, zone, now.occurredAt);
 }
 
 /** The limit is on a time that the user sets, not on one that the entry already had. */
@@ -33,8 +35,13 @@ export function finishDraft(draft: Draft, volumeMl: number | null, clock: Clock)
   return {
     ...(hasVolume(entry) ? { ...entry, volumeMl } : entry),
     ...momentOf(draft, now, clock.zone),
-    note: tidyText(note),
+    note: note === (entry.note ?? "") ? entry.note : tidyText(note),
     // A restore keeps the later edit, so this must grow even if the clock was set back.
     updatedAt: Math.max(now.occurredAt, entry.updatedAt + 1),
   };
+}
+
+/** A Save that changes nothing is no edit, or it would win a restore over a real one elsewhere. */
+export function isUnchanged(stored: Entry, finished: Entry): boolean {
+  return shallow(stored, { ...finished, updatedAt: stored.updatedAt });
 }

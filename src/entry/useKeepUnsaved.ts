@@ -37,7 +37,19 @@ export function useKeepUnsaved() {
     const message = t(entries.every(isVoid) ? "errors.voids" : "errors.entries", {
       count: entries.length,
     });
-    toast.showError({ ...describe(entries), message, retry: () => retry(entries) });
+    toast.showError({
+      ...describe(entries),
+      message,
+      retry: () => retry(entries),
+      onDismiss: () => discard(entries),
+    });
+  }
+
+  /** Dismiss lies beside Retry, and a slip must not lose the entries. */
+  function discard(entries: Entry[]) {
+    const undo = { label: t("actions.undo"), run: () => offer(entries) };
+    unsaved.setState([], true);
+    toast.show({ ...describe(entries), message: t("log.discarded"), actions: [undo] });
   }
 
   function retry(entries: Entry[]) {

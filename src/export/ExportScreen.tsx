@@ -27,7 +27,7 @@ export function ExportScreen() {
   const exportRange = useExportRange();
   // Reading years of entries takes a moment, so the choice shows first and the report follows.
   const range = useDeferredValue(exportRange.range);
-  const report = useReport(range);
+  const report = useReport(range, "ml");
   const { patientName } = useSettings();
   const { clockStyle } = usePresent();
   const summary = useMemo(

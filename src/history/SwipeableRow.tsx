@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { Entry } from "../diary/entry";
+import { type Entry, entryKey } from "../diary/entry";
 import type { VolumeUnit } from "../diary/units";
 import { editEntry } from "../entry/editEntry";
 import { EntryRow, showsTheSame } from "../entry/EntryRow";
@@ -13,6 +13,7 @@ import { useDeleteEntry } from "../entry/useDeleteEntry";
 import { Icon } from "../ui/Icon";
 import { useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
+import { noteOtherTouch } from "../ui/useSteadyPress";
 
 /** Far enough that an unsteady scroll deletes nothing. */
 const DELETE_DISTANCE = 120;
@@ -28,19 +29,20 @@ export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
 
   // The list hands a deleted entry's row to another entry, even while a finger is on it. That entry
   // must neither arrive half swiped nor be deleted by a swipe that began on the first.
-  const { id } = entry;
-  const touchedId = useSharedValue(id);
-  useLayoutEffect(() => swiped.set(0), [id, swiped]);
+  const key = entryKey(entry);
+  const touchedKey = useSharedValue(key);
+  useLayoutEffect(() => swiped.set(0), [key, swiped]);
 
   const swipe = Gesture.Pan()
-    .withTestId(`swipe-${id}`)
+    .withTestId(`swipe-${entry.id}`)
     .activeOffsetX(-16)
     .failOffsetY([-12, 12])
-    .onBegin(() => touchedId.set(id))
+    .onBegin(() => touchedKey.set(key))
     .onUpdate(({ translationX }) => swiped.set(Math.max(0, -translationX)))
     .onEnd(({ translationX }, completed) => {
+      scheduleOnRN(noteOtherTouch);
       const isFarEnough = -translationX >= DELETE_DISTANCE;
-      if (completed && isFarEnough && touchedId.get() === id) scheduleOnRN(remove);
+      if (completed && isFarEnough && touchedKey.get() === key) scheduleOnRN(remove);
       swiped.set(withTiming(0));
     });
 

@@ -12,7 +12,7 @@ import { EntrySheet } from "../entry/EntrySheet";
 import { KindButton } from "../entry/KindButton";
 import { type Loggable, LOGGABLES, newLoggable } from "../entry/loggables";
 import { t } from "../i18n/t";
-import { presentMoment } from "../services/Present";
+import { presentMoment, usePresent } from "../services/Present";
 import { useServices } from "../services/services";
 import { Sheet } from "../ui/sheet/Sheet";
 import { openSheet, useSheet } from "../ui/sheet/sheets";
@@ -20,19 +20,21 @@ import { openSheet, useSheet } from "../ui/sheet/sheets";
 /** Asks what was forgotten, and opens its sheet on a date: the one given, or else today. */
 export function useAddForgotten(day: LocalDay | undefined) {
   const { clock, newId } = useServices();
-  // Each of several in a row starts from the one before, until History is left.
-  const lastTime = useRef<LocalTime>(undefined);
-  useFocusEffect(useCallback(() => void (lastTime.current = undefined), []));
+  const { today } = usePresent();
+  const startDay = day ?? today;
+  // Each of several in a row starts from the one before, until History is left or moves on.
+  const last = useRef<{ startDay: LocalDay; time: LocalTime }>(undefined);
+  useFocusEffect(useCallback(() => void (last.current = undefined), []));
 
   function add(what: Loggable) {
     const now = presentMoment(clock);
-    const onThatDay = day === undefined ? undefined : localTimeAt(day, minuteOf(localTimeOf(now)));
+    const onThatDay = localTimeAt(startDay, minuteOf(localTimeOf(now)));
     openSheet(
       <EntrySheet
         purpose="forgotten"
         entry={newLoggable(what, newId(), now)}
-        time={lastTime.current ?? onThatDay}
-        onSaved={(saved) => (lastTime.current = localTimeOf(saved))}
+        time={last.current?.startDay === startDay ? last.current.time : onThatDay}
+        onSaved={(saved) => (last.current = { startDay, time: localTimeOf(saved) })}
       />,
     );
   }

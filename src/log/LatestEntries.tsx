@@ -3,7 +3,7 @@ import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { entryDay } from "../diary/days";
-import { type Entry, isVoid } from "../diary/entry";
+import { type Entry, entryKey, isVoid } from "../diary/entry";
 import { type LocalDay, MINUTE_MS } from "../diary/localTime";
 import type { VolumeUnit } from "../diary/units";
 import { editEntry } from "../entry/editEntry";
@@ -43,7 +43,7 @@ export function LatestEntries({ entries, today, unit }: Props) {
           const above = entries[index - 1];
           const startsAnotherDay = day !== (above ? entryDay(above) : today);
           return (
-            <Fragment key={entry.id}>
+            <Fragment key={entryKey(entry)}>
               {startsAnotherDay && (
                 <Text variant="detail" color="textSoft" centered>
                   {formatRelativeDay(day, today, "weekdayShort")}

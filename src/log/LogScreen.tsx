@@ -17,7 +17,7 @@ export function LogScreen() {
   const insets = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
   const { today } = usePresent();
-  const { totals, latest, unit } = useLog(today);
+  const { totals, latest, unit } = useLog();
   const counts = { today, totals, unit };
 
   return (

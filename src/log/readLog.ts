@@ -1,16 +1,21 @@
 import type { DiaryRepository } from "../db/repository";
-import type { LocalDay } from "../diary/localTime";
+import type { Moment } from "../diary/entry";
+import { dayOf, localTimeOf } from "../diary/localTime";
 import { periodRange } from "../diary/ranges";
+import { latestAllowed } from "../diary/retime";
 import { totalsOf } from "../diary/totals";
+import { roundedAsShown } from "../diary/units";
 
 const LATEST_COUNT = 5;
 
 /** All that the Log tab shows. */
-export function readLog(diary: DiaryRepository, today: LocalDay) {
+export function readLog(diary: DiaryRepository, now: Moment) {
   const settings = diary.settings();
+  const today = diary.entriesIn(periodRange("day", dayOf(localTimeOf(now))));
   return {
     unit: settings.volumeUnit,
-    totals: totalsOf(diary.entriesIn(periodRange("day", today)), settings),
-    latest: diary.latestEntries(LATEST_COUNT),
+    totals: totalsOf(roundedAsShown(today, settings.volumeUnit), settings),
+    // Entries from a time when the clock was ahead would otherwise stay the latest for good.
+    latest: diary.latestEntries(LATEST_COUNT, latestAllowed(now.occurredAt)),
   };
 }

@@ -1,11 +1,12 @@
 import { useMemo } from "react";
 
-import type { LocalDay } from "../diary/localTime";
+import { usePresentMinute } from "../services/Present";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 
 import { readLog } from "./readLog";
 
-export function useLog(today: LocalDay) {
+export function useLog() {
+  const now = usePresentMinute();
   const diary = useDiaryRevision();
-  return useMemo(() => readLog(diary, today), [diary, today]);
+  return useMemo(() => readLog(diary, now), [diary, now]);
 }

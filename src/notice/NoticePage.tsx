@@ -2,17 +2,17 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button } from "../ui/Button";
+import { Button, type ButtonProps } from "../ui/Button";
 import { Landscape } from "../ui/Landscape";
 import { Page } from "../ui/Page";
 import { Scroller } from "../ui/Scroller";
 import { useColors } from "../ui/theme";
 import { size, space } from "../ui/tokens";
 
-type Props = { heading: ReactNode; action: string; onAction: () => void; children: ReactNode };
+type Props = { heading: ReactNode; action: ButtonProps; children: ReactNode };
 
 /** A whole-screen message with one way on, which stays in view at any text size. */
-export function NoticePage({ heading, action, onAction, children }: Props) {
+export function NoticePage({ heading, action, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
@@ -26,7 +26,7 @@ export function NoticePage({ heading, action, onAction, children }: Props) {
           <View style={styles.body}>{children}</View>
         </Scroller>
       </Page>
-      <Button label={action} onPress={onAction} style={styles.action} />
+      <Button {...action} style={styles.action} />
     </View>
   );
 }

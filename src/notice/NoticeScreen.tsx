@@ -34,7 +34,7 @@ export function NoticeScreen() {
   );
 
   return (
-    <NoticePage heading={heading} action={t("notice.accept")} onAction={accept}>
+    <NoticePage heading={heading} action={{ label: t("notice.accept"), onPress: accept }}>
       <Card>
         <Text>{t("notice.disclaimer")}</Text>
       </Card>

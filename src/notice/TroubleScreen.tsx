@@ -1,28 +1,55 @@
+import { useMemo } from "react";
+
+import { isDamage } from "../db/damage";
+import { NewerDatabaseError } from "../db/migrate";
 import { t } from "../i18n/t";
+import { useServices } from "../services/services";
+import { RepairStatus, repairTitle } from "../store/repair/RepairStatus";
+import { useRepair } from "../store/repair/useRepair";
 import { useAnnouncement } from "../ui/announce";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
 
 import { NoticePage } from "./NoticePage";
 
-type Props = { trouble: "open" | "newer" | "crash"; onRetry: () => void };
+type Props = { during: "open" | "crash"; error: unknown; onRetry: () => void };
 
 /** Stands in for the whole app when the diary will not open or a screen will not draw. */
-export function TroubleScreen({ trouble, onRetry }: Props) {
-  const title = t(`trouble.${trouble}Title`);
-  useAnnouncement(title);
+export function TroubleScreen({ during, error, onRetry }: Props) {
+  const { isDiaryDamaged } = useServices();
+  const trouble = useMemo(() => {
+    if (error instanceof NewerDatabaseError) return "newer";
+    return isDamage(error) || isDiaryDamaged() ? "damage" : during;
+  }, [during, error, isDiaryDamaged]);
 
-  const heading = (
-    <Text role="heading" variant="title">
-      {title}
-    </Text>
-  );
-
+  if (trouble === "damage") return <RepairScreen onContinue={onRetry} />;
   return (
-    <NoticePage heading={heading} action={t("actions.retry")} onAction={onRetry}>
+    <NoticePage
+      heading={<Heading title={t(`trouble.${trouble}Title`)} />}
+      action={{ label: t("actions.retry"), onPress: onRetry }}
+    >
       <Card>
         <Text>{t(`trouble.${trouble}Body`)}</Text>
       </Card>
     </NoticePage>
+  );
+}
+
+function RepairScreen({ onContinue }: { onContinue: () => void }) {
+  const { state, button } = useRepair({ onContinue });
+
+  return (
+    <NoticePage heading={<Heading title={repairTitle(state)} />} action={button}>
+      <RepairStatus state={state} />
+    </NoticePage>
+  );
+}
+
+function Heading({ title }: { title: string }) {
+  useAnnouncement(title);
+  return (
+    <Text role="heading" variant="title">
+      {title}
+    </Text>
   );
 }

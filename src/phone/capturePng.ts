@@ -6,19 +6,15 @@ import type { ExportedFile, Size } from "../services/services";
 import { nextPaint } from "../ui/nextPaint";
 
 import { createExport } from "./exportedFiles";
+import { withDeadline } from "./withDeadline";
 
 /** Android can drop a capture without a word. */
-const TIMEOUT_MS = 15_000;
+const DEADLINE_MS = 15_000;
 
 const PNG_FILE = { format: "png", result: "tmpfile" } as const;
 
 export function capturePng(name: string, view: View, pixels: Size): Promise<ExportedFile> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error("The capture timed out")), TIMEOUT_MS);
-    captureIntoCache(name, view, pixels)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return withDeadline(DEADLINE_MS, captureIntoCache(name, view, pixels));
 }
 
 async function captureIntoCache(name: string, view: View, pixels: Size): Promise<ExportedFile> {

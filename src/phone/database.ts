@@ -1,20 +1,27 @@
+import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseSync, type SQLiteDatabase } from "expo-sqlite";
 
-import type { SqlConnection } from "../db/connection";
-import type { DiaryRepository } from "../db/repository";
-import { openSqlRepository } from "../db/sqlRepository";
+import type { DatabaseFolder, OpenDatabase } from "../db/diaryStorage";
 
-// One handle for the life of the app. On Android two handles to a file can share one native
-// object, which is destroyed when either is collected.
-let database: SQLiteDatabase | undefined;
+/** Where expo-sqlite keeps its files, on both phones. */
+const directory = () => new Directory(Paths.document, "SQLite");
+const file = (name: string) => new File(directory(), name);
 
-export function openDiary(): DiaryRepository {
-  database ??= openDatabaseSync("rill.db", { useNewConnection: true });
-  return openSqlRepository(connectionTo(database));
-}
+export const databaseFolder: DatabaseFolder = {
+  list: () =>
+    directory().exists
+      ? directory()
+          .list()
+          .map(({ name }) => name)
+      : [],
+  open: (name) => connectionTo(openDatabaseSync(name, { useNewConnection: true })),
+  read: (name) => file(name).bytesSync(),
+  rename: (from, to) => file(from).rename(to),
+  remove: (name) => file(name).delete(),
+};
 
 /** The synchronous API throughout: the asynchronous one runs calls in no fixed order. */
-function connectionTo(db: SQLiteDatabase): SqlConnection {
+function connectionTo(db: SQLiteDatabase): OpenDatabase {
   return {
     exec: (sql) => db.execSync(sql),
     all: (sql, params = []) => db.getAllSync(sql, params),
@@ -26,5 +33,6 @@ function connectionTo(db: SQLiteDatabase): SqlConnection {
         statement.finalizeSync();
       }
     },
+    close: () => db.closeSync(),
   };
 }

@@ -2,23 +2,26 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
+import { diaryStorage } from "../db/diaryStorage";
 import type { Services } from "../services/services";
 
 import { capturePng } from "./capturePng";
 import { clock } from "./clock";
-import { openDiary } from "./database";
+import { databaseFolder } from "./database";
 import { removeExportedFiles, writeTextFile } from "./exportedFiles";
 import { hapticTap } from "./hapticTap";
 import { pickDateTime } from "./pickDateTime";
 import { pickFile } from "./pickFile";
 import { printPdf } from "./printPdf";
 import { reportError } from "./reportError";
+import { saveToFolder } from "./saveToFolder";
 import { hideSplash } from "./splash";
 
 export const phoneServices: Services = {
   appVersion: Constants.expoConfig?.version ?? "",
-  openDiary,
+  ...diaryStorage(databaseFolder),
   clock,
   newId: randomUUID,
   region: () => getLocales()[0].regionCode,
@@ -31,5 +34,6 @@ export const phoneServices: Services = {
   capturePng,
   printPdf,
   removeExportedFiles,
+  saveToFolder: Platform.OS === "android" ? saveToFolder : null,
   share: (file, mimeType) => shareAsync(file.uri, { mimeType }),
 };

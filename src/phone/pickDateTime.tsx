@@ -1,16 +1,27 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Platform, StyleSheet, useColorScheme } from "react-native";
 
-import { endOf } from "../diary/localTime";
+import {
+  dayOf,
+  endOf,
+  type LocalDay,
+  localTimeAt,
+  localTimeOf,
+  MINUTE_MS,
+  NOON_MIN,
+} from "../diary/localTime";
 import type { DateTimeRequest } from "../services/services";
 import { PickerSheet } from "../ui/sheet/PickerSheet";
 import { openSheet } from "../ui/sheet/sheets";
 import { useColors } from "../ui/theme";
+import { noteOtherTouch } from "../ui/useSteadyPress";
+
+import { clock } from "./clock";
 
 /** Android has a dialog of its own. On iOS the picker is a view, which goes in a sheet. */
 export function pickDateTime(request: DateTimeRequest): void {
   if (Platform.OS === "android") {
-    DateTimePickerAndroid.open({ ...pickerProps(request), onError: request.onError });
+    openAndroidDialog(request);
   } else {
     openSheet(
       <PickerSheet title={request.title} initial={request.value} onDone={request.onPick}>
@@ -18,6 +29,19 @@ export function pickDateTime(request: DateTimeRequest): void {
       </PickerSheet>,
     );
   }
+}
+
+function openAndroidDialog(request: DateTimeRequest): void {
+  const props = request.mode === "date" ? androidCalendarProps(request) : pickerProps(request);
+  DateTimePickerAndroid.open({
+    ...props,
+    onValueChange(event, date) {
+      noteOtherTouch();
+      props.onValueChange(event, date);
+    },
+    onDismiss: noteOtherTouch,
+    onError: request.onError,
+  });
 }
 
 function IosPicker(request: DateTimeRequest) {
@@ -44,6 +68,24 @@ function pickerProps({ mode, value, lastDay, onPick }: DateTimeRequest) {
     value: new Date(value),
     maximumDate: lastDay === undefined ? undefined : new Date(endOf(lastDay)),
     onValueChange: (_event: unknown, date: Date) => onPick(date.getTime()),
+  };
+}
+
+/** Android's calendar reads its last day in the phone's zone, so all of it is given in that zone. */
+function androidCalendarProps({ mode, value, lastDay, onPick }: DateTimeRequest) {
+  function atNoon(day: LocalDay): Date {
+    const noon = localTimeAt(day, NOON_MIN);
+    return new Date(noon - clock.zone(noon) * MINUTE_MS);
+  }
+
+  return {
+    mode,
+    value: atNoon(dayOf(value)),
+    maximumDate: lastDay === undefined ? undefined : atNoon(lastDay),
+    onValueChange(_event: unknown, date: Date) {
+      const occurredAt = date.getTime();
+      onPick(localTimeOf({ occurredAt, tzOffsetMin: clock.zone(occurredAt) }));
+    },
   };
 }
 

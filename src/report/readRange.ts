@@ -6,11 +6,17 @@ import type { LocalTime } from "../diary/localTime";
 import type { NightWindow } from "../diary/night";
 import { type DayRange, widen } from "../diary/ranges";
 import { summarize } from "../diary/stats";
+import { roundedAsShown, type VolumeUnit } from "../diary/units";
 
 /** A range's entries, and the days from morning to morning that they fall into. */
-export function readDays(diary: DiaryRepository, range: DayRange, now: LocalTime) {
+export function readDays(
+  diary: DiaryRepository,
+  range: DayRange,
+  now: LocalTime,
+  unit: VolumeUnit = "ml",
+) {
   const night: NightWindow = diary.settings();
-  const entries = diary.entriesIn(range);
+  const entries = roundedAsShown(diary.entriesIn(range), unit);
   const marks = diary.marksIn(widen(range, NIGHT_REACH_DAYS));
   return {
     range,
@@ -21,8 +27,13 @@ export function readDays(diary: DiaryRepository, range: DayRange, now: LocalTime
 }
 
 /** Those with their figures. Chart and every export start from this. */
-export function readRange(diary: DiaryRepository, range: DayRange, now: LocalTime) {
-  const read = readDays(diary, range, now);
+export function readRange(
+  diary: DiaryRepository,
+  range: DayRange,
+  now: LocalTime,
+  unit?: VolumeUnit,
+) {
+  const read = readDays(diary, range, now, unit);
   return {
     ...read,
     stats: summarize(read.entries, read.night),

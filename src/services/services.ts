@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import type { View } from "react-native";
 
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryStorage } from "../db/diaryStorage";
 import type { LocalDay, LocalTime } from "../diary/localTime";
 import type { Zone } from "../diary/retime";
 import type { ClockStyle } from "../i18n/dates";
@@ -35,10 +35,8 @@ export type DateTimeRequest = {
 export type Size = { width: number; height: number };
 
 /** Everything that only a phone can do. The entry point hands it in. */
-export type Services = {
+export type Services = DiaryStorage & {
   appVersion: string;
-  /** Throws if the diary cannot be opened, and may then be called again. */
-  openDiary(): DiaryRepository;
   clock: Clock;
   newId(): string;
   /** The two-letter code of the phone's region. */
@@ -57,6 +55,8 @@ export type Services = {
   printPdf(name: string, html: string, pagePoints: Size): Promise<ExportedFile>;
   /** Removes the files written before an instant. */
   removeExportedFiles(before: number): void;
+  /** Asks for a folder, and gives false on Cancel. Null where the share sheet can save a file. */
+  saveToFolder: ((file: ExportedFile, mimeType: string) => Promise<boolean>) | null;
   /** Resolves alike whether the user sent the file or cancelled. */
   share(file: ExportedFile, mimeType: string): Promise<void>;
 };

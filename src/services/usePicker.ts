@@ -1,12 +1,10 @@
-import { dayOf, type LocalDay, localTimeAt, minuteOf } from "../diary/localTime";
+import { dayOf, type LocalDay, localTimeAt, minuteOf, NOON_MIN } from "../diary/localTime";
 import { t } from "../i18n/t";
 import { dismissToast } from "../ui/toast/toasts";
 
 import { usePresent } from "./Present";
 import { type DateTimeRequest, useServices } from "./services";
 import { useToast } from "./useToast";
-
-const NOON = 12 * 60;
 
 type DayRequest = { title: string; day: LocalDay; lastDay: LocalDay; onPick(day: LocalDay): void };
 type MinuteRequest = { title: string; minute: number; onPick(minute: number): void };
@@ -24,7 +22,7 @@ export function usePicker() {
 
   return {
     pickDay({ title, day, lastDay, onPick }: DayRequest): void {
-      const value = localTimeAt(Math.min(day, lastDay), NOON);
+      const value = localTimeAt(Math.min(day, lastDay), NOON_MIN);
       pickDateTime({
         mode: "date",
         title,

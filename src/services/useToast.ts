@@ -3,7 +3,10 @@ import { postToast, type ToastContent } from "../ui/toast/toasts";
 
 import { useServices } from "./services";
 
-type Failure = Pick<ToastContent, "key" | "message" | "detail"> & { retry?: () => void };
+type Failure = Pick<ToastContent, "key" | "message" | "detail"> & {
+  retry?: () => void;
+  onDismiss?: () => void;
+};
 
 export function useToast() {
   const { clock } = useServices();
@@ -13,9 +16,9 @@ export function useToast() {
       postToast(content, clock);
     },
 
-    showError({ retry, ...content }: Failure): void {
+    showError({ retry, onDismiss, ...content }: Failure): void {
       const actions = retry && [
-        { label: t("actions.dismiss") },
+        { label: t("actions.dismiss"), run: onDismiss },
         { label: t("actions.retry"), run: retry },
       ];
       postToast({ ...content, actions, isError: true }, clock);

@@ -1,5 +1,8 @@
+import { router } from "expo-router";
+
 import { t } from "../i18n/t";
 import { useServices } from "../services/services";
+import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
@@ -13,6 +16,11 @@ export function About() {
         <Text>{t("notice.disclaimer")}</Text>
         <Text>{t("settings.privacy")}</Text>
         <Text>{t("settings.loss")}</Text>
+        <Button
+          label={t("privacy.title")}
+          variant="neutral"
+          onPress={() => router.navigate("/privacy")}
+        />
         <Text variant="detail" color="textSoft">
           {t("settings.version", { version: appVersion })}
         </Text>

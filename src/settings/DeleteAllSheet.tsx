@@ -12,7 +12,7 @@ import { removeAllToasts } from "../ui/toast/toasts";
 import { Warning } from "../ui/Warning";
 
 export function DeleteAllSheet() {
-  const { removeExportedFiles, reportError } = useServices();
+  const { removeExportedFiles, removeDamagedDiaries, reportError } = useServices();
   const write = useDiaryWrite();
   const { startNewEra } = useDiaryEra();
   const toast = useToast();
@@ -36,6 +36,7 @@ export function DeleteAllSheet() {
 
   function removeFiles() {
     try {
+      removeDamagedDiaries();
       removeExportedFiles(Infinity);
       toast.show({ key: "delete all", message: t("settings.deletedAll") });
     } catch (error) {

@@ -3,7 +3,8 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Moon from "lucide-react-native/icons/moon";
 import Trash from "lucide-react-native/icons/trash";
 
-import { RestoreRow, SaveBackupRow } from "../backup/BackupRows";
+import { RestoreRow } from "../backup/RestoreRow";
+import { SaveBackupRow } from "../backup/SaveBackupRow";
 import { PRESET_KINDS } from "../diary/presets";
 import { formatNight } from "../i18n/dates";
 import { t } from "../i18n/t";

@@ -15,7 +15,7 @@ export function UnitSection({ unit }: { unit: VolumeUnit }) {
   function choose(volumeUnit: VolumeUnit) {
     write(
       (diary) => {
-        const presets = presetsInUnit(diary.presets(), unit, volumeUnit);
+        const presets = presetsInUnit(diary.presets(), diary.settings().volumeUnit, volumeUnit);
         diary.savePreferences({ settings: { volumeUnit }, presets });
       },
       { onSaved: dismissPresetUndos },

@@ -1,11 +1,11 @@
 import type { DiaryRepository } from "../db/repository";
 import type { Entry } from "../diary/entry";
 import { t } from "../i18n/t";
-import { useServices } from "../services/services";
 import { useToast } from "../services/useToast";
 import { dismissToast } from "../ui/toast/toasts";
 
 import { useDiaryStore } from "./OpenDiary";
+import { useReportFailure } from "./repair/useReportFailure";
 
 type Options = {
   /** Runs once the change is on disk. */
@@ -19,7 +19,7 @@ type Options = {
 /** Writes to the diary and tells the readers, or shows an error toast. Gives whether it saved. */
 export function useDiaryWrite() {
   const store = useDiaryStore();
-  const { reportError } = useServices();
+  const reportFailure = useReportFailure();
   const toast = useToast();
 
   return function write(change: (diary: DiaryRepository) => void, options: Options = {}): boolean {
@@ -28,7 +28,7 @@ export function useDiaryWrite() {
     try {
       change(diary);
     } catch (error) {
-      reportError(error);
+      reportFailure(error);
       if (failure) toast.showError({ key: "write", message: t(`errors.${failure}`) });
       return false;
     }

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { ErrorText } from "./ErrorText";
 import { MAX_TEXT_SCALE, Text } from "./Text";
@@ -20,6 +20,8 @@ export function TextField({ label, error, ...rest }: Props) {
         aria-label={label}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         cursorColor={colors.accent}
+        // iOS colours its cursor by this. Android would paint it solid behind selected text.
+        selectionColor={Platform.OS === "ios" ? colors.accent : undefined}
         style={[styles.input, { backgroundColor: colors.card, color: colors.text, borderColor }]}
         {...rest}
       />

@@ -1,47 +1,46 @@
 import { useContext, useId, useRef } from "react";
 import type { GestureResponderEvent } from "react-native";
+import { createStore } from "zustand";
 
 import { SheetId } from "./sheet/sheets";
 
 /*
- * Rill's one rule for an unsteady hand. Every control goes through it.
+ * Rill's one rule for an unsteady hand, which every control goes through:
  *
- * 1. A key counts every tap, once its sheet is in front: that is how 250 and 00 are typed.
- * 2. Any other control ignores a second tap within a second.
- * 3. A tap within half a second of the last, and on the same spot, is a bounce. It would land on
- *    whatever the first has brought under the finger, so it is ignored.
+ * A tap within a second of the last is ignored if it is on the same control, or on the same spot,
+ * where the first may have brought something else under the finger. Only a key counts every tap,
+ * once its sheet is in front: that is how 250 and 00 are typed.
  */
-const REPEAT_MS = 1000;
-const BOUNCE_MS = 500;
-const BOUNCE_DISTANCE = 32;
+const SETTLE_MS = 1000;
+const SAME_SPOT = 32;
+
+/** Where a touch that Rill's controls did not see has ended is not known, so this pause is short. */
+const OTHER_TOUCH_MS = 500;
 
 /** A long press can remove its control, which then never sees the finger lift. */
 const LIKELY_HOLD_MS = 2000;
 
 type Press = { control: string; sheet: number; x: number; y: number; downAt: number; upAt: number };
 
-let lastPress: Press | undefined;
+export const recentTouches = createStore(() => ({
+  press: null as Press | null,
+  otherTouchAt: -Infinity,
+}));
+
+/** For the end of a swipe or of a system dialog, after which a finger can bounce too. */
+export function noteOtherTouch(): void {
+  recentTouches.setState({ otherTouchAt: performance.now() });
+}
 
 function isMeant(press: Press, isKey: boolean): boolean {
-  // A screen reader's taps are timed by another clock than the finger's.
-  if (!lastPress || press.downAt < lastPress.downAt) return true;
-  if (isKey && press.sheet === lastPress.sheet) return true;
+  const { press: last, otherTouchAt } = recentTouches.getState();
+  if (performance.now() - otherTouchAt < OTHER_TOUCH_MS) return false;
+  // A screen reader's taps are timed by another clock than the finger's, and may seem earlier.
+  if (!last || press.downAt < last.downAt || press.downAt - last.upAt >= SETTLE_MS) return true;
+  if (isKey && press.sheet === last.sheet) return true;
 
-  const pauseMs = press.downAt - lastPress.upAt;
-  if (press.control === lastPress.control) return pauseMs >= REPEAT_MS;
-  const isSameSpot = Math.hypot(press.x - lastPress.x, press.y - lastPress.y) < BOUNCE_DISTANCE;
-  return !isSameSpot || pauseMs >= BOUNCE_MS;
-}
-
-function accept(press: Press, isKey: boolean): boolean {
-  if (!isMeant(press, isKey)) return false;
-  lastPress = press;
-  return true;
-}
-
-/** A long press is accepted while the finger is still down. */
-function noteLift(downAt: number, upAt: number): void {
-  if (lastPress?.downAt === downAt) lastPress.upAt = upAt;
+  const isSameSpot = Math.hypot(press.x - last.x, press.y - last.y) < SAME_SPOT;
+  return press.control !== last.control && !isSameSpot;
 }
 
 type Actions = { onPress?: () => void; onLongPress?: () => void; isKey?: boolean };
@@ -55,20 +54,24 @@ export function useSteadyPress({ onPress, onLongPress, isKey = false }: Actions)
   function act({ timeStamp, nativeEvent }: GestureResponderEvent, action?: () => void, holdMs = 0) {
     // A screen reader presses with no touch before it.
     const downAt = timeStamp - touchedAt.current < LIKELY_HOLD_MS ? touchedAt.current : timeStamp;
-    const press = {
-      control,
-      sheet,
-      x: nativeEvent.pageX,
-      y: nativeEvent.pageY,
-      downAt,
-      upAt: timeStamp + holdMs,
-    };
-    if (accept(press, isKey)) action?.();
+    const { pageX: x, pageY: y } = nativeEvent;
+    const press = { control, sheet, x, y, downAt, upAt: timeStamp + holdMs };
+    if (!isMeant(press, isKey)) return;
+    recentTouches.setState({ press });
+    action?.();
+  }
+
+  /** A long press is accepted while the finger is still down. */
+  function noteLift({ timeStamp }: GestureResponderEvent) {
+    const { press } = recentTouches.getState();
+    if (press?.downAt === touchedAt.current) {
+      recentTouches.setState({ press: { ...press, upAt: timeStamp } });
+    }
   }
 
   return {
     onPressIn: ({ timeStamp }: GestureResponderEvent) => void (touchedAt.current = timeStamp),
-    onPressOut: ({ timeStamp }: GestureResponderEvent) => noteLift(touchedAt.current, timeStamp),
+    onPressOut: noteLift,
     onPress: (event: GestureResponderEvent) => act(event, onPress),
     onLongPress:
       onLongPress && ((event: GestureResponderEvent) => act(event, onLongPress, LIKELY_HOLD_MS)),

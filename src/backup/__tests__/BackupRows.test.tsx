@@ -5,7 +5,7 @@ import { aDrink, at, aVoid } from "../../../test/entries";
 import { aFile } from "../../../test/fakeServices";
 import { memoryRepository } from "../../../test/memoryRepository";
 import { renderApp } from "../../../test/renderApp";
-import { control, rows, tap, waitAMoment } from "../../../test/user";
+import { control, rows, tap, toasts, waitAMoment } from "../../../test/user";
 import { writeBackup } from "../writeBackup";
 
 const onBothPhones = aVoid();
@@ -127,4 +127,42 @@ test("a cancelled picker leaves Settings as it was", async () => {
   await choose(null);
 
   expect(control(/^Restore from backup/)).toBeEnabled();
+});
+
+test("the sheet says that deleted entries come back", async () => {
+  await choose(backupOfOldPhone());
+
+  expect(screen.getByText(/deleted after this backup was saved will come back/)).toBeOnTheScreen();
+});
+
+describe("on a phone that can save to a folder", () => {
+  async function saveBackup(where, saveToFolder) {
+    const app = await renderApp({
+      route: "/settings",
+      prepare: (services) => Object.assign(services, { saveToFolder }),
+    });
+    await tap(/^Save backup/, where);
+    await waitAMoment();
+    return app;
+  }
+
+  test.each([
+    ["is confirmed", async () => true, ["Backup saved|rill-backup-2027-01-07.json"]],
+    ["that is cancelled is not", async () => false, []],
+    [
+      "that fails says so",
+      () => Promise.reject(new Error("Read-only")),
+      ["Couldn't save to that folder|Dismiss|Retry"],
+    ],
+  ])("a save %s", async (_, saveToFolder, expected) => {
+    await saveBackup(/^Save to a folder/, saveToFolder);
+
+    expect(toasts()).toEqual(expected);
+  });
+
+  test("a backup can still go to an app", async () => {
+    const { shared } = await saveBackup(/^Send to an app/, jest.fn());
+
+    expect(shared).toHaveLength(1);
+  });
 });

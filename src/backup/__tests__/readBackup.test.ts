@@ -4,7 +4,7 @@ import { aFile } from "../../../test/fakeServices";
 import { memoryRepository } from "../../../test/memoryRepository";
 import { toCsv } from "../../export/csv";
 import { readBackup } from "../readBackup";
-import { writeBackup } from "../writeBackup";
+import { BackupTooLargeError, writeBackup } from "../writeBackup";
 
 const diary = memoryRepository();
 addEntries(diary, [
@@ -50,7 +50,8 @@ test.each([
   ["a letter", "Dear doctor", "not a Rill backup"],
   ["another app's JSON", '{"format":"other","version":9}', "not a Rill backup"],
   ["JSON that is not an object", "null", "not a Rill backup"],
-  ["a picture", Buffer.from("89504e470d0a1a0a", "hex"), "not a Rill backup"],
+  ["a picture", Buffer.from("89504e470d0a1a0a", "hex"), "not a Rill backup. Look for"],
+  ["a PDF", Buffer.from("%PDF-1.7\n%âãÏÓ", "latin1"), "not a Rill backup. Look for"],
   ["a CSV export", toCsv([aVoid()]), "This is a CSV export"],
   ["a CSV export from a spreadsheet", '"kind";"local_datetime";"type"', "This is a CSV export"],
   ["a backup saved as UTF-16", Buffer.from(`\uFEFF${clean}`, "utf16le"), "not UTF-8"],
@@ -113,6 +114,21 @@ test.each([
   await expect(read(edited(edit))).rejects.toThrow(message);
 });
 
+test("a file that does not name the format is not parsed", async () => {
+  const parse = jest.spyOn(JSON, "parse");
+
+  await expect(read("[1, 2, 3]")).rejects.toThrow("not a Rill backup");
+
+  expect(parse).not.toHaveBeenCalledWith("[1, 2, 3]");
+});
+
+test("a diary whose backup would be over the limit gets none", () => {
+  const entry = aVoid({ note: "💧".repeat(200) });
+  const huge = { ...diary, entriesIn: () => times(70_000, () => entry) };
+
+  expect(() => writeBackup(huge)).toThrow(BackupTooLargeError);
+});
+
 test("an entry in the future is accepted", async () => {
   const occurredAt = Date.parse("2099-01-01T00:00Z");
 
@@ -121,9 +137,9 @@ test("an entry in the future is accepted", async () => {
   expect(entries[0].occurredAt).toBe(occurredAt);
 });
 
-test("a file over 128 MB is refused before it is read", async () => {
-  const file = { ...aFile(clean), sizeBytes: 128 * 2 ** 20 + 1 };
+test("a file over 64 MB is refused before it is read", async () => {
+  const file = { ...aFile(clean), sizeBytes: 64 * 2 ** 20 + 1 };
 
-  await expect(readBackup(file)).rejects.toThrow("larger than 128 MB");
+  await expect(readBackup(file)).rejects.toThrow("larger than 64 MB");
   expect(file.read).not.toHaveBeenCalled();
 });

@@ -1,9 +1,10 @@
 import * as fc from "fast-check";
 
 import { anyContents, anyEntry, anyNight, anyPresets } from "../../../test/arbitraries";
-import { ALL_TIME, day, days } from "../../../test/entries";
+import { ALL_TIME, day, days, NOW } from "../../../test/entries";
 import { memoryRepository } from "../../../test/memoryRepository";
 import { openSqlDiary } from "../../../test/sqlite";
+import { DAY_MS } from "../../diary/localTime";
 
 // Few ids, so that writes often meet an entry that is already there.
 const entry = anyEntry(fc.constantFrom(..."abcd")).map((made) => ({
@@ -35,12 +36,12 @@ const everyRead = (diary) => [
   diary.entriesIn(ALL_TIME),
   diary.entriesIn(days("2027-01-02", "2027-01-06")),
   diary.marksIn(days("2027-01-02", "2027-01-06")),
-  diary.latestEntries(3),
+  diary.latestEntries(3, NOW.occurredAt - DAY_MS),
   diary.span(),
   diary.dayReached(day("2027-01-06"), "earlier", 3),
   diary.dayReached(day("2026-12-30"), "later", 3),
   diary.dayReached(day("2027-01-06"), "earlier", 1, ["void", "leak"]),
-  diary.latestDrinks(2),
+  diary.latestDrinks(2, NOW.occurredAt - DAY_MS),
   diary.countEntries(),
   diary.updateTimes("leak"),
   diary.presets(),

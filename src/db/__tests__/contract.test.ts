@@ -25,7 +25,11 @@ describe.each([
   }
 
   test("starts with no entries", () => {
-    expect([diary.countEntries(), diary.span(), diary.latestEntries(5)]).toEqual([0, null, []]);
+    expect([
+      diary.countEntries(),
+      diary.span(),
+      diary.latestEntries(5, Number.MAX_SAFE_INTEGER),
+    ]).toEqual([0, null, []]);
   });
 
   test("starts with the default presets and settings", () => {
@@ -87,7 +91,7 @@ describe.each([
       ...[aVoid, aLeak, aDrink, aVoid].map((make, occurredAt) => make({ occurredAt })),
     );
 
-    expect(diary.latestEntries(2)).toEqual([fourth, third]);
+    expect(diary.latestEntries(2, Number.MAX_SAFE_INTEGER)).toEqual([fourth, third]);
   });
 
   describe("with entries on 1, 3, 3 and 6 January", () => {

@@ -39,7 +39,7 @@ test("a database from before leaks takes one", async () => {
 
   diary.saveEntry(leak);
 
-  expect(diary.latestEntries(1)).toEqual([leak]);
+  expect(diary.latestEntries(1, Number.MAX_SAFE_INTEGER)).toEqual([leak]);
 });
 
 test("a migration that fails leaves the file as it was, earlier migrations included", async () => {

@@ -57,3 +57,14 @@ test.each([[[150, 100, 200]], [[50, 100]], [[200, 100, 50]], [[50, 100, 200, 400
     expect(valuesOf(presetsInUnit(withVoidValues(values), "ml", "floz"), "void")).toEqual(values);
   },
 );
+
+test("own presets that happen to be round ounces survive a switch to ounces and back", () => {
+  const edited = presetList(defaultPresets, "intake").map((preset, index) => ({
+    ...preset,
+    valueMl: [118, 237, 355][index],
+  }));
+
+  const switchedTwice = presetsInUnit(presetsInUnit(edited, "ml", "floz"), "floz", "ml");
+
+  expect(valuesOf(switchedTwice, "intake")).toEqual([118, 237, 355]);
+});

@@ -112,6 +112,18 @@ describe("a void's sheet", () => {
     expect(stored()[0].updatedAt).toBeGreaterThan(updatedAt);
   });
 
+  test.each([[[]], [["Pad changed", "Pad changed"]]])(
+    "makes no edit of a Save after %j",
+    async (taps) => {
+      const entry = aVoid({ volumeMl: 350, note: " Restored with spaces " });
+      const { stored } = await renderApp({ entries: [entry] });
+
+      await tap(/, Void/, ...taps, "Save");
+
+      expect(stored()).toEqual([entry]);
+    },
+  );
+
   test("deletes the entry and closes", async () => {
     await renderApp({ entries: [aVoid(), aDrink({ volumeMl: 100 })] });
 

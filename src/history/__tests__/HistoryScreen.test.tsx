@@ -128,3 +128,9 @@ describe("Go to date", () => {
     expect(rows()).toHaveLength(3);
   });
 });
+
+test.each(["/", "/history"])("a void and a drink with one id are two rows on %s", async (route) => {
+  await renderApp({ route, entries: [aVoid({ id: "same" }), aDrink({ id: "same" })] });
+
+  expect(rows()).toHaveLength(2);
+});

@@ -1,5 +1,6 @@
+import { jan } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
-import { control, rows, tap } from "../../../test/user";
+import { control, returnAt, rows, tap } from "../../../test/user";
 
 test.each([
   ["Void", "Save", "Void, not measured"],
@@ -37,6 +38,14 @@ describe("after one on an earlier date", () => {
     await tap("Add entry", "Leak");
 
     expect(control("Date, 3 Jan")).toBeOnTheScreen();
+  });
+
+  test("the next day starts from that day", async () => {
+    await returnAt(jan("8 09:00"));
+
+    await tap("Add entry", "Leak");
+
+    expect(control("Date, Today")).toBeOnTheScreen();
   });
 
   test("a later visit to History starts from today", async () => {

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 
+import { flatTexts } from "../../../test/texts";
 import en from "../locales/en.json";
 
 test("no text judges a figure", () => {
@@ -26,10 +27,9 @@ test("every text is used", () => {
   const asked = [...source.matchAll(/["`](\w+\.[\w.${}()]+)["`]/g)].map(
     ([, key]) => new RegExp(`^${key.replace(/\$\{.+?\}/g, "\\w+")}(_one|_other)?$`),
   );
-  const keysOf = (texts, prefix = "") =>
-    Object.entries(texts).flatMap(([name, text]) =>
-      typeof text === "string" ? prefix + name : keysOf(text, `${prefix}${name}.`),
-    );
 
-  expect(keysOf(en).filter((key) => !asked.some((pattern) => pattern.test(key)))).toEqual([]);
+  // The system shows these, and app.config.ts hands them to it.
+  const keys = Object.keys(flatTexts(en)).filter((key) => !key.startsWith("system."));
+
+  expect(keys.filter((key) => !asked.some((pattern) => pattern.test(key)))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { aVoid } from "../../../test/entries";
 import { openDatabase } from "../../../test/sqlite";
+import { diaryStorage } from "../../db/diaryStorage";
 
 jest.mock("expo-sqlite", () => ({ openDatabaseSync: jest.fn() }));
 
@@ -20,7 +21,14 @@ async function launch() {
       };
     },
   });
-  return { ...jest.requireActual("../database"), openDatabaseSync, openStatements, connection };
+  const { databaseFolder } = jest.requireActual("../database");
+  return {
+    ...diaryStorage(databaseFolder),
+    databaseFolder,
+    openDatabaseSync,
+    openStatements,
+    connection,
+  };
 }
 
 test("the file is opened once, on a connection of its own, however often the diary is", async () => {
@@ -38,7 +46,7 @@ test("an entry is written and read through the synchronous API", async () => {
 
   diary.saveEntry(entry);
 
-  expect(diary.latestEntries(1)).toEqual([entry]);
+  expect(diary.latestEntries(1, Number.MAX_SAFE_INTEGER)).toEqual([entry]);
 });
 
 test("a statement is finalised even when it fails", async () => {
@@ -56,4 +64,16 @@ test("deleted content is overwritten, and no write-ahead log keeps it", async ()
   expect(connection.all("SELECT * FROM pragma_secure_delete, pragma_journal_mode")).toEqual([
     { secure_delete: 1, journal_mode: "delete" },
   ]);
+});
+
+test("a file that is set aside stays in the folder that backups leave out", async () => {
+  const { databaseFolder } = await launch();
+  const { Directory, File, Paths } = jest.requireActual("expo-file-system");
+  new Directory(Paths.document, "SQLite").create();
+  new File(Paths.document, "SQLite", "rill.db").write("ab");
+
+  databaseFolder.rename("rill.db", "rill-damaged-1.db");
+
+  expect(databaseFolder.list()).toEqual(["rill-damaged-1.db"]);
+  expect([...databaseFolder.read("rill-damaged-1.db")]).toEqual([97, 98]);
 });

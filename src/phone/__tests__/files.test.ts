@@ -151,6 +151,15 @@ describe("a PDF", () => {
     });
   });
 
+  test("that is never printed ends in an error", async () => {
+    printToFileAsync.mockReturnValue(new Promise(() => {}));
+
+    const outcome = print();
+    jest.advanceTimersByTime(90_000);
+
+    await expect(outcome).rejects.toThrow("timed out");
+  });
+
   test("is written from its content, not copied from the printer's file", async () => {
     const { uri } = await print();
 
@@ -198,3 +207,38 @@ describe("picking a file", () => {
     expect(await phone.pickFile()).toBeNull();
   });
 });
+
+if (Platform.OS === "android") {
+  describe("saving to a folder", () => {
+    const folder = new Directory(Paths.document, "Picked");
+    const pickFolder = jest.spyOn(Directory, "pickDirectoryAsync");
+    let backup;
+
+    beforeEach(async () => {
+      if (folder.exists) folder.delete();
+      folder.create();
+      pickFolder.mockResolvedValue(folder);
+      backup = await phone.writeTextFile("backup.json", "{}");
+    });
+
+    test("writes a copy under the file's name", async () => {
+      expect(await phone.saveToFolder(backup, "application/json")).toBe(true);
+      expect(await new File(folder, "backup.json").text()).toBe("{}");
+    });
+
+    test("gives false when the picker is cancelled", async () => {
+      pickFolder.mockRejectedValue(Object.assign(new Error(), { code: "ERR_PICKER_CANCELLED" }));
+
+      expect(await phone.saveToFolder(backup, "application/json")).toBe(false);
+    });
+
+    test("leaves no part of a file when the write fails", async () => {
+      jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {
+        throw new Error("No space");
+      });
+
+      await expect(phone.saveToFolder(backup, "application/json")).rejects.toThrow("No space");
+      expect(folder.list()).toEqual([]);
+    });
+  });
+}

@@ -2,9 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { at, aVoid } from "../../../test/entries";
+import { at, aVoid, day, localTime } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
 import { control, tap } from "../../../test/user";
+import { inMachineZone } from "../../../test/zones";
 import { pickDateTime } from "../pickDateTime";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -35,17 +36,6 @@ test("the time picker shows the entry's own clock, with no upper limit", async (
   });
 });
 
-test("the date picker shows the entry's own date, and ends with today", async () => {
-  await openPicker(/^Date/);
-
-  expect(picker()).toMatchObject({
-    mode: "date",
-    timeZoneName: "UTC",
-    value: new Date("2027-01-05T12:00Z"),
-    maximumDate: new Date("2027-01-07T23:59:59.999Z"),
-  });
-});
-
 test("a picked time reaches the entry's sheet", async () => {
   await openPicker(/^Time/);
 
@@ -56,6 +46,25 @@ test("a picked time reaches the entry's sheet", async () => {
 });
 
 if (isIos) {
+  test("the date picker shows the entry's own date, and ends with today", async () => {
+    await openPicker(/^Date/);
+
+    expect(picker()).toMatchObject({
+      mode: "date",
+      timeZoneName: "UTC",
+      value: new Date("2027-01-05T12:00Z"),
+      maximumDate: new Date("2027-01-07T23:59:59.999Z"),
+    });
+  });
+
+  test("the text cursor has Rill's accent", async () => {
+    await renderApp();
+
+    await tap("Leak");
+
+    expect(screen.getByLabelText("Note (optional)")).toHaveProp("selectionColor", "#A34F2E");
+  });
+
   test("a turn of the wheel is dropped on Cancel, and the entry's sheet stays", async () => {
     await openPicker(/^Time/);
 
@@ -65,6 +74,46 @@ if (isIos) {
     expect(control("Time, 01:00")).toBeOnTheScreen();
   });
 } else {
+  describe.each(["Pacific/Kiritimati", "Asia/Tokyo", "Pacific/Pago_Pago"])(
+    "the calendar in %s",
+    (zone) => {
+      const onPick = jest.fn();
+      const open = () =>
+        pickDateTime({
+          mode: "date",
+          value: localTime("2027-01-05 12:00"),
+          lastDay: day("2027-01-07"),
+          onPick,
+        });
+
+      test("shows the entry's date, and ends with today", () => {
+        inMachineZone(zone, () => {
+          open();
+
+          const { timeZoneName, value, maximumDate } = picker();
+          expect([timeZoneName, value.getDate(), maximumDate.getDate()]).toEqual([undefined, 5, 7]);
+        });
+      });
+
+      test("gives the date that was tapped", () => {
+        inMachineZone(zone, () => {
+          open();
+          picker().onValueChange({}, new Date(2027, 0, 3, 12));
+        });
+
+        expect(onPick).toHaveBeenCalledWith(localTime("2027-01-03 12:00"));
+      });
+    },
+  );
+  test("a finger that bounces on the dialog's OK presses no key under it", async () => {
+    await openPicker(/^Time/);
+
+    act(() => picker().onValueChange({}, new Date("2027-01-07T02:30Z")));
+    await tap("5");
+
+    expect(screen.getByLabelText("No amount")).toBeOnTheScreen();
+  });
+
   test("a dialog that fails to open shows an error", async () => {
     await openPicker(/^Time/);
 

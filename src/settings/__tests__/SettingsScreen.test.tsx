@@ -1,4 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { readFileSync } from "node:fs";
+
+import { act, screen } from "@testing-library/react-native";
 
 import { shadedHours } from "../../../test/chart";
 import { aVoid } from "../../../test/entries";
@@ -51,6 +53,23 @@ describe("presets", () => {
     await tap("Delete void preset 50 mL", "Move void preset 200 mL up");
 
     expect(toasts()).toEqual([]);
+  });
+
+  test.each([
+    [
+      ["Delete void preset 50 mL", "Move void preset 200 mL up"],
+      [200, 100],
+    ],
+    [
+      ["US fl oz", "mL"],
+      [50, 100, 200],
+    ],
+  ])("follow both of %j, tapped before a frame is drawn", async (names, expected) => {
+    await renderSettings();
+
+    await act(async () => names.map(control).forEach((button) => press(button)));
+
+    expect(presetsOf("void")).toEqual(expected);
   });
 
   test("are at most six of a kind", async () => {
@@ -143,6 +162,19 @@ describe("Delete all data", () => {
 
     expect(screen.getByText(/exported files couldn't be removed/)).toBeOnTheScreen();
   });
+});
+
+test("the privacy policy in the app is the one that is published", async () => {
+  await renderSettings();
+
+  await tap("Privacy policy");
+
+  const published = readFileSync("docs/privacy.md", "utf8")
+    .replace(/^#+ /gm, "")
+    .trim()
+    .split("\n\n");
+  const shown = screen.getAllByText(/./).map((text) => text.props.children);
+  expect(shown).toEqual([...published.map((text) => text.replaceAll("\n", " ")), "Done"]);
 });
 
 test("About says that the diary is in no cloud backup", async () => {

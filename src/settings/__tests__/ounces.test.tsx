@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { summaryTexts } from "../../../test/chart";
-import { aDrink, aVoid } from "../../../test/entries";
+import { aDrink, aVoid, times } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
 import { rows, tap, waitAMoment } from "../../../test/user";
 
@@ -86,4 +86,16 @@ test("every export stays in mL", async () => {
     expect(text).toContain("237");
     expect(text).not.toContain("fl oz");
   }
+});
+
+test.each([
+  ["Log", "32"],
+  ["History", "0 voids · 32 fl oz intake"],
+  ["Chart", "32 fl oz"],
+])("on %s, four drinks of 8 fl oz total 32", async (tab, total) => {
+  await inOunces(times(4, () => aDrink({ volumeMl: 237 })));
+
+  await tap(tab);
+
+  expect(screen.getByText(total)).toBeOnTheScreen();
 });

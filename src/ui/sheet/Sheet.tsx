@@ -29,6 +29,8 @@ type Props = {
   hasChanges?: boolean;
   /** Takes the whole height, so that nothing moves under a finger when the content changes. */
   tall?: boolean;
+  /** Scrolls to the end, where a warning has appeared. */
+  showsEnd?: boolean;
   /** Work is under way that cannot be cancelled. */
   isBusy?: boolean;
   children: ReactNode;
@@ -36,7 +38,7 @@ type Props = {
 
 /** The one bottom sheet. A drag down and Android's back button both mean Cancel. */
 export function Sheet(props: Props) {
-  const { title, subtitle, confirm, blockedBecause, hasChanges, tall, isBusy, children } = props;
+  const { title, subtitle, confirm, blockedBecause, hasChanges, tall, showsEnd, isBusy } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
@@ -83,9 +85,9 @@ export function Sheet(props: Props) {
             <SheetHeader confirm={confirm} drag={drag} onCancel={cancel}>
               {!isTextLarge && heading}
             </SheetHeader>
-            <SheetBody>
+            <SheetBody showsEnd={showsEnd}>
               {isTextLarge && heading}
-              {children}
+              {props.children}
             </SheetBody>
             {isTextLarge && blockedBecause && (
               <Text

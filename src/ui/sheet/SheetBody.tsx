@@ -5,8 +5,10 @@ import { Scroller } from "../Scroller";
 import { space } from "../tokens";
 import { useTightGap } from "../useIsScreenShort";
 
+type Props = { showsEnd?: boolean; children: ReactNode };
+
 /** A sheet's text field comes last, so holding the end in view keeps it above the keyboard. */
-export function SheetBody({ children }: { children: ReactNode }) {
+export function SheetBody({ showsEnd, children }: Props) {
   const gap = useTightGap();
   const scrollView = useRef<ScrollView>(null);
 
@@ -17,8 +19,8 @@ export function SheetBody({ children }: { children: ReactNode }) {
     return () => subscription.remove();
   }, []);
 
-  function followKeyboard() {
-    if (Keyboard.isVisible()) scrollView.current?.scrollToEnd();
+  function followEnd() {
+    if (showsEnd || Keyboard.isVisible()) scrollView.current?.scrollToEnd();
   }
 
   return (
@@ -27,8 +29,8 @@ export function SheetBody({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       // Scrolling away puts the keyboard down, so that nothing pulls the user back to the end.
       onScrollBeginDrag={Keyboard.dismiss}
-      onLayout={followKeyboard}
-      onContentSizeChange={followKeyboard}
+      onLayout={followEnd}
+      onContentSizeChange={followEnd}
       contentContainerStyle={[styles.content, { gap }]}
     >
       {children}

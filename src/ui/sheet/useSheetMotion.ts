@@ -4,6 +4,7 @@ import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reani
 import { scheduleOnRN } from "react-native-worklets";
 
 import { GLIDE, useEntrance } from "../useEntrance";
+import { noteOtherTouch } from "../useSteadyPress";
 
 const PULL_TO_CLOSE = 100;
 
@@ -21,6 +22,7 @@ export function useSheetMotion(isOpen: boolean, onDismiss?: () => void) {
     .activeOffsetY(12)
     .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, completed) => {
+      scheduleOnRN(noteOtherTouch);
       const enough = velocityY > FLICK.speed ? FLICK.distance : PULL_TO_CLOSE;
       if (completed && onDismiss && translationY > enough) scheduleOnRN(onDismiss);
       else pulled.set(withTiming(0, GLIDE));

@@ -1,25 +1,30 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { useIsTextLarge } from "../LargeText";
 import { space } from "../tokens";
 
+import { placeInSlots } from "./slots";
 import { ToastBar } from "./ToastBar";
-import { useToasts } from "./toasts";
+import { asGone, type Toast, useToasts } from "./toasts";
 
 /** Floats at the foot of a page. So few show that they never reach Void, and the rest wait. */
 export function ToastStack({ bottom }: { bottom: number }) {
   const toasts = useToasts((state) => state.toasts);
   const room = useIsTextLarge() ? 1 : 2;
   const newest = [...toasts].sort((a, b) => b.serial - a.serial).slice(0, room);
+  const [lastSlots, setLastSlots] = useState<Toast[]>([]);
+  const slots = placeInSlots(lastSlots, newest.toReversed());
+  if (!shallow(slots, lastSlots)) setLastSlots(slots);
 
   return (
     <View style={[styles.stack, { bottom }]}>
-      {toasts
-        .filter((toast) => newest.includes(toast))
-        .map((toast) => (
-          <ToastBar key={toast.key} toast={toast} />
-        ))}
+      {slots.map((toast) => (
+        <View key={toast.key} style={!newest.includes(toast) && styles.vacant}>
+          <ToastBar toast={newest.includes(toast) ? toast : asGone(toast)} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -45,10 +50,12 @@ export function SheetErrors({ isShown }: { isShown: boolean }) {
 const styles = StyleSheet.create({
   stack: {
     position: "absolute",
+    flexDirection: "column-reverse",
     left: space.lg,
     right: space.lg,
     gap: space.sm,
     pointerEvents: "box-none",
   },
+  vacant: { pointerEvents: "none" },
   error: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -67,8 +67,12 @@ export function removeAllToasts(): void {
   changeToasts(() => []);
 }
 
+export function asGone(toast: Toast): Toast {
+  return { ...toast, countdown: null, isGone: true };
+}
+
 function fadeOut(toast: Toast, keepsPlaceMs: number): void {
-  const gone = { ...toast, countdown: null, isGone: true };
+  const gone = asGone(toast);
   changeToasts((toasts) => toasts.map((other) => (other === toast ? gone : other)));
   setTimeout(
     () => changeToasts((toasts) => toasts.filter((other) => other !== gone)),

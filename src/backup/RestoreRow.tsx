@@ -1,0 +1,73 @@
+import FileDown from "lucide-react-native/icons/file-down";
+import { useState } from "react";
+
+import type { DiaryContents } from "../db/repository";
+import { t } from "../i18n/t";
+import { useServices } from "../services/services";
+import { useToast } from "../services/useToast";
+import { useDiary } from "../store/OpenDiary";
+import { useReportFailure } from "../store/repair/useReportFailure";
+import { ActionRow } from "../ui/ActionRow";
+import { nextPaint } from "../ui/nextPaint";
+import { Progress } from "../ui/Progress";
+import { openSheet } from "../ui/sheet/sheets";
+
+import { previewRestore } from "./previewRestore";
+import { BadBackupError, readBackup } from "./readBackup";
+import { RefusalSheet } from "./RefusalSheet";
+import { RestoreSheet } from "./RestoreSheet";
+
+export function RestoreRow() {
+  const { pickFile } = useServices();
+  const diary = useDiary();
+  const reportFailure = useReportFailure();
+  const toast = useToast();
+  const [isChecking, setIsChecking] = useState(false);
+
+  async function start() {
+    setIsChecking(true);
+    const contents = await pickAndRead().catch(refuse);
+    if (contents) offer(contents);
+    setIsChecking(false);
+  }
+
+  async function pickAndRead(): Promise<DiaryContents | null> {
+    const file = await pickFile();
+    if (!file) return null;
+    await nextPaint();
+    return readBackup(file).finally(file.discard);
+  }
+
+  function refuse(error: unknown): null {
+    const isBadBackup = error instanceof BadBackupError;
+    if (!isBadBackup) reportFailure(error);
+    const problem = isBadBackup ? error.message : t("backup.problems.unreadable");
+    openSheet(<RefusalSheet problem={problem} onPickAnother={start} />);
+    return null;
+  }
+
+  /** The file is good, so a failure here is the diary's. */
+  function offer(contents: DiaryContents) {
+    try {
+      const preview = previewRestore(diary, contents.entries);
+      openSheet(<RestoreSheet contents={contents} preview={preview} />);
+    } catch (error) {
+      reportFailure(error);
+      toast.showError({ key: "restore", message: t("errors.restore") });
+    }
+  }
+
+  return (
+    <>
+      <ActionRow
+        title={t("backup.restore")}
+        hint={t("backup.restoreHint")}
+        icon={FileDown}
+        hue="sage"
+        disabled={isChecking}
+        onPress={() => void start()}
+      />
+      {isChecking && <Progress message={t("backup.reading")} />}
+    </>
+  );
+}

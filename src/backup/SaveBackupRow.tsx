@@ -1,0 +1,68 @@
+import FileUp from "lucide-react-native/icons/file-up";
+
+import { isDamage } from "../db/damage";
+import { t } from "../i18n/t";
+import { usePresent } from "../services/Present";
+import { type ExportedFile, useServices } from "../services/services";
+import { type Destination, useShare } from "../services/useShare";
+import { useToast } from "../services/useToast";
+import { useDiary } from "../store/OpenDiary";
+import { useReportFailure } from "../store/repair/useReportFailure";
+import { ActionRow } from "../ui/ActionRow";
+import { Progress } from "../ui/Progress";
+import { openSheet } from "../ui/sheet/sheets";
+
+import { DestinationSheet } from "./DestinationSheet";
+import { MAX_FILE_MB } from "./format";
+import { backupFileName, BackupTooLargeError, writeBackup } from "./writeBackup";
+
+export function SaveBackupRow() {
+  const { writeTextFile, saveToFolder } = useServices();
+  const diary = useDiary();
+  const { today } = usePresent();
+  const reportFailure = useReportFailure();
+  const toast = useToast();
+  const { share, preparing } = useShare();
+
+  async function createFile(): Promise<ExportedFile | null> {
+    try {
+      return await writeTextFile(backupFileName(today), writeBackup(diary));
+    } catch (error) {
+      if (error instanceof BackupTooLargeError) {
+        toast.showError({ key: "backup", message: t("backup.tooLarge", { max: MAX_FILE_MB }) });
+      } else if (isDamage(error)) {
+        reportFailure(error);
+      } else {
+        throw error;
+      }
+      return null;
+    }
+  }
+
+  function save() {
+    const send = (destination?: Destination) => void share("json", createFile, destination);
+    if (!saveToFolder) return send();
+
+    const folder: Destination = {
+      failure: t("backup.folderFailed"),
+      async send(file, mimeType) {
+        const isSaved = await saveToFolder(file, mimeType);
+        if (isSaved) toast.show({ key: "backup", message: t("backup.saved"), detail: file.name });
+      },
+    };
+    openSheet(<DestinationSheet onFolder={() => send(folder)} onApp={() => send()} />);
+  }
+
+  return (
+    <>
+      <ActionRow
+        title={t("backup.save")}
+        hint={t("backup.saveHint")}
+        icon={FileUp}
+        hue="sage"
+        onPress={save}
+      />
+      {preparing && <Progress message={t("backup.saving")} />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { isDamage } from "../../db/damage";
+import { useServices } from "../../services/services";
+import { Button } from "../../ui/Button";
+import { Sheet } from "../../ui/sheet/Sheet";
+import { openSheet, useSheet } from "../../ui/sheet/sheets";
+import { useDiaryStore } from "../OpenDiary";
+
+import { RepairStatus, repairTitle } from "./RepairStatus";
+import { useRepair } from "./useRepair";
+
+/** Shows a developer why work on the diary failed and, if the cause is damage, offers Repair. */
+export function useReportFailure() {
+  const { reportError } = useServices();
+
+  return function reportFailure(error: unknown): void {
+    reportError(error);
+    if (isDamage(error)) openSheet(<RepairSheet />);
+  };
+}
+
+/** A sheet, so that whatever could not be saved is still there afterwards. */
+function RepairSheet() {
+  const store = useDiaryStore();
+  const { close } = useSheet();
+  const readAgain = () => store.setState(({ revision }) => ({ revision: revision + 1 }));
+  const { state, button } = useRepair({ onRepaired: readAgain, onContinue: close });
+
+  return (
+    <Sheet title={repairTitle(state)} isBusy={state.step === "running"}>
+      <RepairStatus state={state} />
+      <Button {...button} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+type Texts = { [name: string]: string | Texts };
+
+/** A language's texts by their whole keys: "actions.save". */
+export function flatTexts(texts: Texts, prefix = ""): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(texts).flatMap(([name, text]) =>
+      typeof text === "string"
+        ? [[prefix + name, text]]
+        : Object.entries(flatTexts(text, `${prefix}${name}.`)),
+    ),
+  );
+}
