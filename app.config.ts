@@ -4,10 +4,17 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
-import en from "./src/i18n/locales/en.json";
+import { LANGUAGES, type Texts } from "./src/i18n/languages";
 import { palettes } from "./src/ui/tokens";
 
 const APP_ID = "app.rill.diary";
+
+const languages = Object.values(LANGUAGES);
+
+/** Without this text, Save Image in the share sheet is missing or crashes. Only it ever asks. */
+const photoPermission = ([texts]: [Texts, unknown]) => ({
+  NSPhotoLibraryAddUsageDescription: texts.system.saveImage,
+});
 
 const config: ExpoConfig = {
   name: "Rill",
@@ -18,12 +25,14 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales: Object.fromEntries(
+    languages.map(({ tag, load }) => [tag, { ios: photoPermission(load()) }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.RILL_APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
-    // Without this text, Save Image in the share sheet is missing or crashes. Only it ever asks.
-    infoPlist: { NSPhotoLibraryAddUsageDescription: en.system.saveImage },
+    infoPlist: photoPermission(LANGUAGES.en.load()),
   },
   android: {
     package: APP_ID,
@@ -56,7 +65,10 @@ const config: ExpoConfig = {
     ],
     // An app built for iOS 27 stops at launch unless it uses scenes.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
-    ["expo-localization", { supportsRTL: false }],
+    [
+      "expo-localization",
+      { supportsRTL: false, supportedLocales: languages.map(({ tag }) => tag) },
+    ],
     [
       "./plugins/withAndroidTheme.ts",
       { accent: palettes.light.accent, darkAccent: palettes.dark.accent },

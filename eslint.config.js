@@ -91,7 +91,7 @@ const ONE_PALETTE = [
 const ONE_SOURCE_OF_TEXT = [
   "JSXText[value=/\\S/]",
   "JSXAttribute[name.name=/^(label|title|hint|message|placeholder|aria-label)$/] > Literal",
-].map((selector) => ({ selector, message: "Texts live in en.json." }));
+].map((selector) => ({ selector, message: "Texts live in src/i18n/locales." }));
 
 const forbid = (...groups) => ({ "no-restricted-syntax": ["error", ...groups.flat()] });
 
@@ -140,6 +140,7 @@ module.exports = defineConfig([
     files: ["src/phone/**"],
     rules: { "no-restricted-imports": ["error", { paths: PACKAGE_ROOTS }] },
   },
+  { files: ["src/i18n/languages.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   { files: ["src/phone/reportError.ts"], rules: { "no-console": "off" } },
   { files: ["src/phone/clock.ts", "src/ui/tokens.ts"], rules: forbid(HERMES_SYNTAX) },
 ]);

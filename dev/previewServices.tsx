@@ -18,7 +18,10 @@ export const previewServices: Omit<Services, keyof DiaryStorage> = {
       new Intl.DateTimeFormat([], { hour: "numeric" }).resolvedOptions().hour12 ? 12 : 24,
   },
   newId: () => crypto.randomUUID(),
-  region: () => new Intl.Locale(navigator.language).region ?? null,
+  phoneLocale: () => ({
+    languages: [...navigator.languages],
+    region: new Intl.Locale(navigator.language).region ?? null,
+  }),
   reportError: (error) => console.error(error),
 
   // A browser has no haptics or splash, and its downloads are the user's own.

@@ -6,6 +6,7 @@ import { markedNights } from "../dev/samples/markedNights";
 import { sampleNamed } from "../dev/samples/samples";
 import { aVoid, NOW, times } from "../test/entries";
 
+import { imageDamage, pageHeights, SMALLEST_PAPER } from "./overflow";
 import { test } from "./preview";
 
 const LONGEST_NAME = "Wwwww ".repeat(10).trim();
@@ -19,12 +20,9 @@ for (const deviceScaleFactor of [1, 2.625, 3]) {
       await app.tap("History", "Export", "Last 7 days");
 
       const { buffer: png } = await app.download("Share image");
-      const overflow = await page
-        .getByTestId("summary-page")
-        .evaluate((view) => view.scrollHeight - view.clientHeight);
 
       expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1170, 2532]);
-      expect(overflow).toBe(0);
+      expect(await imageDamage(page)).toEqual({ overflow: 0, words: [] });
     });
   });
 }
@@ -46,7 +44,7 @@ test("cold launches at any processor speed give the same image", async ({ app })
 });
 
 test.describe("on the smallest page that WebKit prints", () => {
-  const paper = { width: 744, height: 990 };
+  const paper = SMALLEST_PAPER;
   test.use({ locale: "en-US", viewport: paper, isMobile: false });
 
   const withNotes = (count: number, note: string) => times(count, () => aVoid({ note }));
@@ -66,10 +64,9 @@ test.describe("on the smallest page that WebKit prints", () => {
     test(`each page of ${name} fits`, async ({ app }) => {
       await app.startWith(entries, { patientName: LONGEST_NAME });
 
+      await app.tap("History", "Export", "All");
       const page = await app.openPrintable();
-      const heights = await page
-        .locator("section")
-        .evaluateAll((parts) => parts.map((part) => part.clientHeight));
+      const heights = await pageHeights(page);
 
       expect(heights.length).toBeGreaterThan(2);
       expect(Math.max(...heights)).toBeLessThanOrEqual(paper.height);
@@ -80,6 +77,7 @@ test.describe("on the smallest page that WebKit prints", () => {
   test("a note keeps its line breaks and its own direction", async ({ app }) => {
     await app.startWith(withNotes(1, "כאב אחרי Cola בבוקר!\nשוב"));
 
+    await app.tap("History", "Export");
     const note = (await app.openPrintable()).getByText("Cola");
 
     await expect(note).toHaveCSS("direction", "rtl");

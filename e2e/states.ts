@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+
 import initSqlJs from "sql.js";
 
 import { threeDays } from "../dev/samples/threeDays";
@@ -52,6 +54,7 @@ export const STATES: Record<string, Reach[]> = {
   "export-custom": [withSample("month", "Chart", "Month", "Export", "Custom"), previewed],
   "export-too-long": [withSample("5001", "History", "Export", "All", "Share PDF"), previewed],
   settings: [empty("Settings")],
+  languages: [empty("Settings", /^Language/)],
   "settings-data": [empty("Settings"), shows("Restore from backup")],
   "settings-about": [empty("Settings"), shows(/^Rill \d/)],
   "presets-deleted": [empty("Settings", "Delete void preset 50 mL", "Delete void preset 100 mL")],
@@ -65,7 +68,7 @@ export const STATES: Record<string, Reach[]> = {
   "backup-where": [empty("Settings", /^Save backup/)],
   restore: [
     filled("Settings"),
-    async (app) => app.chooseBackup((await app.saveBackup()).buffer),
+    (app) => app.chooseBackup(readFileSync("test/fixtures/backup-version-2.json")),
     shows("Entries"),
   ],
   "restore-refused": [

@@ -5,9 +5,12 @@ import { memo, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 
+import type { Language } from "./diary/settings";
+import { LocaleProvider } from "./i18n/LocaleProvider";
 import { TroubleScreen } from "./notice/TroubleScreen";
 import { FollowPresent } from "./services/Present";
 import { useServices } from "./services/services";
+import { useLocaleFor } from "./services/useLocaleFor";
 import { useSweepExports } from "./services/useSweepExports";
 import { OpenDiary } from "./store/OpenDiary";
 import { useSettings } from "./store/usePreferences";
@@ -16,19 +19,23 @@ import { SheetHost } from "./ui/sheet/SheetHost";
 import { removeAllSheets } from "./ui/sheet/sheets";
 import { Theme, useColors } from "./ui/theme";
 
-/** What every screen stands on: the theme, the open diary, the clock and the sheets. */
+/** What every screen stands on: the theme, the open diary, the clock, the language and the sheets. */
 export function RootLayout() {
   return (
     <Surface>
       <OpenDiary
         renderFailure={(error, retry) => (
-          <TroubleScreen during="open" error={error} onRetry={retry} />
+          <InLanguage language={null}>
+            <TroubleScreen during="open" error={error} onRetry={retry} />
+          </InLanguage>
         )}
       >
         <FollowPresent>
-          <SheetHost>
-            <Routes />
-          </SheetHost>
+          <InChosenLanguage>
+            <SheetHost>
+              <Routes />
+            </SheetHost>
+          </InChosenLanguage>
         </FollowPresent>
       </OpenDiary>
     </Surface>
@@ -45,7 +52,9 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
   return (
     <Surface>
-      <TroubleScreen during="crash" error={error} onRetry={startAgain} />
+      <InLanguage language={null}>
+        <TroubleScreen during="crash" error={error} onRetry={startAgain} />
+      </InLanguage>
     </Surface>
   );
 }
@@ -63,6 +72,14 @@ function Surface({ children }: { children: ReactNode }) {
       </Theme>
     </GestureHandlerRootView>
   );
+}
+
+function InLanguage({ language, children }: { language: Language | null; children: ReactNode }) {
+  return <LocaleProvider locale={useLocaleFor(language)}>{children}</LocaleProvider>;
+}
+
+function InChosenLanguage({ children }: { children: ReactNode }) {
+  return <InLanguage language={useSettings().language}>{children}</InLanguage>;
 }
 
 function Routes() {

@@ -3,20 +3,20 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import Droplet from "lucide-react-native/icons/droplet";
 import List from "lucide-react-native/icons/list";
 import Settings from "lucide-react-native/icons/settings";
+import { useTranslation } from "react-i18next";
 
-import { t } from "./i18n/t";
 import { TabBar } from "./ui/TabBar";
 
 const TABS = [
-  { name: "index", label: t("tabs.log"), icon: Droplet },
-  { name: "history", label: t("tabs.history"), icon: List },
-  { name: "chart", label: t("tabs.chart"), icon: ChartColumn },
-  { name: "settings", label: t("tabs.settings"), icon: Settings },
-];
+  { name: "index", title: "log", icon: Droplet },
+  { name: "history", title: "history", icon: List },
+  { name: "chart", title: "chart", icon: ChartColumn },
+  { name: "settings", title: "settings", icon: Settings },
+] as const;
 
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RillTabBar {...props} />}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
@@ -24,10 +24,11 @@ export function TabsLayout() {
   );
 }
 
-function renderTabBar({ state, navigation }: BottomTabBarProps) {
+function RillTabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
   return (
     <TabBar
-      tabs={TABS}
+      tabs={TABS.map(({ name, title, icon }) => ({ name, icon, label: t(`tabs.${title}`) }))}
       selected={state.routes[state.index]?.name}
       onSelect={(name) => navigation.navigate(name)}
     />

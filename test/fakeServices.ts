@@ -1,4 +1,5 @@
 import type { DiaryRepository } from "../src/db/repository";
+import type { PhoneLocale } from "../src/i18n/conventions";
 import type { DateTimeRequest, PickedFile, Services, Size } from "../src/services/services";
 
 import { LONDON } from "./zones";
@@ -27,7 +28,7 @@ export function fakeServices(diary: DiaryRepository) {
     saveToFolder: null,
     clock: { now: () => Date.now(), zone: jest.fn(LONDON), style: jest.fn<12 | 24, []>(() => 24) },
     newId: () => `new-${++lastId}`,
-    region: jest.fn(() => "GB"),
+    phoneLocale: jest.fn((): PhoneLocale => ({ languages: ["en-GB"], region: "GB" })),
     hapticTap: jest.fn(),
     hideSplash: jest.fn(),
     // A failure that a test arranges is a plain Error. These are bugs, and logging one fails the test.

@@ -13,6 +13,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
+// As on Hermes.
+Reflect.deleteProperty(Intl, "PluralRules");
+
 fc.configureGlobal({ seed: 20270107 });
 
 const complaints: string[] = [];

@@ -1,3 +1,6 @@
+import type { Language } from "../src/diary/settings";
+import { createLocale, type Locale } from "../src/i18n/locale";
+
 type Texts = { [name: string]: string | Texts };
 
 /** A language's texts by their whole keys: "actions.save". */
@@ -10,3 +13,9 @@ export function flatTexts(texts: Texts, prefix = ""): Record<string, string> {
     ),
   );
 }
+
+export function localeOf(language: Language): Locale {
+  return createLocale({ language, numberTag: language, isMonthFirst: false });
+}
+
+export const english = localeOf("en");

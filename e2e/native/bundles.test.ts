@@ -5,7 +5,7 @@ import { before, test } from "node:test";
 
 import { expo, temporaryFolder } from "./expo";
 
-const MAX_ANDROID_BYTES = 7_000_000;
+const MAX_ANDROID_BYTES = 6_500_000;
 
 const output = temporaryFolder();
 const readJson = (file: string) => JSON.parse(readFileSync(path.join(output, file), "utf8"));
@@ -37,7 +37,7 @@ for (const platform of ["ios", "android"]) {
   });
 }
 
-test("Android's bytecode and assets stay within 7.0 MB", (context) => {
+test("Android's bytecode and assets stay within 6.5 MB", (context) => {
   const { bundle, assets } = filesOf("android");
   const files = new Set([bundle, ...assets.map((asset) => asset.path)]);
   const bytes = [...files].reduce(

@@ -110,3 +110,19 @@ test("an Android release takes its key from the environment, after the template 
     /signingConfig signingConfigs.debug.+getenv\("RILL_UPLOAD_KEYSTORE"\).+release.signingConfig = android.signingConfigs.upload/s,
   );
 });
+
+test("both phones list the twelve languages", () => {
+  const ios = /CFBundleLocalizations<\/key>(.+?)<\/array>/s.exec(read("ios/Rill/Info.plist"))?.[1];
+  const android = read(`${RESOURCES}/xml/locales_config.xml`);
+  const expected = "en es pt fr de it nl pl tr ja ko zh-Hans".split(" ");
+
+  assert.deepEqual(ios?.match(/(?<=<string>)[\w-]+/g), expected);
+  assert.deepEqual(android.match(/(?<=name=")[\w-]+/g), expected);
+});
+
+test("iOS asks about Save Image in the phone's language", () => {
+  assert.match(
+    read("ios/Rill/Supporting/de.lproj/InfoPlist.strings"),
+    /NSPhotoLibraryAddUsageDescription.+Fotos/,
+  );
+});

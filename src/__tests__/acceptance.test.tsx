@@ -41,8 +41,8 @@ test("4. a void moved to yesterday 03:00 joins that day and counts as night", as
   await pick(/^Date/, "2027-01-06");
   await pick(/^Time/, "03:00");
   await tap("Save");
-  expect(screen.getByText("Yesterday")).toBeOnTheScreen();
-  expect(screen.queryByText("Today")).toBeNull();
+  expect(screen.getByText("YESTERDAY")).toBeOnTheScreen();
+  expect(screen.queryByText("TODAY")).toBeNull();
 
   await tap("Chart", "Previous day");
   expect(screen.getByText("0 daytime, 1 night")).toBeOnTheScreen();

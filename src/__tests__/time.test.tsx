@@ -187,7 +187,7 @@ describe.each([
   test("Today becomes Yesterday", async () => {
     await stayUpOn("/history");
 
-    expect(screen.getByText("Yesterday")).toBeOnTheScreen();
+    expect(screen.getByText("YESTERDAY")).toBeOnTheScreen();
   });
 
   test("the chart moves on", async () => {

@@ -3,6 +3,7 @@ import * as fc from "fast-check";
 import { anyContents } from "../../test/arbitraries";
 import { day, NOW } from "../../test/entries";
 import { memoryRepository } from "../../test/memoryRepository";
+import { english } from "../../test/texts";
 import { inMachineZone } from "../../test/zones";
 import { localTimeOf } from "../diary/localTime";
 import { periodRange } from "../diary/ranges";
@@ -20,7 +21,7 @@ function everythingShown(contents) {
   return [
     report.stats,
     toCsv(report.entries),
-    diaryHtml(report, { patientName: null, clockStyle: 12 }, paperOf(null)),
+    diaryHtml(english, report, { patientName: null, clockStyle: 12 }, paperOf(null)),
   ];
 }
 

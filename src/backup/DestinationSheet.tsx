@@ -1,13 +1,14 @@
 import Folder from "lucide-react-native/icons/folder";
 import Share from "lucide-react-native/icons/share";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../i18n/t";
 import { ActionRow } from "../ui/ActionRow";
 import { Card } from "../ui/Card";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
 
 export function DestinationSheet({ onFolder, onApp }: { onFolder: () => void; onApp: () => void }) {
+  const { t } = useTranslation();
   const { close } = useSheet();
 
   function choose(action: () => void) {

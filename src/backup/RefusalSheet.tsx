@@ -1,4 +1,5 @@
-import { t } from "../i18n/t";
+import { useTranslation } from "react-i18next";
+
 import { Card } from "../ui/Card";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
@@ -9,6 +10,7 @@ type Props = { problem: string; onPickAnother: () => void };
 
 /** Says why a file cannot be restored, for as long as the user needs to read it. */
 export function RefusalSheet({ problem, onPickAnother }: Props) {
+  const { t } = useTranslation();
   const { close } = useSheet();
 
   function pickAnother() {

@@ -2,7 +2,7 @@ import FileDown from "lucide-react-native/icons/file-down";
 import { useState } from "react";
 
 import type { DiaryContents } from "../db/repository";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useServices } from "../services/services";
 import { useToast } from "../services/useToast";
 import { useDiary } from "../store/OpenDiary";
@@ -18,6 +18,8 @@ import { RefusalSheet } from "./RefusalSheet";
 import { RestoreSheet } from "./RestoreSheet";
 
 export function RestoreRow() {
+  const locale = useLocale();
+  const { t } = locale;
   const { pickFile } = useServices();
   const diary = useDiary();
   const reportFailure = useReportFailure();
@@ -35,7 +37,7 @@ export function RestoreRow() {
     const file = await pickFile();
     if (!file) return null;
     await nextPaint();
-    return readBackup(file).finally(file.discard);
+    return readBackup(locale, file).finally(file.discard);
   }
 
   function refuse(error: unknown): null {

@@ -1,10 +1,9 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { DiaryContents } from "../db/repository";
 import { UNSAVED_TOAST } from "../entry/useKeepUnsaved";
-import { formatRange } from "../i18n/dates";
-import { formatNumber } from "../i18n/numbers";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Card } from "../ui/Card";
@@ -22,6 +21,7 @@ type Props = { contents: DiaryContents; preview: ReturnType<typeof previewRestor
 
 /** Shows what a checked backup holds, and merges it in when the user says so. */
 export function RestoreSheet({ contents, preview }: Props) {
+  const { t, formatRange, formatNumber } = useLocale();
   const write = useDiaryWrite();
   const toast = useToast();
   const { close } = useSheet();
@@ -70,6 +70,7 @@ export function RestoreSheet({ contents, preview }: Props) {
 }
 
 function Fact({ label, value }: { label: string; value: string }) {
+  const { t } = useTranslation();
   return (
     <Wrap spread accessible role="group" aria-label={t("field.named", { label, value })}>
       <Text color="textSoft">{label}</Text>

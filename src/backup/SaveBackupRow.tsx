@@ -1,7 +1,7 @@
 import FileUp from "lucide-react-native/icons/file-up";
+import { useTranslation } from "react-i18next";
 
 import { isDamage } from "../db/damage";
-import { t } from "../i18n/t";
 import { usePresent } from "../services/Present";
 import { type ExportedFile, useServices } from "../services/services";
 import { type Destination, useShare } from "../services/useShare";
@@ -17,6 +17,7 @@ import { MAX_FILE_MB } from "./format";
 import { backupFileName, BackupTooLargeError, writeBackup } from "./writeBackup";
 
 export function SaveBackupRow() {
+  const { t } = useTranslation();
   const { writeTextFile, saveToFolder } = useServices();
   const diary = useDiary();
   const { today } = usePresent();

@@ -3,8 +3,7 @@ import * as v from "valibot";
 import type { DiaryContents } from "../db/repository";
 import { ENTRY_KINDS } from "../diary/entry";
 import { withKind } from "../diary/recordSchemas";
-import { formatNumber } from "../i18n/numbers";
-import { t } from "../i18n/t";
+import type { Locale } from "../i18n/locale";
 import type { PickedFile } from "../services/services";
 
 import { BACKUP_FORMAT, BACKUP_VERSION, listName, MAX_FILE_BYTES, MAX_FILE_MB } from "./format";
@@ -22,18 +21,22 @@ const OPENING_BYTES = 4096;
 export class BadBackupError extends Error {}
 
 /** Checks a whole backup file and gives what it holds. It touches no diary. */
-export async function readBackup(file: Omit<PickedFile, "discard">): Promise<DiaryContents> {
+export async function readBackup(
+  locale: Locale,
+  file: Omit<PickedFile, "discard">,
+): Promise<DiaryContents> {
+  const { t } = locale;
   if (file.sizeBytes > MAX_FILE_BYTES) {
     throw new BadBackupError(t("backup.problems.tooLarge", { max: MAX_FILE_MB }));
   }
-  const backup = validate(parse(decode(await file.read())));
+  const backup = validate(locale, parse(locale, decode(locale, await file.read())));
   const entries = ENTRY_KINDS.flatMap((kind) =>
     backup[listName(kind)].map((record) => withKind(kind, record)),
   );
   return { entries, presets: backup.presets, settings: backup.settings };
 }
 
-function decode(bytes: Uint8Array): string {
+function decode({ t }: Locale, bytes: Uint8Array): string {
   try {
     // As a stream, so that a file cut inside a character is reported as cut short.
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true });
@@ -46,7 +49,7 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
-function parse(text: string): unknown {
+function parse({ t }: Locale, text: string): unknown {
   if (!namesTheFormat(text)) throw new BadBackupError(t(`backup.problems.${whatElseItIs(text)}`));
   try {
     return JSON.parse(text);
@@ -67,7 +70,8 @@ function whatElseItIs(text: string) {
     : "notBackup";
 }
 
-function validate(json: unknown): BackupFile {
+function validate(locale: Locale, json: unknown): BackupFile {
+  const { t } = locale;
   if (!v.is(labelSchema, json)) throw new BadBackupError(t("backup.problems.notBackup"));
   if (typeof json.version === "number" && json.version > BACKUP_VERSION) {
     throw new BadBackupError(t("backup.problems.newer"));
@@ -80,28 +84,33 @@ function validate(json: unknown): BackupFile {
   if (!result.success) {
     const [{ path = [], message }] = result.issues;
     throw invalid(
+      locale,
       path.map(({ key }) => key),
       message,
     );
   }
-  for (const list of LISTS) refuseRepeatedIds(list, result.output[list]);
+  for (const list of LISTS) refuseRepeatedIds(locale, list, result.output[list]);
   return result.output;
 }
 
-function refuseRepeatedIds(list: string, records: { id: string }[]): void {
+function refuseRepeatedIds(locale: Locale, list: string, records: { id: string }[]): void {
+  const { t } = locale;
   const seen = new Set<string>();
   records.forEach(({ id }, index) => {
-    if (seen.has(id)) throw invalid([list, index, "id"], t("backup.reasons.duplicate"));
+    if (seen.has(id)) throw invalid(locale, [list, index, "id"], t("backup.reasons.duplicate"));
     seen.add(id);
   });
 }
 
-function invalid(path: unknown[], reason: string): BadBackupError {
-  return new BadBackupError(t("backup.problems.invalid", { place: describePlace(path), reason }));
+function invalid(locale: Locale, path: unknown[], reason: string): BadBackupError {
+  const { t } = locale;
+  return new BadBackupError(
+    t("backup.problems.invalid", { place: describePlace(locale, path), reason }),
+  );
 }
 
 /** Void 3, field “volumeMl” */
-function describePlace(path: unknown[]): string {
+function describePlace({ t, formatNumber }: Locale, path: unknown[]): string {
   const [key, index, field] = path;
   const list = LISTS.find((name) => name === key);
   if (!list || typeof index !== "number") {

@@ -4,14 +4,13 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { VolumeUnit } from "../diary/units";
-import { formatNight } from "../i18n/dates";
-import { t } from "../i18n/t";
-import { unitName } from "../i18n/volumes";
+import { useLocale } from "../i18n/LocaleProvider";
 import { hourlyPlot } from "../report/plot/hourlyPlot";
 import { PlotView } from "../report/plot/PlotView";
 import type { RangeReport } from "../report/readRange";
 import { usePresent } from "../services/Present";
 import { Card } from "../ui/Card";
+import { Eyebrow } from "../ui/Eyebrow";
 import { Icon } from "../ui/Icon";
 import { LARGE_TEXT_SCALE, useIsTextLarge } from "../ui/LargeText";
 import { MAX_TEXT_SCALE, Text } from "../ui/Text";
@@ -26,25 +25,27 @@ const CARD_PADDING = space.md;
 type Props = { title: string; report: RangeReport; unit: VolumeUnit };
 
 export function ChartCard({ title, report, unit }: Props) {
+  const locale = useLocale();
+  const { t, formatNight, unitName } = locale;
   const width = useWindowDimensions().width - 2 * (space.lg + CARD_PADDING);
   const isTextLarge = useIsTextLarge();
   const colors = useColors();
   const { clockStyle } = usePresent();
   const [showsIntake, setShowsIntake] = useState(true);
   const intakeLabel = t("chart.intake", { unit: unitName(unit) });
-  const plot = hourlyPlot(report, {
+  const plot = hourlyPlot(locale, report, {
     intakeUnit: showsIntake ? unit : null,
     clockStyle,
-    hoursPerLabel: clockStyle === 12 || isTextLarge ? 6 : 3,
+    hoursPerLabel: (clockStyle === 12 ? 6 : 3) * (isTextLarge ? 2 : 1),
   });
   const ink = showsIntake ? "sage" : "textSoft";
 
   return (
     <Card style={styles.card}>
       <Wrap spread style={styles.header}>
-        <Text role="heading" variant="eyebrow" color="textSoft">
+        <Eyebrow role="heading" style={[styles.title, isTextLarge && styles.wholeLine]}>
           {title}
-        </Text>
+        </Eyebrow>
         <Touchable
           role="switch"
           label={intakeLabel}
@@ -91,6 +92,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   header: { paddingLeft: space.xs },
+  title: { flexGrow: 1, flexBasis: 140, paddingVertical: space.sm },
+  wholeLine: { flexBasis: "100%" },
   toggle: { justifyContent: "center" },
   pill: {
     flexDirection: "row",

@@ -1,5 +1,6 @@
+import { useTranslation } from "react-i18next";
+
 import type { VolumeUnit } from "../diary/units";
-import { t } from "../i18n/t";
 import { ExportButton } from "../report/ExportButton";
 import { NearestEntries } from "../report/NearestEntries";
 import type { RangeReport } from "../report/readRange";
@@ -22,6 +23,7 @@ export function ChartScreen() {
 }
 
 function Chart() {
+  const { t } = useTranslation();
   const chartRange = useChartRange();
   const { period, range, lastDay, goTo } = chartRange;
   const unit = useSettings().volumeUnit;
@@ -58,6 +60,7 @@ function Chart() {
 }
 
 function ManyDays({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
+  const { t } = useTranslation();
   const { per24Hours, days, stats } = report;
   const allEntries = (
     <Section title={t("stats.allEntries")}>

@@ -1,9 +1,9 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ClinicDay, DayPart } from "../diary/clinic/clinicDays";
 import type { VolumeUnit } from "../diary/units";
-import { formatDay } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { dayFigures } from "../report/dayFigures";
 import { valueWithUnit } from "../report/figures";
 import { Card } from "../ui/Card";
@@ -15,6 +15,7 @@ import { Wrap } from "../ui/Wrap";
 
 /** A row for each day that has entries. */
 export function DayByDay({ days, unit }: { days: ClinicDay[]; unit: VolumeUnit }) {
+  const { t } = useTranslation();
   const mostVoids = Math.max(1, ...days.map(({ voided }) => voided.count));
 
   return (
@@ -32,13 +33,17 @@ export function DayByDay({ days, unit }: { days: ClinicDay[]; unit: VolumeUnit }
 }
 
 function DayRow({ day, unit, mostVoids }: { day: ClinicDay; unit: VolumeUnit; mostVoids: number }) {
+  const locale = useLocale();
+  const { t, formatDay } = locale;
   const colors = useColors();
-  const figures = dayFigures(day, unit);
+  const figures = dayFigures(locale, day, unit);
   const date = formatDay(day.date, "weekdayDay");
   const voids = t("days.split", { daytime: figures.daytime, overnight: figures.overnight });
   const volumes = (["voided", "voidedOvernight", "intake"] as const)
     .filter((name) => day[name].volumeMl !== null)
-    .map((name): string => t(`days.totals.${name}`, { volume: valueWithUnit(figures[name]) }));
+    .map((name): string =>
+      t(`days.totals.${name}`, { volume: valueWithUnit(locale, figures[name]) }),
+    );
   const details = day.leaks > 0 ? [...volumes, t("counts.leaks", { count: day.leaks })] : volumes;
 
   const bar = ({ voids: count }: DayPart, backgroundColor: string) =>

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
+import { useLocale } from "../i18n/LocaleProvider";
 import { type Figure, valueWithUnit } from "../report/figures";
 import { Card } from "../ui/Card";
+import { Eyebrow } from "../ui/Eyebrow";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 import { Wrap } from "../ui/Wrap";
@@ -32,16 +34,17 @@ export function FigureCard({ rows, notes = [] }: Props) {
 }
 
 function FigureView({ figure, isHalf }: { figure: Figure; isHalf: boolean }) {
+  const locale = useLocale();
   return (
     <View
       accessible
       role="group"
-      aria-label={[figure.title, valueWithUnit(figure), figure.note].filter(Boolean).join(", ")}
+      aria-label={[figure.title, valueWithUnit(locale, figure), figure.note]
+        .filter(Boolean)
+        .join(", ")}
       style={[styles.figure, isHalf && styles.half]}
     >
-      <Text variant="eyebrow" color="textSoft">
-        {figure.title}
-      </Text>
+      <Eyebrow>{figure.title}</Eyebrow>
       <Text variant="figure">
         {figure.value}
         {figure.unit && <Text variant="detail">{` ${figure.unit}`}</Text>}

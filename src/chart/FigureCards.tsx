@@ -1,7 +1,7 @@
 import type { Per24Hours } from "../diary/clinic/per24Hours";
 import type { Stats } from "../diary/stats";
 import type { VolumeUnit } from "../diary/units";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { per24HourBasis, per24HourFigures } from "../report/dayFigures";
 import { figuresOf, notesOf } from "../report/figures";
 import { Section } from "../ui/Section";
@@ -9,7 +9,10 @@ import { Section } from "../ui/Section";
 import { FigureCard } from "./FigureCard";
 
 export function Per24HoursCard({ means, unit }: { means: Per24Hours; unit: VolumeUnit }) {
+  const locale = useLocale();
+  const { t } = locale;
   const { voids, daytime, overnight, voided, voidedOvernight, intake, leaks } = per24HourFigures(
+    locale,
     means,
     unit,
   );
@@ -23,7 +26,7 @@ export function Per24HoursCard({ means, unit }: { means: Per24Hours; unit: Volum
           [intake, leaks],
         ]}
         notes={[
-          per24HourBasis(means),
+          per24HourBasis(locale, means),
           means.voidedOvernight.volumeMl === null ? t("days.overnightNeeds") : null,
         ]}
       />
@@ -32,8 +35,9 @@ export function Per24HoursCard({ means, unit }: { means: Per24Hours; unit: Volum
 }
 
 export function StatsCards({ stats, unit }: { stats: Stats; unit: VolumeUnit }) {
-  const figures = figuresOf(stats, unit);
-  const notes = notesOf(stats, unit);
+  const locale = useLocale();
+  const figures = figuresOf(locale, stats, unit);
+  const notes = notesOf(locale, stats, unit);
 
   return (
     <>

@@ -1,17 +1,16 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { binByHourAndNight, type HourBin } from "../diary/hourBins";
 import type { VolumeUnit } from "../diary/units";
-import { formatMinuteOfDay } from "../i18n/dates";
-import { formatNumber } from "../i18n/numbers";
-import { t } from "../i18n/t";
-import { formatWithUnit } from "../i18n/volumes";
+import { useLocale } from "../i18n/LocaleProvider";
 import type { RangeReport } from "../report/readRange";
 import { usePresent } from "../services/Present";
 import { Card } from "../ui/Card";
+import { Eyebrow } from "../ui/Eyebrow";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
@@ -22,6 +21,7 @@ type Props = { title: string; report: RangeReport; unit: VolumeUnit };
 
 /** The chart as text, for a screen reader and for anyone who wants the exact figures. */
 export function HourByHour({ title, report: { entries, night, stats }, unit }: Props) {
+  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -37,9 +37,7 @@ export function HourByHour({ title, report: { entries, night, stats }, unit }: P
       </Touchable>
       {isExpanded && (
         <>
-          <Text variant="eyebrow" color="textSoft">
-            {title}
-          </Text>
+          <Eyebrow>{title}</Eyebrow>
           {binByHourAndNight(entries, night, stats.daysCovered).map((bin) => (
             <HourRow key={bin.startMin} bin={bin} unit={unit} />
           ))}
@@ -50,6 +48,7 @@ export function HourByHour({ title, report: { entries, night, stats }, unit }: P
 }
 
 function HourRow({ bin, unit }: { bin: HourBin; unit: VolumeUnit }) {
+  const { t, formatMinuteOfDay, formatNumber, formatWithUnit } = useLocale();
   const time = formatMinuteOfDay(bin.startMin, usePresent().clockStyle);
   const when = bin.isNight ? t("chart.nightHour", { time }) : time;
   const voids = t("chart.hourVoids", { count: bin.voids, amount: formatNumber(bin.voids) });

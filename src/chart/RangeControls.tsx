@@ -4,8 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
 import { daysEndingOn, holds, PERIODS } from "../diary/ranges";
-import { formatDay, formatRange, formatRelativeDay } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
 import { Icon } from "../ui/Icon";
@@ -20,6 +19,7 @@ import { Touchable } from "../ui/Touchable";
 import type { ChartRange } from "./useChartRange";
 
 export function RangeControls({ period, day, lastDay, range, goTo, step, setPeriod }: ChartRange) {
+  const { t, formatDay, formatRelativeDay, formatRange } = useLocale();
   const { today } = usePresent();
   const { pickDay } = usePicker();
   const isTextLarge = useIsTextLarge();

@@ -107,4 +107,11 @@ export const MIGRATIONS: readonly { version: number; sql: string }[] = [
       ALTER TABLE settings ADD COLUMN patientName TEXT CHECK (length(patientName) <= 60);
     `,
   },
+  {
+    version: 5,
+    sql: `
+      ALTER TABLE settings ADD COLUMN language TEXT;
+      ALTER TABLE settings ADD COLUMN pageLanguage TEXT;
+    `,
+  },
 ];

@@ -1,5 +1,5 @@
 import type { Preset } from "../diary/presets";
-import { defaultSettings, type Settings } from "../diary/settings";
+import { asLanguage, defaultSettings, type Settings } from "../diary/settings";
 
 import type { SqlConnection } from "./connection";
 import { DamagedDiaryError } from "./damage";
@@ -10,7 +10,13 @@ const SETTINGS_COLUMNS = Object.keys(defaultSettings) as (keyof Settings)[];
 export function selectSettings(db: SqlConnection): Settings {
   const [row] = db.all<Settings>(`SELECT ${SETTINGS_COLUMNS.join()} FROM settings`);
   if (!row) throw new DamagedDiaryError("The settings row is missing");
-  return { ...row, disclaimerAccepted: Boolean(row.disclaimerAccepted) };
+  return {
+    ...row,
+    disclaimerAccepted: Boolean(row.disclaimerAccepted),
+    // No constraint lists the languages, so that adding one needs no migration.
+    language: asLanguage(row.language),
+    pageLanguage: asLanguage(row.pageLanguage),
+  };
 }
 
 export function updateSettings(db: SqlConnection, changes: Partial<Settings>): void {

@@ -2,8 +2,7 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { t } from "../i18n/t";
-import { unitName } from "../i18n/volumes";
+import { useLocale } from "../i18n/LocaleProvider";
 import { announce } from "../ui/announce";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
@@ -13,8 +12,10 @@ import { describeAmount, limitError } from "./amountText";
 import type { AmountStore } from "./useAmount";
 
 export function AmountDisplay({ store }: { store: AmountStore }) {
+  const locale = useLocale();
+  const { t, formatDigits, unitName } = locale;
   const shown = useStore(store);
-  const error = limitError(shown);
+  const error = limitError(locale, shown);
   // Large text leaves no room beside the amount, and the sheet then gives the error at its foot.
   const hasRoomForError = !useIsTextLarge();
 
@@ -22,16 +23,23 @@ export function AmountDisplay({ store }: { store: AmountStore }) {
   useEffect(
     () =>
       store.subscribe((changed) =>
-        announce(limitError(changed) ?? describeAmount(changed), { interrupt: true }),
+        announce(limitError(locale, changed) ?? describeAmount(locale, changed), {
+          interrupt: true,
+        }),
       ),
-    [store],
+    [locale, store],
   );
 
   return (
     <View style={styles.line}>
-      <View accessible role="status" aria-label={describeAmount(shown)} style={styles.amount}>
+      <View
+        accessible
+        role="status"
+        aria-label={describeAmount(locale, shown)}
+        style={styles.amount}
+      >
         <Text variant="display" color={error ? "danger" : "text"} maxFontSizeMultiplier={1.4}>
-          {shown.text || t("app.noValue")}
+          {formatDigits(shown.text) || t("app.noValue")}
         </Text>
         <Text variant="strong" color="textSoft">
           {unitName(shown.unit)}

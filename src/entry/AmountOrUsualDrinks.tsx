@@ -5,8 +5,7 @@ import { useStore } from "zustand";
 import type { DrinkType } from "../diary/entry";
 import { latestAllowed } from "../diary/retime";
 import { RECENT_DRINK_COUNT, type UsualDrink, usualDrinks } from "../diary/usualDrinks";
-import { t } from "../i18n/t";
-import { formatAmount, formatWithUnit } from "../i18n/volumes";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useServices } from "../services/services";
 import { useDiary } from "../store/OpenDiary";
 import { useIsTextLarge } from "../ui/LargeText";
@@ -24,6 +23,7 @@ type Props = { store: AmountStore; onChoose: (type: DrinkType) => void };
 
 /** The usual drinks lie where the amount will be, so that they cost no height and no key moves. */
 export function AmountOrUsualDrinks({ store, onChoose }: Props) {
+  const { t, formatAmount, formatWithUnit } = useLocale();
   const colors = useColors();
   const usuals = useUsualDrinks();
   const isBlank = useStore(store, ({ text }) => text === "");

@@ -1,7 +1,7 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { DRINK_TYPES, type IntakeEntry } from "../diary/entry";
-import { t } from "../i18n/t";
 import { Icon } from "../ui/Icon";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
@@ -16,6 +16,7 @@ import { DRINK_ICONS } from "./appearance";
 type Props = { entry: IntakeEntry; onChange: (entry: IntakeEntry) => void };
 
 export function DrinkTypeGrid({ entry, onChange }: Props) {
+  const { t } = useTranslation();
   const colors = useColors();
   const surface = useCardSurface();
   const rowGap = useTightGap();

@@ -4,9 +4,10 @@ import { shallow } from "zustand/shallow";
 
 import type { Entry } from "../diary/entry";
 import type { VolumeUnit } from "../diary/units";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { IconTile } from "../ui/Icon";
+import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
@@ -38,11 +39,20 @@ export const EntryRow = memo(function EntryRow({
   onLongPress,
   offersAmount,
 }: Props) {
+  const locale = useLocale();
+  const { t } = locale;
   const colors = useColors();
   const surface = useCardSurface();
   const present = usePresent();
+  // Large text needs the whole width, so the time then stands above the card.
+  const isTextLarge = useIsTextLarge();
   const deleteEntry = useDeleteEntry();
-  const { time, title, volume, badges, note, sentence } = describeEntry(entry, unit, present);
+  const { time, title, volume, badges, note, sentence } = describeEntry(
+    locale,
+    entry,
+    unit,
+    present,
+  );
   const hue = KIND_HUES[loggableOf(entry)];
 
   return (
@@ -55,7 +65,7 @@ export const EntryRow = memo(function EntryRow({
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === "delete" && deleteEntry(entry)
       }
-      style={styles.row}
+      style={!isTextLarge && styles.row}
     >
       <Text
         variant="label"
@@ -119,7 +129,7 @@ export function showsTheSame(
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  time: { minWidth: 42, maxWidth: "26%", flexShrink: 0 },
+  time: { minWidth: 42, flexShrink: 0 },
   wideTime: { minWidth: 70 },
   card: {
     flex: 1,

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { type Entry, hasVolume, isDrink } from "../diary/entry";
 import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits, VOLUME_ML } from "../diary/limits";
 import { type LocalTime, localTimeOf } from "../diary/localTime";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent, usePresentMinute } from "../services/Present";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../store/useDiaryWrite";
@@ -33,6 +33,8 @@ type Props = {
 
 /** The sheet for an entry of any kind. */
 export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved }: Props) {
+  const locale = useLocale();
+  const { t } = locale;
   const { clock } = useServices();
   const present = usePresent();
   const now = usePresentMinute();
@@ -46,9 +48,9 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
 
   const shownTime = draft.time ?? localTimeOf(now);
   const timeError = isInTheFuture(draft, now, clock.zone)
-    ? t("entry.future", { minutes: MAX_FUTURE_MIN })
+    ? t("entry.future", { count: MAX_FUTURE_MIN })
     : null;
-  const noteError = noteFits(draft.note) ? null : t("field.tooLong", { max: MAX_NOTE_LENGTH });
+  const noteError = noteFits(draft.note) ? null : t("field.tooLong", { count: MAX_NOTE_LENGTH });
   const error = amount.error ?? timeError ?? noteError;
   const isBlankDrink = isDrink(entry) && amount.isBlank;
   const blockedBecause = error ?? (isBlankDrink ? t("amount.blank") : null);
@@ -79,8 +81,8 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
 
   return (
     <Sheet
-      title={kindName(draft.entry)}
-      subtitle={dayAndTime(shownTime, present)}
+      title={kindName(locale, draft.entry)}
+      subtitle={dayAndTime(locale, shownTime, present)}
       showsEnd={timeError !== null && purpose !== "forgotten"}
       tall={hasVolume(entry)}
       hasChanges={draft !== untouched || amount.isTouched}

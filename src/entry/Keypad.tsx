@@ -2,7 +2,7 @@ import Delete from "lucide-react-native/icons/delete";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { useCardSurface } from "../ui/theme";
@@ -15,11 +15,12 @@ import type { AmountStore } from "./useAmount";
 const DIGIT_ROWS = ["123", "456", "789"];
 
 export function Keypad({ store }: { store: AmountStore }) {
+  const { t, formatDigits } = useLocale();
   const hasDecimalPoint = store.getState().unit === "floz";
   const onEdit = store.setState;
   const typingKey = (key: string, label = key) => (
     <Key key={key} label={label} onPress={() => onEdit((amount) => typeKey(amount, key))}>
-      <Text variant="key">{key}</Text>
+      <Text variant="key">{formatDigits(key)}</Text>
     </Key>
   );
 

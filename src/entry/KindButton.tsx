@@ -1,4 +1,5 @@
-import { t } from "../i18n/t";
+import { useTranslation } from "react-i18next";
+
 import { Button, type ButtonProps } from "../ui/Button";
 
 import { KIND_HUES, KIND_ICONS } from "./appearance";
@@ -9,6 +10,7 @@ export function KindButton({
   what,
   ...rest
 }: { what: Loggable } & Pick<ButtonProps, "onPress" | "style">) {
+  const { t } = useTranslation();
   return (
     <Button
       label={t(`entry.kinds.${what}`)}

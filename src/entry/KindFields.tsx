@@ -1,5 +1,6 @@
+import { useTranslation } from "react-i18next";
+
 import { type Entry, MARK_TYPES } from "../diary/entry";
-import { t } from "../i18n/t";
 import { Segmented } from "../ui/Segmented";
 
 import { AmountDisplay } from "./AmountDisplay";
@@ -19,6 +20,7 @@ type Props = {
 
 /** The fields that only an entry of this kind has. */
 export function KindFields({ entry, amountStore, offersUsual, onChange }: Props) {
+  const { t } = useTranslation();
   switch (entry.kind) {
     case "void":
       return (

@@ -1,11 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { LocalDay } from "../diary/localTime";
-import { formatMinuteOfDay, formatRelativeDay } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
 import { useLastReachableDay } from "../store/useDiarySpan";
@@ -18,6 +18,7 @@ import { Touchable } from "../ui/Touchable";
 type Props<Value> = { label: string; value: Value; onChange: (value: Value) => void };
 
 export function DayField({ label, value, onChange }: Props<LocalDay>) {
+  const { formatRelativeDay } = useLocale();
   const { today } = usePresent();
   const lastDay = useLastReachableDay();
   const { pickDay } = usePicker();
@@ -34,6 +35,7 @@ export function DayField({ label, value, onChange }: Props<LocalDay>) {
 
 /** The value is in minutes after midnight. */
 export function MinuteField({ label, value, onChange }: Props<number>) {
+  const { formatMinuteOfDay } = useLocale();
   const { clockStyle } = usePresent();
   const { pickMinute } = usePicker();
 
@@ -50,6 +52,7 @@ export function MinuteField({ label, value, onChange }: Props<number>) {
 type FieldProps = { label: string; icon: LucideIcon; text: string; onPress: () => void };
 
 function Field({ label, icon, text, onPress }: FieldProps) {
+  const { t } = useTranslation();
   const surface = useCardSurface();
 
   return (

@@ -1,8 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import type { PresetKind } from "../diary/presets";
-import { t } from "../i18n/t";
-import { formatAmount, formatWithUnit } from "../i18n/volumes";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresets } from "../store/usePreferences";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
@@ -16,6 +15,7 @@ import type { AmountStore } from "./useAmount";
 
 /** Each adds its amount to the sum. Even six share one line, so that the keypad stays in view. */
 export function PresetChips({ store, kind }: { store: AmountStore; kind: PresetKind }) {
+  const { t, formatAmount, formatWithUnit } = useLocale();
   const colors = useColors();
   const presets = usePresets(kind);
   const { unit } = store.getState();

@@ -1,3 +1,5 @@
+import { useTranslation } from "react-i18next";
+
 import {
   ACTIVITIES,
   type EntryWithSymptoms,
@@ -6,7 +8,6 @@ import {
   VOID_LEAKS,
   type VoidEntry,
 } from "../diary/entry";
-import { t } from "../i18n/t";
 import { Choices } from "../ui/Choices";
 import { Section } from "../ui/Section";
 import { Segmented } from "../ui/Segmented";
@@ -15,6 +16,7 @@ import { Toggle } from "../ui/Toggle";
 type Props = { entry: EntryWithSymptoms; onChange: (entry: EntryWithSymptoms) => void };
 
 export function SymptomFields({ entry, onChange }: Props) {
+  const { t } = useTranslation();
   return (
     <>
       <UrgencyAndLeak entry={entry} onChange={onChange} />
@@ -29,6 +31,7 @@ export function SymptomFields({ entry, onChange }: Props) {
 
 /** A leak on its own leads with its size, which cannot be "none". */
 function UrgencyAndLeak({ entry, onChange }: Props) {
+  const { t } = useTranslation();
   switch (entry.kind) {
     case "void":
       return (
@@ -62,10 +65,11 @@ function UrgencyAndLeak({ entry, onChange }: Props) {
 }
 
 function UrgencyField({ entry, onChange }: Props) {
+  const { t } = useTranslation();
   const { urgency } = entry;
   const options = URGENCIES.map((level) => ({
     value: level,
-    text: `${level} ${t(`entry.urgencies.${level}`)}`,
+    text: t("entry.urgencyChoice", { level, word: t(`entry.urgencies.${level}`) }),
     label: t("entry.urgencyLevel", { level, word: t(`entry.urgencies.${level}`) }),
   }));
 
@@ -82,6 +86,7 @@ function UrgencyField({ entry, onChange }: Props) {
 }
 
 function ActivityField({ entry, onChange }: Props) {
+  const { t } = useTranslation();
   return (
     <Section title={t("entry.activity")}>
       <Choices
@@ -104,6 +109,7 @@ type LeakFieldProps<Size> = {
 };
 
 function LeakField<Size extends VoidEntry["leak"]>({ sizes, ...rest }: LeakFieldProps<Size>) {
+  const { t } = useTranslation();
   const nameOf = (size: VoidEntry["leak"]) => t(`entry.leaks.${size}`);
   return (
     <Section title={rest.label}>

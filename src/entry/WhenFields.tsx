@@ -1,5 +1,6 @@
+import { useTranslation } from "react-i18next";
+
 import { dayOf, type LocalTime, localTimeAt, minuteOf } from "../diary/localTime";
-import { t } from "../i18n/t";
 import { usePresent } from "../services/Present";
 import { Button } from "../ui/Button";
 import { ErrorText } from "../ui/ErrorText";
@@ -11,6 +12,7 @@ type Props = { time: LocalTime; error: string | null; onChange: (time: LocalTime
 
 /** Two controls, because Android has no picker for a date and a time together. */
 export function WhenFields({ time, error, onChange }: Props) {
+  const { t } = useTranslation();
   const { today } = usePresent();
   const day = dayOf(time);
   const minute = minuteOf(time);

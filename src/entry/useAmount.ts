@@ -2,6 +2,7 @@ import { useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
 import type { Limits } from "../diary/limits";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useSettings } from "../store/usePreferences";
 
 import { type Amount, amountInMl, prefilledAmount } from "./amount";
@@ -11,6 +12,7 @@ export type AmountStore = StoreApi<Amount>;
 
 /** A sheet's running amount. It lives in a store so that a key redraws the display line alone. */
 export function useAmount(volumeMl: number | null, limits: Limits) {
+  const locale = useLocale();
   const { volumeUnit } = useSettings();
   const [store] = useState(() => createStore(() => prefilledAmount(volumeMl, volumeUnit, limits)));
 
@@ -18,7 +20,7 @@ export function useAmount(volumeMl: number | null, limits: Limits) {
     store,
     isBlank: useStore(store, (amount) => amount.text === ""),
     isTouched: useStore(store, (amount) => amount !== store.getInitialState()),
-    error: useStore(store, limitError),
+    error: useStore(store, (amount) => limitError(locale, amount)),
     readMl: () => amountInMl(store.getState()),
   };
 }

@@ -1,5 +1,6 @@
+import { useTranslation } from "react-i18next";
+
 import type { Entry } from "../diary/entry";
-import { t } from "../i18n/t";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 
 import { loggableOf } from "./loggables";
@@ -7,6 +8,7 @@ import { useEntryToast } from "./useEntryToast";
 
 /** Deletes at once, with a toast whose Undo puts back the same entry. Gives whether it did. */
 export function useDeleteEntry() {
+  const { t } = useTranslation();
   const write = useDiaryWrite();
   const toast = useEntryToast();
 

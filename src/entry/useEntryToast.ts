@@ -1,4 +1,5 @@
 import { type Entry, entryKey } from "../diary/entry";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { useToast } from "../services/useToast";
 import { useDiary } from "../store/OpenDiary";
@@ -8,13 +9,14 @@ import { identifyEntry } from "./describeEntry";
 
 /** Shows a toast that names its entry, in place of any earlier one about that entry. */
 export function useEntryToast() {
+  const locale = useLocale();
   const diary = useDiary();
   const present = usePresent();
   const toast = useToast();
 
   const about = (entry: Entry) => ({
     key: entryKey(entry),
-    detail: identifyEntry(entry, diary.settings().volumeUnit, present),
+    detail: identifyEntry(locale, entry, diary.settings().volumeUnit, present),
   });
 
   return {

@@ -2,8 +2,7 @@ import { createStore } from "zustand";
 
 import { type Entry, isVoid } from "../diary/entry";
 import { localTimeOf } from "../diary/localTime";
-import { formatTime } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { useToast } from "../services/useToast";
 import { useDiaryWrite } from "../store/useDiaryWrite";
@@ -19,6 +18,7 @@ const unsaved = createStore<Entry[]>(() => []);
 
 /** Keeps an entry whose write has failed in the one toast whose Retry saves them all. */
 export function useKeepUnsaved() {
+  const { t, formatTime } = useLocale();
   const write = useDiaryWrite();
   const toast = useToast();
   const { clockStyle } = usePresent();

@@ -1,40 +1,39 @@
-import UserRound from "lucide-react-native/icons/user-round";
 import { useDeferredValue, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../i18n/t";
 import { useReport } from "../report/useReport";
 import { usePresent } from "../services/Present";
+import { useLocaleFor } from "../services/useLocaleFor";
 import { useSettings } from "../store/usePreferences";
-import { ActionRow } from "../ui/ActionRow";
-import { Card } from "../ui/Card";
 import { Progress } from "../ui/Progress";
 import { PushedScreen } from "../ui/PushedScreen";
 import { Section } from "../ui/Section";
-import { openSheet } from "../ui/sheet/sheets";
 
 import { exportFileName } from "./fileName";
 import { ImagePreview } from "./image/ImagePreview";
 import { useSummaryImage } from "./image/useSummaryImage";
 import { LeftOut } from "./LeftOut";
-import { NameSheet } from "./NameSheet";
+import { PageSettings } from "./PageSettings";
 import { RangePicker } from "./RangePicker";
 import { ShareButtons } from "./ShareButtons";
 import { summaryOf } from "./summary/summary";
 import { useExportRange } from "./useExportRange";
 
 export function ExportScreen() {
+  const { t } = useTranslation();
   const exportRange = useExportRange();
   // Reading years of entries takes a moment, so the choice shows first and the report follows.
   const range = useDeferredValue(exportRange.range);
   const report = useReport(range, "ml");
-  const { patientName } = useSettings();
+  const { patientName, language, pageLanguage } = useSettings();
+  const pageLocale = useLocaleFor(pageLanguage ?? language);
   const { clockStyle } = usePresent();
   const summary = useMemo(
-    () => summaryOf(report, { patientName, clockStyle }),
-    [report, patientName, clockStyle],
+    () => summaryOf(pageLocale, report, { patientName, clockStyle }),
+    [pageLocale, report, patientName, clockStyle],
   );
-  const image = useSummaryImage(summary, exportFileName(range, "png"));
+  const image = useSummaryImage(pageLocale, summary, exportFileName(range, "png"));
 
   return (
     <View style={styles.screen}>
@@ -47,16 +46,13 @@ export function ExportScreen() {
         {range === exportRange.range ? (
           <>
             <LeftOut {...exportRange} report={report} />
-            <ShareButtons key={image.key} report={report} image={image.file} />
-            <Card>
-              <ActionRow
-                title={t("export.name")}
-                hint={patientName ?? t("export.noName")}
-                icon={UserRound}
-                hue="sage"
-                onPress={() => openSheet(<NameSheet name={patientName} />)}
-              />
-            </Card>
+            <ShareButtons
+              key={image.key}
+              report={report}
+              pageLocale={pageLocale}
+              image={image.file}
+            />
+            <PageSettings />
             <Section title={t("export.preview")}>
               <ImagePreview image={image} range={range} />
             </Section>

@@ -1,9 +1,7 @@
 import { useMemo } from "react";
 
 import { holds } from "../diary/ranges";
-import { formatRange } from "../i18n/dates";
-import { formatNumber } from "../i18n/numbers";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { ElsewhereNote } from "../report/ElsewhereNote";
 import { NearestEntries } from "../report/NearestEntries";
 import type { RangeReport } from "../report/readRange";
@@ -17,6 +15,7 @@ type Props = Pick<ExportRange, "shortDiary" | "setCustom"> & { report: RangeRepo
 
 /** Says what the range leaves out, and offers the dates that hold it. */
 export function LeftOut({ report: { range, entries, stats }, shortDiary, setCustom }: Props) {
+  const { t, formatRange, formatNumber } = useLocale();
   const count = entries.length;
   const total = useEntryCount();
   const missesDiary = shortDiary !== null && !holds(range, shortDiary);

@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { MAX_NAME_LENGTH, nameFits, tidyText } from "../diary/limits";
-import { t } from "../i18n/t";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
@@ -9,10 +9,11 @@ import { Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
 
 export function NameSheet({ name }: { name: string | null }) {
+  const { t } = useTranslation();
   const write = useDiaryWrite();
   const { close } = useSheet();
   const [typed, setTyped] = useState(name ?? "");
-  const error = nameFits(typed) ? null : t("field.tooLong", { max: MAX_NAME_LENGTH });
+  const error = nameFits(typed) ? null : t("field.tooLong", { count: MAX_NAME_LENGTH });
 
   function save() {
     const patientName = tidyText(typed.replace(/\s+/g, " "));

@@ -1,8 +1,7 @@
 import { moveEnd } from "../diary/ranges";
 import { EXPORT_RANGE_DAYS } from "../diary/settings";
 import { DayField } from "../entry/PickerFields";
-import { formatRange } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
@@ -11,10 +10,11 @@ import type { RangeChoice } from "./openingRange";
 import type { ExportRange } from "./useExportRange";
 
 export function RangePicker({ choice, range, choose, setCustom }: ExportRange) {
+  const { t, formatRange } = useLocale();
   const lastDays = EXPORT_RANGE_DAYS.map((days) => ({
     value: days,
-    text: t("export.days", { days }),
-    label: t("export.lastDays", { days }),
+    text: t("counts.days", { count: days }),
+    label: t("export.lastDays", { count: days }),
   }));
 
   return (

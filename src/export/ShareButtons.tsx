@@ -2,8 +2,8 @@ import ImageIcon from "lucide-react-native/icons/image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { formatNumber } from "../i18n/numbers";
-import { t } from "../i18n/t";
+import type { Locale } from "../i18n/locale";
+import { useLocale } from "../i18n/LocaleProvider";
 import type { RangeReport } from "../report/readRange";
 import { usePresent } from "../services/Present";
 import { type ExportedFile, useServices } from "../services/services";
@@ -19,10 +19,11 @@ import { exportFileName } from "./fileName";
 import { diaryHtml, MAX_PDF_ENTRIES } from "./pdf/diaryHtml";
 import { paperOf } from "./pdf/paper";
 
-type Props = { report: RangeReport; image: ExportedFile | null };
+type Props = { report: RangeReport; pageLocale: Locale; image: ExportedFile | null };
 
-export function ShareButtons({ report, image }: Props) {
-  const { writeTextFile, printPdf, region } = useServices();
+export function ShareButtons({ report, pageLocale, image }: Props) {
+  const { t, formatNumber } = useLocale();
+  const { writeTextFile, printPdf, phoneLocale } = useServices();
   const { clockStyle } = usePresent();
   const { patientName } = useSettings();
   const { share, preparing } = useShare();
@@ -39,11 +40,11 @@ export function ShareButtons({ report, image }: Props) {
 
   function sharePdf() {
     if (entries.length > MAX_PDF_ENTRIES) return setTooLongToPrint(report);
-    const paper = paperOf(region());
+    const paper = paperOf(phoneLocale().region);
     void share("pdf", () =>
       printPdf(
         exportFileName(range, "pdf"),
-        diaryHtml(report, { patientName, clockStyle }, paper),
+        diaryHtml(pageLocale, report, { patientName, clockStyle }, paper),
         paper,
       ),
     );

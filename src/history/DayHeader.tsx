@@ -2,10 +2,10 @@ import { StyleSheet } from "react-native";
 
 import type { Totals } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
-import { formatRelativeDay } from "../i18n/dates";
-import { t } from "../i18n/t";
-import { formatMeasured, formatWithUnit } from "../i18n/volumes";
+import type { Locale } from "../i18n/locale";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
+import { Eyebrow } from "../ui/Eyebrow";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
 import { space } from "../ui/tokens";
@@ -21,6 +21,8 @@ type Props = {
 };
 
 export function DayHeader({ heading, unit, isCopy }: Props) {
+  const locale = useLocale();
+  const { formatRelativeDay } = locale;
   const backgroundColor = useColors().page;
   const { today } = usePresent();
 
@@ -32,24 +34,28 @@ export function DayHeader({ heading, unit, isCopy }: Props) {
       aria-hidden={isCopy}
       style={[styles.header, { backgroundColor }]}
     >
-      <Text variant="eyebrow" color="textSoft">
-        {formatRelativeDay(heading.day, today, "weekdayShort")}
-      </Text>
+      <Eyebrow>{formatRelativeDay(heading.day, today, "weekdayShort")}</Eyebrow>
       <Text variant="detail" color="textSoft">
-        {describeTotals(heading.totals, unit)}
+        {describeTotals(locale, heading.totals, unit)}
       </Text>
     </Wrap>
   );
 }
 
-function describeTotals(totals: Totals, unit: VolumeUnit): string {
+function describeTotals(locale: Locale, totals: Totals, unit: VolumeUnit): string {
+  const { t } = locale;
   const parts: string[] = [t("counts.voids", { count: totals.voids })];
   if (totals.leaks > 0) parts.push(t("counts.leaks", { count: totals.leaks }));
-  if (totals.drinks > 0) parts.push(describeIntake(totals, unit));
+  if (totals.drinks > 0) parts.push(describeIntake(locale, totals, unit));
   return parts.join(" · ");
 }
 
-function describeIntake({ drinks, measuredDrinks, totalIntakeMl }: Totals, unit: VolumeUnit) {
+function describeIntake(
+  locale: Locale,
+  { drinks, measuredDrinks, totalIntakeMl }: Totals,
+  unit: VolumeUnit,
+) {
+  const { t, formatWithUnit, formatMeasured } = locale;
   if (measuredDrinks === 0) return t("counts.drinks", { count: drinks });
   const volume = formatWithUnit(totalIntakeMl, unit);
   if (measuredDrinks === drinks) return t("history.intake", { volume });

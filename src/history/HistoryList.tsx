@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { type Entry, entryKey } from "../diary/entry";
-import { t } from "../i18n/t";
 import { TextButton } from "../ui/TextButton";
 import { size, space } from "../ui/tokens";
 
@@ -18,6 +18,7 @@ const LONG_SCROLL = 1000;
 type Props = { history: History; onScrolledFar: (isFar: boolean) => void };
 
 export function HistoryList({ history, onScrolledFar }: Props) {
+  const { t } = useTranslation();
   const { items, unit, toReveal, hasLater, loadEarlier, loadLater } = history;
   const list = useRef<FlashListRef<HistoryItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);

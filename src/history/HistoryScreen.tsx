@@ -4,9 +4,9 @@ import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import List from "lucide-react-native/icons/list";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../i18n/t";
 import { ExportButton } from "../report/ExportButton";
 import { usePicker } from "../services/usePicker";
 import { useLastReachableDay } from "../store/useDiarySpan";
@@ -23,6 +23,7 @@ import { useAddForgotten } from "./useAddForgotten";
 import { type History, useHistory } from "./useHistory";
 
 export function HistoryScreen() {
+  const { t } = useTranslation();
   const history = useHistory();
   const lastDay = useLastReachableDay();
   const { pickDay } = usePicker();
@@ -53,6 +54,7 @@ export function HistoryScreen() {
 }
 
 function Timeline({ history, onAdd }: { history: History; onAdd: () => void }) {
+  const { t } = useTranslation();
   const [isScrolledFar, setIsScrolledFar] = useState(false);
   const isEmpty = history.items.length === 0;
 

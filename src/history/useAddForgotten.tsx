@@ -1,5 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
+import { useTranslation } from "react-i18next";
 
 import {
   type LocalDay,
@@ -11,7 +12,6 @@ import {
 import { EntrySheet } from "../entry/EntrySheet";
 import { KindButton } from "../entry/KindButton";
 import { type Loggable, LOGGABLES, newLoggable } from "../entry/loggables";
-import { t } from "../i18n/t";
 import { presentMoment, usePresent } from "../services/Present";
 import { useServices } from "../services/services";
 import { Sheet } from "../ui/sheet/Sheet";
@@ -43,6 +43,7 @@ export function useAddForgotten(day: LocalDay | undefined) {
 }
 
 function ForgottenKindSheet({ onChoose }: { onChoose: (what: Loggable) => void }) {
+  const { t } = useTranslation();
   const { close } = useSheet();
 
   function choose(what: Loggable) {

@@ -3,8 +3,7 @@ import { useMemo, useState } from "react";
 import { entryDay } from "../diary/days";
 import type { Entry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
-import { formatDay } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 
@@ -13,6 +12,7 @@ import { isHeading, readHistory } from "./readHistory";
 
 /** History's list and the ways to move through it. */
 export function useHistory() {
+  const { t, formatDay } = useLocale();
   const diary = useDiaryRevision();
   const toast = useToast();
   const [loaded, setLoaded] = useState(latestPage);

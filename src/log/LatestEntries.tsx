@@ -8,8 +8,7 @@ import { type LocalDay, MINUTE_MS } from "../diary/localTime";
 import type { VolumeUnit } from "../diary/units";
 import { editEntry } from "../entry/editEntry";
 import { EntryRow } from "../entry/EntryRow";
-import { formatRelativeDay } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresentMinute } from "../services/Present";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -23,6 +22,7 @@ const RECENT_MS = 60 * MINUTE_MS;
 type Props = { entries: Entry[]; today: LocalDay; unit: VolumeUnit };
 
 export function LatestEntries({ entries, today, unit }: Props) {
+  const { t, formatRelativeDay } = useLocale();
   const now = usePresentMinute().occurredAt;
   const newestVoid = entries.find(isVoid);
   const awaitsAmount = newestVoid?.volumeMl === null && now - newestVoid.occurredAt < RECENT_MS;

@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 import type { LocalDay } from "../diary/localTime";
 import type { Totals } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
-import { formatDay } from "../i18n/dates";
-import { t } from "../i18n/t";
-import { formatAmount, unitName } from "../i18n/volumes";
+import type { Locale } from "../i18n/locale";
+import { useLocale } from "../i18n/LocaleProvider";
 import { Card } from "../ui/Card";
 import { Landscape } from "../ui/Landscape";
 import { Text } from "../ui/Text";
@@ -15,6 +14,8 @@ type Props = { today: LocalDay; totals: Totals; unit: VolumeUnit };
 
 /** Today's counts over the Void button. Nothing in it wraps, or a new count could move the button. */
 export function TodayHeader({ today, totals, unit }: Props) {
+  const locale = useLocale();
+  const { formatDay } = locale;
   return (
     <View>
       <Landscape>
@@ -22,14 +23,8 @@ export function TodayHeader({ today, totals, unit }: Props) {
           {formatDay(today, "weekday")}
         </Text>
         <View style={styles.counts}>
-          {countsOf(totals, unit).map(({ value, caption }, index) => (
-            <View
-              key={index}
-              accessible
-              role="group"
-              aria-label={`${value} ${caption}`}
-              style={styles.count}
-            >
+          {countsOf(locale, totals, unit).map(({ value, caption, inFull }, index) => (
+            <View key={index} accessible role="group" aria-label={inFull} style={styles.count}>
               <Text variant="numeral" maxFontSizeMultiplier={1} style={styles.value}>
                 {value}
               </Text>
@@ -44,25 +39,41 @@ export function TodayHeader({ today, totals, unit }: Props) {
 
 /** The same counts for large text, which would push the Void button off a small screen. */
 export function TodayCard({ today, totals, unit }: Props) {
+  const locale = useLocale();
+  const { formatDay } = locale;
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="label" color="textSoft">
         {formatDay(today, "weekday")}
       </Text>
-      {countsOf(totals, unit).map(({ value, caption }, index) => (
-        <Text key={index}>{`${value} ${caption}`}</Text>
+      {countsOf(locale, totals, unit).map(({ inFull }, index) => (
+        <Text key={index}>{inFull}</Text>
       ))}
     </Card>
   );
 }
 
-function countsOf({ dayVoids, nightVoids, totalIntakeMl }: Totals, unit: VolumeUnit) {
+function countsOf(
+  locale: Locale,
+  { dayVoids, nightVoids, totalIntakeMl }: Totals,
+  unit: VolumeUnit,
+) {
+  const { t, unitName, formatAmount, formatWithUnit } = locale;
   return [
-    { value: dayVoids, caption: t("log.dayVoids", { count: dayVoids }) },
-    { value: nightVoids, caption: t("log.nightVoids", { count: nightVoids }) },
+    {
+      value: dayVoids,
+      caption: t("log.dayVoids", { count: dayVoids }),
+      inFull: t("log.inFull.dayVoids", { count: dayVoids }),
+    },
+    {
+      value: nightVoids,
+      caption: t("log.nightVoids", { count: nightVoids }),
+      inFull: t("log.inFull.nightVoids", { count: nightVoids }),
+    },
     {
       value: formatAmount(totalIntakeMl, unit),
       caption: t("log.intake", { unit: unitName(unit) }),
+      inFull: t("history.intake", { volume: formatWithUnit(totalIntakeMl, unit) }),
     },
   ];
 }

@@ -1,8 +1,8 @@
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { KIND_ICONS } from "../entry/appearance";
-import { t } from "../i18n/t";
 import { Icon } from "../ui/Icon";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
@@ -16,6 +16,7 @@ import { useLogNow } from "./useLogNow";
 const SHARE_OF_SCREEN = 0.19;
 
 export const VoidButton = memo(function VoidButton() {
+  const { t } = useTranslation();
   const colors = useColors();
   const surface = useCardSurface();
   const minHeight = useWindowDimensions().height * SHARE_OF_SCREEN;
@@ -35,7 +36,7 @@ export const VoidButton = memo(function VoidButton() {
       ]}
     >
       {!isTextLarge && <Icon glyph={KIND_ICONS.void} color="onHero" size={isShort ? 30 : 44} />}
-      <Text variant="hero" color="onHero">
+      <Text variant={isTextLarge ? "largeHero" : "hero"} color="onHero">
         {t("entry.kinds.void")}
       </Text>
       <Text color="onHero" centered>

@@ -1,16 +1,18 @@
+import { useTranslation } from "react-i18next";
+
 import { isVoid, type MarkType } from "../diary/entry";
 import { editEntry } from "../entry/editEntry";
 import { newLoggable } from "../entry/loggables";
 import { useDeleteEntry } from "../entry/useDeleteEntry";
 import { useEntryToast } from "../entry/useEntryToast";
 import { useKeepUnsaved } from "../entry/useKeepUnsaved";
-import { t } from "../i18n/t";
 import { presentMoment } from "../services/Present";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 
 /** The one tap: saves a void or a mark at the present moment, then confirms it. */
 export function useLogNow(what: "void" | MarkType) {
+  const { t } = useTranslation();
   const { clock, newId, hapticTap } = useServices();
   const write = useDiaryWrite();
   const toast = useEntryToast();

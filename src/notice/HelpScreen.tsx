@@ -1,9 +1,9 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { KIND_ICONS } from "../entry/appearance";
-import { t } from "../i18n/t";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/Icon";
@@ -22,6 +22,7 @@ const TOPICS = [
 ] as const;
 
 export function HelpScreen() {
+  const { t } = useTranslation();
   return (
     <PushedScreen title={t("help.title")}>
       {TOPICS.map(({ key, icon, hue }) => (

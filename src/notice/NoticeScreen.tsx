@@ -1,12 +1,15 @@
 import Droplet from "lucide-react-native/icons/droplet";
 import FileText from "lucide-react-native/icons/file-text";
 import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../i18n/t";
+import { UnitChoice } from "../entry/UnitChoice";
+import { usePhoneLocale } from "../services/useLocaleFor";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/Icon";
+import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
 import { space } from "../ui/tokens";
 
@@ -20,7 +23,9 @@ const POINTS = [
 
 /** Shown until it is accepted. */
 export function NoticeScreen() {
+  const { t } = useTranslation();
   const write = useDiaryWrite();
+  const usesOunces = usePhoneLocale().region === "US";
   const accept = () =>
     write((diary) => diary.savePreferences({ settings: { disclaimerAccepted: true } }));
 
@@ -38,6 +43,11 @@ export function NoticeScreen() {
       <Card>
         <Text>{t("notice.disclaimer")}</Text>
       </Card>
+      {usesOunces && (
+        <Section title={t("notice.unit")}>
+          <UnitChoice />
+        </Section>
+      )}
       {POINTS.map(({ key, icon, hue }) => (
         <View key={key} style={styles.point}>
           <IconTile glyph={icon} hue={hue} />

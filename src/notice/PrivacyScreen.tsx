@@ -1,4 +1,5 @@
-import { t } from "../i18n/t";
+import { useTranslation } from "react-i18next";
+
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { leaveScreen, PushedScreen } from "../ui/PushedScreen";
@@ -7,6 +8,7 @@ import { Text } from "../ui/Text";
 const TOPICS = ["stored", "collected", "shared", "permissions", "deleting", "questions"] as const;
 
 export function PrivacyScreen() {
+  const { t } = useTranslation();
   return (
     <PushedScreen title={t("privacy.title")}>
       {TOPICS.map((topic) => (

@@ -1,13 +1,15 @@
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 
 import { isDamage } from "../db/damage";
 import { NewerDatabaseError } from "../db/migrate";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useServices } from "../services/services";
 import { RepairStatus, repairTitle } from "../store/repair/RepairStatus";
 import { useRepair } from "../store/repair/useRepair";
 import { useAnnouncement } from "../ui/announce";
 import { Card } from "../ui/Card";
+import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
 
 import { NoticePage } from "./NoticePage";
@@ -16,6 +18,7 @@ type Props = { during: "open" | "crash"; error: unknown; onRetry: () => void };
 
 /** Stands in for the whole app when the diary will not open or a screen will not draw. */
 export function TroubleScreen({ during, error, onRetry }: Props) {
+  const { t } = useTranslation();
   const { isDiaryDamaged } = useServices();
   const trouble = useMemo(() => {
     if (error instanceof NewerDatabaseError) return "newer";
@@ -36,19 +39,21 @@ export function TroubleScreen({ during, error, onRetry }: Props) {
 }
 
 function RepairScreen({ onContinue }: { onContinue: () => void }) {
+  const locale = useLocale();
   const { state, button } = useRepair({ onContinue });
 
   return (
-    <NoticePage heading={<Heading title={repairTitle(state)} />} action={button}>
+    <NoticePage heading={<Heading title={repairTitle(locale, state)} />} action={button}>
       <RepairStatus state={state} />
     </NoticePage>
   );
 }
 
 function Heading({ title }: { title: string }) {
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(title);
   return (
-    <Text role="heading" variant="title">
+    <Text role="heading" variant={isTextLarge ? "heading" : "title"}>
       {title}
     </Text>
   );

@@ -24,7 +24,13 @@ export const phoneServices: Services = {
   ...diaryStorage(databaseFolder),
   clock,
   newId: randomUUID,
-  region: () => getLocales()[0].regionCode,
+  phoneLocale() {
+    const locales = getLocales();
+    return {
+      languages: locales.map(({ languageTag }) => languageTag),
+      region: locales[0].regionCode,
+    };
+  },
   hapticTap,
   hideSplash,
   reportError,

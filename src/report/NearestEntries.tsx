@@ -2,8 +2,7 @@ import { useMemo } from "react";
 
 import type { LocalDay } from "../diary/localTime";
 import { countDays, type DayRange, daysEndingOn } from "../diary/ranges";
-import { formatDay } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 import { useLastReachableDay } from "../store/useDiarySpan";
 
@@ -18,6 +17,7 @@ type Props = {
 
 /** For an empty range. An empty diary has nowhere to go, and gets nothing. */
 export function NearestEntries({ range, onGo }: Props) {
+  const { t, formatDay } = useLocale();
   const day = useNearestDay(range);
   const lastDay = useLastReachableDay();
   if (day === null) return null;

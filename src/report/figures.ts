@@ -2,14 +2,13 @@ import { ACTIVITIES } from "../diary/entry";
 import type { Stats } from "../diary/stats";
 import { type VolumeTotal, volumeTotalsOf } from "../diary/totals";
 import type { VolumeUnit } from "../diary/units";
-import { formatNumber, formatRate } from "../i18n/numbers";
-import { t } from "../i18n/t";
-import { formatAmount, formatMeasured, formatWithUnit, unitName } from "../i18n/volumes";
+import type { Locale } from "../i18n/locale";
 
 export type Figure = { title: string; value: string; unit?: string; note?: string };
 
 /** The figures by calendar day in words, as Chart, the image and the PDF all show them. */
-export function figuresOf(stats: Stats, unit: VolumeUnit) {
+export function figuresOf(locale: Locale, stats: Stats, unit: VolumeUnit) {
+  const { t, formatNumber, formatRate, formatMeasured } = locale;
   const rate = stats.daysCovered === 1 ? formatNumber : formatRate;
   const { intake, voided } = volumeTotalsOf(stats);
   // Each total says how many entries it holds, so that missing amounts do not read as a deficit.
@@ -21,36 +20,37 @@ export function figuresOf(stats: Stats, unit: VolumeUnit) {
     night: { title: t("stats.night"), value: rate(stats.nightVoidsPerDay) },
     averageVoid: {
       title: t("stats.averageVoid"),
-      ...volume(stats.avgVoidMl, unit),
+      ...volume(locale, stats.avgVoidMl, unit),
       note: measured(voided),
     },
     largestVoid: {
       title: t("stats.largestVoid"),
-      ...volume(stats.maxVoidMl, unit),
+      ...volume(locale, stats.maxVoidMl, unit),
       note: t("stats.ofMeasured"),
     },
     totalIntake: {
       title: t("stats.totalIntake"),
-      ...volume(intake.volumeMl, unit),
+      ...volume(locale, intake.volumeMl, unit),
       note: measured(intake),
     },
     totalVoided: {
       title: t("stats.totalVoided"),
-      ...volume(voided.volumeMl, unit),
+      ...volume(locale, voided.volumeMl, unit),
       note: measured(voided),
     },
     intakePerDay: {
       title: t("stats.intakePerDay"),
-      ...volume(intake.volumeMl === null ? null : stats.intakePerDayMl, unit),
+      ...volume(locale, intake.volumeMl === null ? null : stats.intakePerDayMl, unit),
     },
     leaks: { title: t("stats.leaks"), value: formatNumber(stats.leaks) },
     padChanges: { title: t("stats.padChanges"), value: formatNumber(stats.padChanges) },
-    strongUrges: strongUrges(stats),
+    strongUrges: strongUrges(locale, stats),
   } satisfies Record<string, Figure>;
 }
 
 /** The lines under those figures. A per-day figure never stands without its count and its divisor. */
-export function notesOf(stats: Stats, unit: VolumeUnit) {
+export function notesOf(locale: Locale, stats: Stats, unit: VolumeUnit) {
+  const { t, formatNumber, formatWithUnit } = locale;
   const voids = t("counts.voids", { count: stats.voids });
   const count = stats.daysCovered;
   const hasGaps = stats.daysWithEntries < stats.daysCovered;
@@ -67,19 +67,19 @@ export function notesOf(stats: Stats, unit: VolumeUnit) {
     intakePerDay: hasIntakePerDay
       ? t("stats.intakeOver", { volume: formatWithUnit(stats.intakePerDayMl, unit), count })
       : null,
-    activities: activities(stats),
+    activities: activities(locale, stats),
   };
 }
 
 /** An urgency that was never answered is not an urgency below 3. */
-function strongUrges({ strongUrges, ratedUrges }: Stats): Figure {
+function strongUrges({ t, formatNumber }: Locale, { strongUrges, ratedUrges }: Stats): Figure {
   const title = t("stats.strongUrges");
   return ratedUrges === 0
     ? { title, value: t("app.noValue"), note: t("stats.notRecorded") }
     : { title, value: formatNumber(strongUrges), note: t("stats.ofRated", { count: ratedUrges }) };
 }
 
-function activities({ leaksByActivity }: Stats): string | null {
+function activities({ t }: Locale, { leaksByActivity }: Stats): string | null {
   const counts = ACTIVITIES.filter((activity) => leaksByActivity[activity] > 0).map((activity) =>
     t("stats.leaksAt", {
       activity: t(`entry.activities.${activity}`),
@@ -89,12 +89,20 @@ function activities({ leaksByActivity }: Stats): string | null {
   return counts.length > 0 ? counts.join(" · ") : null;
 }
 
-function volume(volumeMl: number | null, unit: VolumeUnit): Pick<Figure, "value" | "unit"> {
+function volume(
+  locale: Locale,
+  volumeMl: number | null,
+  unit: VolumeUnit,
+): Pick<Figure, "value" | "unit"> {
+  const { t, unitName, formatAmount } = locale;
   if (volumeMl === null) return { value: t("app.noValue") };
   return { value: formatAmount(volumeMl, unit), unit: unitName(unit) };
 }
 
 /** 237 mL */
-export function valueWithUnit({ value, unit }: Pick<Figure, "value" | "unit">): string {
+export function valueWithUnit(
+  { t }: Locale,
+  { value, unit }: Pick<Figure, "value" | "unit">,
+): string {
   return unit ? t("units.volume", { amount: value, unit }) : value;
 }

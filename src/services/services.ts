@@ -4,6 +4,7 @@ import type { View } from "react-native";
 import type { DiaryStorage } from "../db/diaryStorage";
 import type { LocalDay, LocalTime } from "../diary/localTime";
 import type { Zone } from "../diary/retime";
+import type { PhoneLocale } from "../i18n/conventions";
 import type { ClockStyle } from "../i18n/dates";
 
 export type Clock = {
@@ -39,8 +40,7 @@ export type Services = DiaryStorage & {
   appVersion: string;
   clock: Clock;
   newId(): string;
-  /** The two-letter code of the phone's region. */
-  region(): string | null;
+  phoneLocale(): PhoneLocale;
   hapticTap(): void;
   hideSplash(): void;
   /** Shows a developer an error that the user gets only a plain message for. It leaves no phone. */

@@ -1,5 +1,6 @@
+import { useTranslation } from "react-i18next";
+
 import { dayOf, type LocalDay, localTimeAt, minuteOf, NOON_MIN } from "../diary/localTime";
-import { t } from "../i18n/t";
 import { dismissToast } from "../ui/toast/toasts";
 
 import { usePresent } from "./Present";
@@ -11,6 +12,7 @@ type MinuteRequest = { title: string; minute: number; onPick(minute: number): vo
 
 /** The phone's date and time pickers, in the diary's own terms. */
 export function usePicker() {
+  const { t } = useTranslation();
   const services = useServices();
   const { today } = usePresent();
   const toast = useToast();

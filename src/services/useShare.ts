@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../i18n/t";
 import { nextPaint } from "../ui/nextPaint";
 import { dismissToast } from "../ui/toast/toasts";
 
@@ -25,6 +25,7 @@ export type Destination = {
 
 /** Makes a file and hands it on, by default to the share sheet, one at a time. A failure offers Retry. */
 export function useShare() {
+  const { t } = useTranslation();
   const services = useServices();
   const toast = useToast();
   const [preparing, setPreparing] = useState<Format | null>(null);

@@ -1,4 +1,5 @@
-import { t } from "../i18n/t";
+import { useTranslation } from "react-i18next";
+
 import { postToast, type ToastContent } from "../ui/toast/toasts";
 
 import { useServices } from "./services";
@@ -9,6 +10,7 @@ type Failure = Pick<ToastContent, "key" | "message" | "detail"> & {
 };
 
 export function useToast() {
+  const { t } = useTranslation();
   const { clock } = useServices();
 
   return {

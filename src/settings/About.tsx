@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../i18n/t";
 import { useServices } from "../services/services";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -8,6 +8,7 @@ import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
 
 export function About() {
+  const { t } = useTranslation();
   const { appVersion } = useServices();
 
   return (
@@ -16,6 +17,7 @@ export function About() {
         <Text>{t("notice.disclaimer")}</Text>
         <Text>{t("settings.privacy")}</Text>
         <Text>{t("settings.loss")}</Text>
+        <Text>{t("settings.translations")}</Text>
         <Button
           label={t("privacy.title")}
           variant="neutral"

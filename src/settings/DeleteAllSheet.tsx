@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../i18n/t";
 import { useServices } from "../services/services";
 import { useToast } from "../services/useToast";
 import { useDiaryEra } from "../store/OpenDiary";
@@ -12,6 +12,7 @@ import { removeAllToasts } from "../ui/toast/toasts";
 import { Warning } from "../ui/Warning";
 
 export function DeleteAllSheet() {
+  const { t } = useTranslation();
   const { removeExportedFiles, removeDamagedDiaries, reportError } = useServices();
   const write = useDiaryWrite();
   const { startNewEra } = useDiaryEra();
@@ -19,7 +20,7 @@ export function DeleteAllSheet() {
   const { close } = useSheet();
   const [typed, setTyped] = useState("");
   const word = t("settings.deleteAllWord");
-  const isConfirmed = typed.trim().toUpperCase() === word;
+  const isConfirmed = bareLetters(typed) === bareLetters(word);
 
   function deleteAll() {
     write((diary) => diary.deleteAll(), {
@@ -71,4 +72,13 @@ export function DeleteAllSheet() {
       />
     </Sheet>
   );
+}
+
+/** Without case or accents, so that "kaldır" is KALDIR and "loschen" is LÖSCHEN. */
+function bareLetters(text: string): string {
+  return text
+    .trim()
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036F]/g, "")
+    .toUpperCase();
 }

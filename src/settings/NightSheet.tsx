@@ -1,8 +1,8 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { isValidNight, type NightWindow } from "../diary/night";
 import { MinuteField } from "../entry/PickerFields";
-import { t } from "../i18n/t";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { ErrorText } from "../ui/ErrorText";
 import { Sheet } from "../ui/sheet/Sheet";
@@ -11,6 +11,7 @@ import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
 
 export function NightSheet({ night }: { night: NightWindow }) {
+  const { t } = useTranslation();
   const write = useDiaryWrite();
   const { close } = useSheet();
   const [nightStartMin, setStart] = useState(night.nightStartMin);

@@ -6,8 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Preset } from "../diary/presets";
 import type { VolumeUnit } from "../diary/units";
-import { t } from "../i18n/t";
-import { formatWithUnit } from "../i18n/volumes";
+import { useLocale } from "../i18n/LocaleProvider";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
@@ -27,29 +26,34 @@ type Props = {
 };
 
 export function PresetRow({ preset, unit, onEdit, onMoveUp, onMoveDown, onDelete }: Props) {
+  const { t, formatWithUnit } = useLocale();
   const volume = formatWithUnit(preset.valueMl, unit);
-  const name = t(`settings.presetName.${preset.kind}`, { volume });
+  const { kind } = preset;
+  const backgroundColor = useColors().page;
 
   return (
-    <Wrap
-      spread
-      role="group"
-      aria-label={volume}
-      style={[styles.row, { backgroundColor: useColors().page }]}
-    >
-      <Touchable label={t("settings.editPreset", { name })} onPress={onEdit} style={styles.value}>
+    <Wrap spread role="group" aria-label={volume} style={[styles.row, { backgroundColor }]}>
+      <Touchable
+        label={t(`settings.editPreset.${kind}`, { volume })}
+        onPress={onEdit}
+        style={styles.value}
+      >
         <Text variant="strong">{volume}</Text>
         <Icon glyph={Pencil} color="textSoft" size={16} />
       </Touchable>
       <View style={styles.actions}>
-        <IconButton label={t("settings.moveUp", { name })} icon={ArrowUp} onPress={onMoveUp} />
         <IconButton
-          label={t("settings.moveDown", { name })}
+          label={t(`settings.moveUp.${kind}`, { volume })}
+          icon={ArrowUp}
+          onPress={onMoveUp}
+        />
+        <IconButton
+          label={t(`settings.moveDown.${kind}`, { volume })}
           icon={ArrowDown}
           onPress={onMoveDown}
         />
         <IconButton
-          label={t("settings.deletePreset", { name })}
+          label={t(`settings.deletePreset.${kind}`, { volume })}
           icon={Trash}
           color="danger"
           onPress={onDelete}

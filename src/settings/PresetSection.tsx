@@ -1,10 +1,10 @@
 import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
 
 import { PRESETS_PER_KIND } from "../diary/limits";
 import type { Preset, PresetKind } from "../diary/presets";
 import type { VolumeUnit } from "../diary/units";
 import { KIND_HUES } from "../entry/appearance";
-import { t } from "../i18n/t";
 import { useServices } from "../services/services";
 import { usePresets } from "../store/usePreferences";
 import { Button } from "../ui/Button";
@@ -19,6 +19,7 @@ import { usePresetEdits } from "./usePresetEdits";
 
 /** One kind's presets, to edit, add to, delete from and reorder. */
 export function PresetSection({ kind, unit }: { kind: PresetKind; unit: VolumeUnit }) {
+  const { t } = useTranslation();
   const { newId } = useServices();
   const { save, move, remove } = usePresetEdits(unit);
   const list = usePresets(kind);
@@ -63,7 +64,7 @@ export function PresetSection({ kind, unit }: { kind: PresetKind; unit: VolumeUn
           />
         ) : (
           <Text variant="detail" color="textSoft" centered>
-            {t("settings.presetsFull", { max: PRESETS_PER_KIND.max })}
+            {t("settings.presetsFull", { count: PRESETS_PER_KIND.max })}
           </Text>
         )}
       </Card>

@@ -1,8 +1,9 @@
+import { useTranslation } from "react-i18next";
+
 import { PRESET_ML } from "../diary/limits";
 import { AmountDisplay } from "../entry/AmountDisplay";
 import { Keypad } from "../entry/Keypad";
 import { useAmount } from "../entry/useAmount";
-import { t } from "../i18n/t";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useSheet } from "../ui/sheet/sheets";
 
@@ -13,6 +14,7 @@ type Props = {
 };
 
 export function PresetSheet({ valueMl, onSave }: Props) {
+  const { t } = useTranslation();
   const amount = useAmount(valueMl, PRESET_ML);
   const { close } = useSheet();
   const blockedBecause = amount.isBlank ? t("amount.blank") : amount.error;

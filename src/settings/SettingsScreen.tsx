@@ -6,24 +6,29 @@ import Trash from "lucide-react-native/icons/trash";
 import { RestoreRow } from "../backup/RestoreRow";
 import { SaveBackupRow } from "../backup/SaveBackupRow";
 import { PRESET_KINDS } from "../diary/presets";
-import { formatNight } from "../i18n/dates";
-import { t } from "../i18n/t";
+import { UnitChoice } from "../entry/UnitChoice";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
+import { useDiaryWrite } from "../store/useDiaryWrite";
 import { useSettings } from "../store/usePreferences";
 import { ActionRow } from "../ui/ActionRow";
 import { Card } from "../ui/Card";
+import { LanguageRow } from "../ui/LanguageRow";
 import { Screen, ScreenBody } from "../ui/Screen";
 import { Section } from "../ui/Section";
 import { openSheet } from "../ui/sheet/sheets";
+import { Text } from "../ui/Text";
 
 import { About } from "./About";
 import { DeleteAllSheet } from "./DeleteAllSheet";
 import { NightSheet } from "./NightSheet";
 import { PresetSection } from "./PresetSection";
-import { UnitSection } from "./UnitSection";
+import { dismissPresetUndos } from "./usePresetEdits";
 
 export function SettingsScreen() {
+  const { t, formatNight } = useLocale();
   const settings = useSettings();
+  const write = useDiaryWrite();
   const night = formatNight(settings, usePresent().clockStyle);
 
   return (
@@ -37,8 +42,23 @@ export function SettingsScreen() {
             hue="sage"
             onPress={() => router.navigate("/help")}
           />
+          <LanguageRow
+            title={t("language.title")}
+            following={t("language.ofPhone")}
+            value={settings.language}
+            onChoose={(language) =>
+              write((diary) => diary.savePreferences({ settings: { language } }))
+            }
+          />
         </Card>
-        <UnitSection unit={settings.volumeUnit} />
+        <Section title={t("settings.unit")}>
+          <Card>
+            <UnitChoice onChanged={dismissPresetUndos} />
+            <Text variant="detail" color="textSoft" centered>
+              {t("settings.unitHint")}
+            </Text>
+          </Card>
+        </Section>
         <Section title={t("settings.night")}>
           <Card>
             <ActionRow

@@ -1,7 +1,6 @@
 import { type Preset, withoutPreset, withPreset, withPresetMoved } from "../diary/presets";
 import type { VolumeUnit } from "../diary/units";
-import { t } from "../i18n/t";
-import { formatWithUnit } from "../i18n/volumes";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
 import { useDiary } from "../store/OpenDiary";
 import { useDiaryWrite } from "../store/useDiaryWrite";
@@ -16,6 +15,7 @@ export function dismissPresetUndos(): void {
 
 /** Each edit starts from the stored presets, since a quick second tap can come before a render. */
 export function usePresetEdits(unit: VolumeUnit) {
+  const { t, formatWithUnit } = useLocale();
   const diary = useDiary();
   const write = useDiaryWrite();
   const toast = useToast();

@@ -1,6 +1,7 @@
+import { useTranslation } from "react-i18next";
+
 import type { DiaryRepository } from "../db/repository";
 import type { Entry } from "../diary/entry";
-import { t } from "../i18n/t";
 import { useToast } from "../services/useToast";
 import { dismissToast } from "../ui/toast/toasts";
 
@@ -18,6 +19,7 @@ type Options = {
 
 /** Writes to the diary and tells the readers, or shows an error toast. Gives whether it saved. */
 export function useDiaryWrite() {
+  const { t } = useTranslation();
   const store = useDiaryStore();
   const reportFailure = useReportFailure();
   const toast = useToast();

@@ -13,7 +13,8 @@ export function Choices<Value extends string | number>({
   options,
   value,
   onSelect,
-}: ChoiceProps<Value>) {
+  inColumns,
+}: ChoiceProps<Value> & { inColumns?: boolean }) {
   const colors = useColors();
 
   return (
@@ -27,7 +28,11 @@ export function Choices<Value extends string | number>({
             label={option.label ?? option.text}
             aria-checked={isChosen}
             onPress={() => onSelect(option.value)}
-            style={[styles.choice, { backgroundColor: isChosen ? colors.text : colors.track }]}
+            style={[
+              styles.choice,
+              inColumns && styles.half,
+              { backgroundColor: isChosen ? colors.text : colors.track },
+            ]}
           >
             <Text variant="label" color={isChosen ? "page" : "textSoft"} centered>
               {option.text}
@@ -40,6 +45,7 @@ export function Choices<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
+  half: { minWidth: "48%" },
   choice: {
     flexGrow: 1,
     maxWidth: "100%",

@@ -22,7 +22,9 @@ export function Landscape({ children }: { children: ReactNode }) {
       colors={[colors.skyTop, colors.skyBottom]}
       style={[styles.sky, { paddingTop: top }]}
     >
-      <View style={[styles.sun, { top: top + space.md, backgroundColor: colors.sun }]} />
+      <View
+        style={[styles.sun, { top: top + (isShort ? 0 : space.md), backgroundColor: colors.sun }]}
+      />
       <View style={[styles.content, isShort && styles.shortContent]}>{children}</View>
       <View aria-hidden style={[styles.hills, isShort && styles.shortHills]}>
         <Svg width="100%" height="100%" viewBox="0 0 390 42" preserveAspectRatio="none">

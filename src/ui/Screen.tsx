@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsTextLarge } from "./LargeText";
 import { Page } from "./Page";
 import { Scroller } from "./Scroller";
 import { Text } from "./Text";
@@ -16,6 +17,7 @@ type Props = ComponentProps<typeof Page> & {
 
 /** A page under a fixed title, clear of the status bar. */
 export function Screen({ title, leading, trailing, bottomInset, children }: Props) {
+  const isTextLarge = useIsTextLarge();
   const insets = useSafeAreaInsets();
 
   return (
@@ -23,7 +25,7 @@ export function Screen({ title, leading, trailing, bottomInset, children }: Prop
       <Wrap spread style={[styles.header, { marginTop: insets.top }]}>
         <View style={styles.title}>
           {leading}
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isTextLarge ? "heading" : "title"}>
             {title}
           </Text>
         </View>

@@ -1,8 +1,7 @@
 import ChevronsDown from "lucide-react-native/icons/chevrons-down";
 import { type Ref, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
-
-import { t } from "../i18n/t";
 
 import { Icon } from "./Icon";
 import { useIsTextLarge } from "./LargeText";
@@ -18,6 +17,7 @@ export function Scroller(props: Props) {
 }
 
 function SignpostedScroller({ onLayout, onContentSizeChange, ...rest }: Props) {
+  const { t } = useTranslation();
   const colors = useColors();
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "./Text";
+import { Eyebrow } from "./Eyebrow";
 import { space } from "./tokens";
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="eyebrow" color="textSoft" style={styles.title}>
+      <Eyebrow role="heading" style={styles.title}>
         {title}
-      </Text>
+      </Eyebrow>
       {children}
     </View>
   );

@@ -3,10 +3,14 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "./Icon";
+import { useIsTextLarge } from "./LargeText";
 import { Text } from "./Text";
 import { useCardSurface, useColors } from "./theme";
 import { radius, space } from "./tokens";
 import { Touchable } from "./Touchable";
+
+/** With large text, names of more letters than this in all need a second row. */
+const LETTERS_IN_ONE_ROW = 24;
 
 type Props = {
   tabs: { name: string; label: string; icon: LucideIcon }[];
@@ -18,10 +22,15 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
   const colors = useColors();
   const surface = useCardSurface();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm);
+  const isInTwoRows =
+    useIsTextLarge() && tabs.map(({ label }) => label).join("").length > LETTERS_IN_ONE_ROW;
 
   return (
     <View style={{ backgroundColor: colors.page }}>
-      <View role="tablist" style={[styles.bar, surface, { paddingBottom }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, isInTwoRows && styles.twoRows, surface, { paddingBottom }]}
+      >
         {tabs.map(({ name, label, icon }) => {
           const isSelected = name === selected;
           const ink = isSelected ? "accent" : "textSoft";
@@ -33,9 +42,13 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
               label={label}
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
-              style={[styles.tab, isSelected && { backgroundColor: colors.accentTint }]}
+              style={[
+                styles.tab,
+                isInTwoRows && styles.half,
+                isSelected && { backgroundColor: colors.accentTint },
+              ]}
             >
-              <Icon glyph={icon} color={ink} />
+              {!isInTwoRows && <Icon glyph={icon} color={ink} />}
               <Text
                 variant="small"
                 color={ink}
@@ -60,6 +73,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
+  twoRows: { flexWrap: "wrap" },
+  half: { minWidth: "40%", justifyContent: "center" },
   // Tabs are equal until large text makes a long name need more than its share.
   label: { minWidth: 56 },
   tab: {

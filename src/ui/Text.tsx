@@ -1,9 +1,9 @@
-import { useContext } from "react";
+import { type ReactNode, useContext } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
 import { FixedScale } from "./FixedScale";
 import { useColors } from "./theme";
-import { type ColorName, typography } from "./tokens";
+import { type ColorName, fontWeights, typography } from "./tokens";
 
 /** Every screen is laid out to hold text of twice the usual size. */
 export const MAX_TEXT_SCALE = 2;
@@ -20,7 +20,7 @@ type Props = TextProps & {
 export function Text({ variant = "body", color = "text", centered, style, ...rest }: Props) {
   const colors = useColors();
   const fixedScale = useContext(FixedScale);
-  const type: { fontSize: number; lineHeight?: number } = typography[variant];
+  const type: { fontFamily: string; fontSize: number; lineHeight?: number } = typography[variant];
 
   return (
     <NativeText
@@ -28,6 +28,11 @@ export function Text({ variant = "body", color = "text", centered, style, ...res
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         type,
+        // A font that stands in for Nunito does not take its weight from Nunito's name.
+        isBeyondNunito(rest.children) && {
+          fontFamily: "System",
+          fontWeight: fontWeights[type.fontFamily],
+        },
         { color: colors[color], flexShrink: 1 },
         fixedScale !== null && {
           fontSize: type.fontSize * fixedScale,
@@ -39,4 +44,11 @@ export function Text({ variant = "body", color = "text", centered, style, ...res
       {...rest}
     />
   );
+}
+
+/** Nunito has Latin and Cyrillic. These are Greek, Armenian to Khmer, and the scripts of East Asia. */
+const OTHER_SCRIPTS = /[\u0370-\u03FF\u0530-\u17FF\u2E80-\uD7FF\uF900-\uFFEF]/;
+
+function isBeyondNunito(content: ReactNode): boolean {
+  return typeof content === "string" && OTHER_SCRIPTS.test(content);
 }

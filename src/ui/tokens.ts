@@ -83,11 +83,20 @@ export const fonts = {
   extraBold: "Nunito_800ExtraBold",
 };
 
+export const fontWeights = {
+  [fonts.light]: "300",
+  [fonts.regular]: "400",
+  [fonts.semiBold]: "500",
+  [fonts.extraBold]: "700",
+} as const;
+
 export const typography = {
   display: { fontFamily: fonts.light, fontSize: 44, lineHeight: 52 },
   numeral: { fontFamily: fonts.light, fontSize: 40 },
   figure: { fontFamily: fonts.light, fontSize: 32 },
   hero: { fontFamily: fonts.extraBold, fontSize: 34 },
+  // Stands in for `hero` when the phone enlarges text, so that a long word still fits.
+  largeHero: { fontFamily: fonts.extraBold, fontSize: 23 },
   title: { fontFamily: fonts.extraBold, fontSize: 26 },
   key: { fontFamily: fonts.semiBold, fontSize: 24 },
   heading: { fontFamily: fonts.extraBold, fontSize: 19 },
@@ -100,7 +109,6 @@ export const typography = {
     fontFamily: fonts.extraBold,
     fontSize: 13,
     letterSpacing: 0.8,
-    textTransform: "uppercase",
   },
   axis: { fontFamily: fonts.semiBold, fontSize: 12 },
   // The summary image, which is read enlarged or on paper. Its lines are as tall in any font.

@@ -2,6 +2,7 @@ import { addEntries } from "../../../dev/samples/samples";
 import { aDrink, aLeak, aMark, aVoid, times } from "../../../test/entries";
 import { aFile } from "../../../test/fakeServices";
 import { memoryRepository } from "../../../test/memoryRepository";
+import { english } from "../../../test/texts";
 import { toCsv } from "../../export/csv";
 import { readBackup } from "../readBackup";
 import { BackupTooLargeError, writeBackup } from "../writeBackup";
@@ -16,7 +17,7 @@ addEntries(diary, [
 ]);
 const clean = writeBackup(diary);
 
-const read = (content) => readBackup(aFile(content));
+const read = (content) => readBackup(english, aFile(content));
 
 function edited(edit) {
   const backup = JSON.parse(clean);
@@ -140,6 +141,6 @@ test("an entry in the future is accepted", async () => {
 test("a file over 64 MB is refused before it is read", async () => {
   const file = { ...aFile(clean), sizeBytes: 64 * 2 ** 20 + 1 };
 
-  await expect(readBackup(file)).rejects.toThrow("larger than 64 MB");
+  await expect(readBackup(english, file)).rejects.toThrow("larger than 64 MB");
   expect(file.read).not.toHaveBeenCalled();
 });

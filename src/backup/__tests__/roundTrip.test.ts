@@ -7,6 +7,7 @@ import { ALL_TIME, times } from "../../../test/entries";
 import { aFile } from "../../../test/fakeServices";
 import { fixtureDiary } from "../../../test/fixtures/fixtureDiary";
 import { openSqlDiary } from "../../../test/sqlite";
+import { english } from "../../../test/texts";
 import { readBackup } from "../readBackup";
 import { writeBackup } from "../writeBackup";
 
@@ -15,7 +16,7 @@ const version2 = readFileSync("test/fixtures/backup-version-2.json", "utf8");
 
 async function restored(...backups) {
   const { diary } = await openSqlDiary();
-  for (const backup of backups) diary.restore(await readBackup(aFile(backup)));
+  for (const backup of backups) diary.restore(await readBackup(english, aFile(backup)));
   return diary;
 }
 
@@ -27,7 +28,7 @@ test("backup, Delete all and restore give back any diary, field for field", asyn
 
       const file = aFile(writeBackup(diary));
       diary.deleteAll();
-      diary.restore(await readBackup(file));
+      diary.restore(await readBackup(english, file));
 
       expect(diary.entriesIn(ALL_TIME)).toEqual(contents.entries);
       expect(diary.presets()).toEqual(contents.presets);
@@ -42,7 +43,7 @@ test("200,000 entries restore", async () => {
   const file = aFile(JSON.stringify({ ...backup, voids, intakes: [], leaks: [] }));
   const { diary } = await openSqlDiary();
 
-  diary.restore(await readBackup(file));
+  diary.restore(await readBackup(english, file));
 
   expect(diary.countEntries()).toBe(200_000);
 });

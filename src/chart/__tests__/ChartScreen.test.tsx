@@ -167,7 +167,7 @@ test("an empty range has an empty chart, a message and no figures", async () => 
 
   expect(barHeights()).toEqual({});
   expect(screen.getByText("No entries in this range.")).toBeOnTheScreen();
-  expect(screen.queryByText("Voids per day")).toBeNull();
+  expect(screen.queryByText("VOIDS PER DAY")).toBeNull();
 });
 
 test("intake can be switched off", async () => {

@@ -99,6 +99,7 @@ test.each(MIGRATIONS)("a damaged file of version $version is repaired", async ({
   expect(diary.entriesIn(ALL_TIME)).toEqual(expected.entries);
   expect(diary.settings()).toMatchObject({
     nightStartMin: 1350,
+    language: expected.settings.language,
     volumeUnit: expected.settings.volumeUnit,
   });
 });

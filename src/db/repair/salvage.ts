@@ -4,12 +4,17 @@ import { ENTRY_KINDS, type EntryKind, type FieldsOf } from "../../diary/entry";
 import { PRESETS_PER_KIND } from "../../diary/limits";
 import { defaultPresets, type Preset, PRESET_KINDS, presetList } from "../../diary/presets";
 import { recordSchemas, withKind } from "../../diary/recordSchemas";
-import { defaultSettings } from "../../diary/settings";
+import { defaultSettings, LANGUAGE_CODES } from "../../diary/settings";
 import type { SqlConnection } from "../connection";
 import { tableOf } from "../entryTables";
 import { openSqlRepository } from "../sqlRepository";
 
 import { readRows } from "./readRows";
+
+const language = v.nullable(v.picklist(LANGUAGE_CODES));
+
+/** These are in no backup. The settings' id is the rowid, which leaves a null in the row itself. */
+const LANGUAGE_SETTINGS = v.object({ id: v.null(), language, pageLanguage: language });
 
 /** Copies every sound row of a damaged file into an empty database. Gives the number of entries. */
 export function salvage(file: Uint8Array, into: SqlConnection): number {
@@ -46,7 +51,8 @@ export function salvage(file: Uint8Array, into: SqlConnection): number {
     presets: asWholeLists(soundRecords("presets", schemas.preset)),
     settings: soundRecords("settings", schemas.settings)[0] ?? defaultSettings,
   });
-  diary.savePreferences({ settings: { disclaimerAccepted: true } });
+  const [languages] = soundRecords("settings", LANGUAGE_SETTINGS);
+  diary.savePreferences({ settings: { ...languages, disclaimerAccepted: true } });
   return diary.countEntries();
 }
 

@@ -126,7 +126,7 @@ describe("the PDF", () => {
     [null, 595, 842],
   ])("in region %s is %i by %i points", async (region, width, height) => {
     const { services } = await renderExport([aVoid()]);
-    services.region.mockReturnValue(region);
+    services.phoneLocale.mockReturnValue({ languages: ["en"], region });
 
     await share("Share PDF");
 

@@ -2,13 +2,14 @@ import { markedNights } from "../../../dev/samples/markedNights";
 import { threeDays } from "../../../dev/samples/threeDays";
 import { aDrink, aLeak, aMark, at, aVoid, days, NOW, times } from "../../../test/entries";
 import { reportOf } from "../../../test/report";
+import { english } from "../../../test/texts";
 import { palettes } from "../../ui/tokens";
 import { diaryHtml } from "../pdf/diaryHtml";
 import { paperOf } from "../pdf/paper";
 
 function htmlOf(entries) {
   const report = reportOf(entries, { range: days("2027-01-01", "2027-01-07"), now: NOW });
-  return diaryHtml(report, { patientName: null, clockStyle: 24 }, paperOf("GB"));
+  return diaryHtml(english, report, { patientName: null, clockStyle: 24 }, paperOf("GB"));
 }
 
 /** What is printed, with a bar after each cell of a table. */

@@ -1,8 +1,7 @@
 import { Image, StyleSheet, View } from "react-native";
 
 import type { DayRange } from "../../diary/ranges";
-import { formatRange } from "../../i18n/dates";
-import { t } from "../../i18n/t";
+import { useLocale } from "../../i18n/LocaleProvider";
 import { Button } from "../../ui/Button";
 import { Progress } from "../../ui/Progress";
 import { useColors } from "../../ui/theme";
@@ -14,6 +13,7 @@ import type { SummaryImage } from "./useSummaryImage";
 
 /** Shows the captured file itself, so that a blank one is seen before it is sent. */
 export function ImagePreview({ image, range }: { image: SummaryImage; range: DayRange }) {
+  const { t, formatRange } = useLocale();
   const colors = useColors();
 
   if (image.hasFailed) {

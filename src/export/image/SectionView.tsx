@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useLocale } from "../../i18n/LocaleProvider";
 import { valueWithUnit } from "../../report/figures";
 import { PlotView } from "../../report/plot/PlotView";
 import type { Size } from "../../services/services";
@@ -11,6 +12,7 @@ import type { SummarySection } from "../summary/summary";
 import { DayTableView } from "./DayTableView";
 
 export function SectionView({ section, plotSize }: { section: SummarySection; plotSize: Size }) {
+  const locale = useLocale();
   const { title, aside, isLeading, figureRows, table, plot, notes } = section;
   const zoom = useZoom();
 
@@ -29,7 +31,7 @@ export function SectionView({ section, plotSize }: { section: SummarySection; pl
             >
               <Text variant="pageLabel">{figure.title}</Text>
               <Text variant={isLeading ? "pageFigure" : "pageHeading"}>
-                {valueWithUnit(figure)}
+                {valueWithUnit(locale, figure)}
               </Text>
               {figure.note && (
                 <Text variant="pageBody" color="textSoft">

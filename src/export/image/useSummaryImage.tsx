@@ -1,6 +1,8 @@
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
+import type { Locale } from "../../i18n/locale";
+import { LocaleProvider } from "../../i18n/LocaleProvider";
 import { type ExportedFile, useServices } from "../../services/services";
 import type { Summary } from "../summary/summary";
 
@@ -10,7 +12,7 @@ import { IMAGE_PIXELS, SummaryPage } from "./SummaryPage";
 type Outcome = { key: string; file: ExportedFile | null };
 
 /** Captures a summary as a PNG. The caller must mount `page`, out of sight but on the screen. */
-export function useSummaryImage(summary: Summary, fileName: string) {
+export function useSummaryImage(locale: Locale, summary: Summary, fileName: string) {
   const [attempt, setAttempt] = useState(0);
   const [lastOutcome, setLastOutcome] = useState<Outcome | null>(null);
   // Other content is another page, whose first layout says that it is ready.
@@ -19,12 +21,14 @@ export function useSummaryImage(summary: Summary, fileName: string) {
 
   return {
     page: (
-      <CapturedPage
-        key={key}
-        summary={summary}
-        fileName={fileName}
-        onCaptured={(file) => setLastOutcome({ key, file })}
-      />
+      <LocaleProvider locale={locale}>
+        <CapturedPage
+          key={key}
+          summary={summary}
+          fileName={fileName}
+          onCaptured={(file) => setLastOutcome({ key, file })}
+        />
+      </LocaleProvider>
     ),
     key,
     file: outcome?.file ?? null,

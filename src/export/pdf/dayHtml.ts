@@ -1,9 +1,9 @@
-import { t } from "../../i18n/t";
+import type { Locale } from "../../i18n/locale";
 
 import { html, type Html } from "./html";
 import { FORM_COLUMNS, type PrintedDay, type PrintedRow } from "./printedDay";
 
-export function dayHtml({ title, rows, totals }: PrintedDay): Html {
+export function dayHtml({ t }: Locale, { title, rows, totals }: PrintedDay): Html {
   const headings = FORM_COLUMNS.map(
     (column) => html`<th style="width: ${column.percent}%">${t(column.title)}</th>`,
   );

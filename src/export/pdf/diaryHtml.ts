@@ -1,5 +1,5 @@
-import { formatRange } from "../../i18n/dates";
-import { t } from "../../i18n/t";
+import { LANGUAGES } from "../../i18n/languages";
+import type { Locale } from "../../i18n/locale";
 import type { RangeReport } from "../../report/readRange";
 import type { Size } from "../../services/services";
 import { type PageOptions, summaryOf } from "../summary/summary";
@@ -14,11 +14,17 @@ import { summaryHtml } from "./summaryHtml";
 export const MAX_PDF_ENTRIES = 5000;
 
 /** The printable diary: the summary on page one, then each day. It refers to no other file. */
-export function diaryHtml(report: RangeReport, options: PageOptions, paper: Size): string {
-  const days = report.days.map((day) => printedDay(day, options.clockStyle));
+export function diaryHtml(
+  locale: Locale,
+  report: RangeReport,
+  options: PageOptions,
+  paper: Size,
+): string {
+  const { t, formatRange } = locale;
+  const days = report.days.map((day) => printedDay(locale, day, options.clockStyle));
   const contents = [
-    [summaryHtml(summaryOf(report, options))],
-    ...splitIntoPages(days).map((page) => page.map(dayHtml)),
+    [summaryHtml(locale, summaryOf(locale, report, options))],
+    ...splitIntoPages(locale, days).map((page) => page.map((day) => dayHtml(locale, day))),
   ];
   const pages = contents.map(
     (content, index) =>
@@ -33,7 +39,7 @@ export function diaryHtml(report: RangeReport, options: PageOptions, paper: Size
   );
 
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${LANGUAGES[locale.language].tag}">
       <head>
         <meta charset="utf-8" />
         <meta

@@ -1,4 +1,4 @@
-import { formatNumber } from "../../i18n/numbers";
+import type { Locale } from "../../i18n/locale";
 import { type Axis, type Bar, type Look, LOOKS, type Plot, RULES } from "../../report/plot/plot";
 import { palettes } from "../../ui/tokens";
 
@@ -13,16 +13,19 @@ const xAt = (share: number) => AREA.left + share * AREA.width;
 const yAt = (share: number) => AREA.top + (1 - share) * AREA.height;
 
 /** A plot and its legend, for print. */
-export function plotHtml({ bands, bars, leftAxis, rightAxis, labels, legend }: Plot): Html {
+export function plotHtml(
+  locale: Locale,
+  { bands, bars, leftAxis, rightAxis, labels, legend }: Plot,
+): Html {
   const rules = RULES.map((share) => line(`M${xAt(0)} ${yAt(share)}H${xAt(1)}`));
   const foot = labels.map(({ left, text }) => [
     line(`M${xAt(left)} ${yAt(0)}v14`),
     label(text, xAt(left) + 3, yAt(0) + 13, "start"),
   ]);
-  const left = [label(leftAxis.name, 0, 14, "start"), values(leftAxis, xAt(0) - 6, "end")];
+  const left = [label(leftAxis.name, 0, 14, "start"), values(locale, leftAxis, xAt(0) - 6, "end")];
   const right = rightAxis && [
     label(rightAxis.name, SIZE.width, 14, "end"),
-    values(rightAxis, xAt(1) + 6, "start"),
+    values(locale, rightAxis, xAt(1) + 6, "start"),
   ];
   const keys = legend.map(
     ({ look, text }) =>
@@ -39,7 +42,12 @@ function barSvg({ look, left, width, height }: Bar): Html {
   return rectangle(look, xAt(left), yAt(height), width * AREA.width, height * AREA.height);
 }
 
-function values({ max }: Axis, x: number, anchor: "start" | "end"): Html[] {
+function values(
+  { formatNumber }: Locale,
+  { max }: Axis,
+  x: number,
+  anchor: "start" | "end",
+): Html[] {
   return RULES.map((share) => label(formatNumber(max * share), x, yAt(share) + 4, anchor));
 }
 

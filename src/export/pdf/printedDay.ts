@@ -8,10 +8,8 @@ import {
 } from "../../diary/entry";
 import { type LocalDay, localTimeOf } from "../../diary/localTime";
 import type { VolumeTotal } from "../../diary/totals";
-import { type ClockStyle, formatDay, formatTime } from "../../i18n/dates";
-import { formatNumber } from "../../i18n/numbers";
-import { t } from "../../i18n/t";
-import { formatMeasured, formatWithUnit } from "../../i18n/volumes";
+import type { ClockStyle } from "../../i18n/dates";
+import type { Locale } from "../../i18n/locale";
 
 /** The columns of a clinic's paper form, and each one's share of the width. */
 export const FORM_COLUMNS = [
@@ -31,27 +29,33 @@ export type PrintedRow = { cells: (string | null)[]; note: string | null; isOver
 export type PrintedDay = { title: string; rows: PrintedRow[]; totals: string[] };
 
 /** The words of one day's table, from morning to morning, with its totals at the foot. */
-export function printedDay(day: ClinicDay, clockStyle: ClockStyle): PrintedDay {
+export function printedDay(locale: Locale, day: ClinicDay, clockStyle: ClockStyle): PrintedDay {
+  const { formatDay } = locale;
   const overnight = new Set(day.overnight.entries);
   const rows = [...day.daytime.entries, ...overnight].sort(byInstant).flatMap((entry) => {
     const isOvernight = overnight.has(entry);
-    const cells = [whenOf(entry, day.date, isOvernight, clockStyle), ...factsOf(entry)];
+    const cells = [
+      whenOf(locale, entry, day.date, isOvernight, clockStyle),
+      ...factsOf(locale, entry),
+    ];
     const [note = null, ...restOfNote] = entry.note === null ? [] : splitNote(entry.note);
     return [
       { cells, note, isOvernight },
       ...restOfNote.map((part) => ({ cells: cells.map(() => null), note: part, isOvernight })),
     ];
   });
-  return { title: formatDay(day.date, "weekdayYear"), rows, totals: totalLines(day) };
+  return { title: formatDay(day.date, "weekdayYear"), rows, totals: totalLines(locale, day) };
 }
 
 /** An overnight row says so in words as well, because a shade can vanish in a photocopy. */
 function whenOf(
+  locale: Locale,
   entry: Entry,
   date: LocalDay,
   isOvernight: boolean,
   clockStyle: ClockStyle,
 ): string {
+  const { t, formatTime, formatDay } = locale;
   const clock = formatTime(localTimeOf(entry), clockStyle);
   const day = entryDay(entry);
   const time =
@@ -60,20 +64,30 @@ function whenOf(
 }
 
 /** Drink, voided, urgency, leak and pad. A mark has one cell, which spans them all. */
-function factsOf(entry: Entry): (string | null)[] {
+function factsOf(locale: Locale, entry: Entry): (string | null)[] {
+  const { t } = locale;
   switch (entry.kind) {
     case "void":
-      return [null, amountOf(entry), ...symptomsOf(entry)];
+      return [null, amountOf(locale, entry), ...symptomsOf(locale, entry)];
     case "intake":
-      return [`${t(`entry.drinks.${entry.type}`)}, ${amountOf(entry)}`, null, null, null, null];
+      return [
+        `${t(`entry.drinks.${entry.type}`)}, ${amountOf(locale, entry)}`,
+        null,
+        null,
+        null,
+        null,
+      ];
     case "leak":
-      return [null, null, ...symptomsOf(entry)];
+      return [null, null, ...symptomsOf(locale, entry)];
     case "mark":
       return [t(`entry.kinds.${entry.type}`)];
   }
 }
 
-function symptomsOf({ urgency, leak, activity, padChanged }: EntryWithSymptoms): (string | null)[] {
+function symptomsOf(
+  { t }: Locale,
+  { urgency, leak, activity, padChanged }: EntryWithSymptoms,
+): (string | null)[] {
   const size = leak === "none" ? null : t(`entry.leaks.${leak}`);
   return [
     urgency === null ? null : t(`entry.urgencyBadges.${urgency}`),
@@ -82,7 +96,7 @@ function symptomsOf({ urgency, leak, activity, padChanged }: EntryWithSymptoms):
   ];
 }
 
-function amountOf({ volumeMl }: EntryWithVolume): string {
+function amountOf({ t, formatWithUnit }: Locale, { volumeMl }: EntryWithVolume): string {
   return volumeMl === null ? t("entry.notMeasured") : formatWithUnit(volumeMl, "ml");
 }
 
@@ -93,7 +107,8 @@ function splitNote(note: string): string[] {
   );
 }
 
-function totalLines(day: ClinicDay): string[] {
+function totalLines(locale: Locale, day: ClinicDay): string[] {
+  const { t, formatNumber, formatWithUnit, formatMeasured } = locale;
   const total = ({ volumeMl, measured, count }: VolumeTotal) => ({
     volume: formatWithUnit(volumeMl, "ml"),
     measured: formatMeasured(measured, count),

@@ -1,5 +1,5 @@
 import { sum } from "../../diary/lists";
-import { t } from "../../i18n/t";
+import type { Locale } from "../../i18n/locale";
 
 import { countLines } from "./countLines";
 import { CELL_PADDING, CONTENT_WIDTH, DAY_HEADING_HEIGHT, LINE_HEIGHT, PAGE } from "./metrics";
@@ -13,12 +13,16 @@ const ROOM_ON_A_PAGE = PAGE.height - 2 * PAGE.marginY - 3 * LINE_HEIGHT;
  * page goes on under a new heading. The printer cannot do this: WebKit neither numbers pages nor
  * repeats a table's header.
  */
-export function splitIntoPages(days: readonly PrintedDay[]): PrintedDay[][] {
+export function splitIntoPages(locale: Locale, days: readonly PrintedDay[]): PrintedDay[][] {
   const heightOf = (day: PrintedDay) => frameHeight(day) + sum(day.rows.map(rowHeight));
-  return fill(days.flatMap(cutToFit), heightOf, ROOM_ON_A_PAGE);
+  return fill(
+    days.flatMap((day) => cutToFit(locale, day)),
+    heightOf,
+    ROOM_ON_A_PAGE,
+  );
 }
 
-function cutToFit(day: PrintedDay): PrintedDay[] {
+function cutToFit({ t }: Locale, day: PrintedDay): PrintedDay[] {
   const parts = fill(day.rows, rowHeight, ROOM_ON_A_PAGE - frameHeight(day));
   return parts.map((rows, index) => ({
     title: index === 0 ? day.title : t("pdf.continued", { date: day.title }),

@@ -1,8 +1,8 @@
 import type { ClinicDay } from "../../diary/clinic/clinicDays";
 import type { Night } from "../../diary/clinic/nights";
 import { countDays, type DayRange } from "../../diary/ranges";
-import { type ClockStyle, formatDay, formatShortTime, isInOneYear } from "../../i18n/dates";
-import { t } from "../../i18n/t";
+import { type ClockStyle, isInOneYear } from "../../i18n/dates";
+import type { Locale } from "../../i18n/locale";
 import { dayFigures } from "../../report/dayFigures";
 
 type DayColumn = { title: string; cells: string[] };
@@ -11,8 +11,9 @@ type DayColumn = { title: string; cells: string[] };
 export type DayTable = { title?: string; isWords?: boolean; columns: DayColumn[] }[];
 
 /** A row for each day that has entries. */
-export function dayTable(days: ClinicDay[], clockStyle: ClockStyle): DayTable {
-  const figures = days.map((day) => dayFigures(day, "ml"));
+export function dayTable(locale: Locale, days: ClinicDay[], clockStyle: ClockStyle): DayTable {
+  const { t, formatDay } = locale;
+  const figures = days.map((day) => dayFigures(locale, day, "ml"));
   const pattern = datePattern({ first: days[0]?.date ?? 0, last: days.at(-1)?.date ?? 0 });
   const date = {
     title: t("summary.columns.date"),
@@ -20,7 +21,7 @@ export function dayTable(days: ClinicDay[], clockStyle: ClockStyle): DayTable {
   };
   const inBed = {
     title: t("summary.columns.inBed"),
-    cells: days.map(({ night }) => timeInBed(night, clockStyle)),
+    cells: days.map(({ night }) => timeInBed(locale, night, clockStyle)),
   };
   const hasMarks = days.some(({ night }) => night.hasBedMark || night.hasUpMark);
 
@@ -59,7 +60,11 @@ function datePattern(dates: DayRange) {
 }
 
 /** Only what the user marked. The night window's end is no time of getting up. */
-function timeInBed({ start, end, hasBedMark, hasUpMark }: Night, clockStyle: ClockStyle): string {
+function timeInBed(
+  { t, formatShortTime }: Locale,
+  { start, end, hasBedMark, hasUpMark }: Night,
+  clockStyle: ClockStyle,
+): string {
   const from = formatShortTime(start, clockStyle);
   const to = formatShortTime(end, clockStyle);
   if (hasBedMark && hasUpMark) return t("dates.tightRange", { from, to });

@@ -5,8 +5,8 @@ import { entryDay } from "../../diary/days";
 import { type Entry, isMark } from "../../diary/entry";
 import { localTimeOf } from "../../diary/localTime";
 import type { Stats } from "../../diary/stats";
-import { type ClockStyle, formatDay, formatRange, formatTime, isInOneYear } from "../../i18n/dates";
-import { t } from "../../i18n/t";
+import { type ClockStyle, isInOneYear } from "../../i18n/dates";
+import type { Locale } from "../../i18n/locale";
 import { per24HourBasis, per24HourFigures } from "../../report/dayFigures";
 import { type Figure, figuresOf, notesOf } from "../../report/figures";
 import { hourlyPlot } from "../../report/plot/hourlyPlot";
@@ -35,7 +35,12 @@ export type SummarySection = {
 export type Summary = ReturnType<typeof summaryOf>;
 
 /** All that the summary says, in the image and on the PDF's first page alike. */
-export function summaryOf(report: RangeReport, { patientName, clockStyle }: PageOptions) {
+export function summaryOf(
+  locale: Locale,
+  report: RangeReport,
+  { patientName, clockStyle }: PageOptions,
+) {
+  const { t, formatRange } = locale;
   return {
     title: t("summary.title"),
     patientName,
@@ -43,14 +48,19 @@ export function summaryOf(report: RangeReport, { patientName, clockStyle }: Page
       range: formatRange(report.range),
       count: report.stats.daysWithEntries,
     }),
-    extent: firstAndLast(report, clockStyle),
-    sections: sectionsOf(report, clockStyle),
+    extent: firstAndLast(locale, report, clockStyle),
+    sections: sectionsOf(locale, report, clockStyle),
     footer: [t("summary.urgencyKey"), t("summary.disclaimer")],
   };
 }
 
 /** By instant: after a flight across the date line, the last entry can have the earlier date. */
-function firstAndLast({ range, entries }: RangeReport, clockStyle: ClockStyle): string {
+function firstAndLast(
+  locale: Locale,
+  { range, entries }: RangeReport,
+  clockStyle: ClockStyle,
+): string {
+  const { t, formatTime, formatDay } = locale;
   const first = entries.find((entry) => !isMark(entry));
   const last = entries.findLast((entry) => !isMark(entry));
   const when = (entry: Entry) =>
@@ -63,24 +73,36 @@ function firstAndLast({ range, entries }: RangeReport, clockStyle: ClockStyle): 
     : t("chart.empty");
 }
 
-function sectionsOf(report: RangeReport, clockStyle: ClockStyle): SummarySection[] {
+function sectionsOf(locale: Locale, report: RangeReport, clockStyle: ClockStyle): SummarySection[] {
   const { days, per24Hours, stats } = report;
-  if (stats.daysWithEntries === 0) return [byHour(report, clockStyle)];
+  if (stats.daysWithEntries === 0) return [byHour(locale, report, clockStyle)];
 
-  const byDay = days.length > MOST_DAY_ROWS ? dayBars(days) : dayRows(days, clockStyle);
+  const byDay =
+    days.length > MOST_DAY_ROWS ? dayBars(locale, days) : dayRows(locale, days, clockStyle);
   return per24Hours
-    ? [per24HourSection(per24Hours), byDay, byHour(report, clockStyle), allEntries(stats)]
-    : [{ ...allEntries(stats), isLeading: true }, byHour(report, clockStyle), byDay];
+    ? [
+        per24HourSection(locale, per24Hours),
+        byDay,
+        byHour(locale, report, clockStyle),
+        allEntries(locale, stats),
+      ]
+    : [
+        { ...allEntries(locale, stats), isLeading: true },
+        byHour(locale, report, clockStyle),
+        byDay,
+      ];
 }
 
-function per24HourSection(means: Per24Hours): SummarySection {
+function per24HourSection(locale: Locale, means: Per24Hours): SummarySection {
+  const { t } = locale;
   const { voids, daytime, overnight, leaks, intake, voided, voidedOvernight } = per24HourFigures(
+    locale,
     means,
     "ml",
   );
   return {
     title: t("days.per24Hours"),
-    aside: per24HourBasis(means),
+    aside: per24HourBasis(locale, means),
     isLeading: true,
     figureRows: [
       [voids, daytime, overnight, leaks],
@@ -89,30 +111,33 @@ function per24HourSection(means: Per24Hours): SummarySection {
   };
 }
 
-function dayRows(days: ClinicDay[], clockStyle: ClockStyle): SummarySection {
+function dayRows(locale: Locale, days: ClinicDay[], clockStyle: ClockStyle): SummarySection {
+  const { t } = locale;
   return {
     title: t("summary.byDay"),
     aside: t("days.morningToMorning"),
-    table: dayTable(days, clockStyle),
+    table: dayTable(locale, days, clockStyle),
     notes: [t("summary.rowsKey")],
   };
 }
 
-function dayBars(days: ClinicDay[]): SummarySection {
+function dayBars(locale: Locale, days: ClinicDay[]): SummarySection {
+  const { t } = locale;
   const trend = trendOf(days);
   const heading =
     trend.period === "day"
       ? { title: t("summary.byDay"), aside: t("days.morningToMorning") }
       : { title: t("summary.byMonth"), aside: t("summary.monthAverage") };
-  return { ...heading, plot: trendPlot(trend), notes: [t("summary.barsKey")] };
+  return { ...heading, plot: trendPlot(locale, trend), notes: [t("summary.barsKey")] };
 }
 
-function byHour(report: RangeReport, clockStyle: ClockStyle): SummarySection {
+function byHour(locale: Locale, report: RangeReport, clockStyle: ClockStyle): SummarySection {
+  const { t } = locale;
   const count = report.stats.daysCovered;
   return {
     title: t("summary.byHour"),
     aside: count > 1 ? t("summary.hourAverage", { count }) : undefined,
-    plot: hourlyPlot(report, {
+    plot: hourlyPlot(locale, report, {
       intakeUnit: "ml",
       clockStyle,
       hoursPerLabel: clockStyle === 12 ? 6 : 3,
@@ -120,9 +145,10 @@ function byHour(report: RangeReport, clockStyle: ClockStyle): SummarySection {
   };
 }
 
-function allEntries(stats: Stats): SummarySection {
-  const figures = figuresOf(stats, "ml");
-  const { basis, activities } = notesOf(stats, "ml");
+function allEntries(locale: Locale, stats: Stats): SummarySection {
+  const { t } = locale;
+  const figures = figuresOf(locale, stats, "ml");
+  const { basis, activities } = notesOf(locale, stats, "ml");
   const note = t("stats.split", { day: figures.daytime.value, night: figures.night.value });
   return {
     title: t("stats.allEntries"),

@@ -1,7 +1,15 @@
 import { day, days, localTime } from "../../../test/entries";
-import { formatHour, formatRange, formatRelativeDay, formatTime } from "../dates";
-import { formatRate } from "../numbers";
-import { formatMeasured, formatWithUnit } from "../volumes";
+import { english } from "../../../test/texts";
+
+const {
+  formatHour,
+  formatMeasured,
+  formatRange,
+  formatRate,
+  formatRelativeDay,
+  formatTime,
+  formatWithUnit,
+} = english;
 
 test.each([
   ["00:05", 24, "00:05"],

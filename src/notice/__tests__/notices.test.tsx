@@ -22,13 +22,13 @@ test("Got it is remembered, and opens Log", async () => {
   await tap("Got it");
 
   expect(diary.settings().disclaimerAccepted).toBe(true);
-  expect(screen.getByText("Latest entries")).toBeOnTheScreen();
+  expect(screen.getByText("LATEST ENTRIES")).toBeOnTheScreen();
 });
 
 test("a link to no screen opens Log", async () => {
   await renderApp({ route: "/nowhere" });
 
-  expect(screen.getByText("Latest entries")).toBeOnTheScreen();
+  expect(screen.getByText("LATEST ENTRIES")).toBeOnTheScreen();
 });
 
 test("a diary that will not open gives a plain screen whose Retry opens it", async () => {

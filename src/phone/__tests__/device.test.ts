@@ -46,10 +46,13 @@ test("the clock style is read from the phone each time", () => {
   expect([phone.clock.style(), phone.clock.style()]).toEqual([24, 12]);
 });
 
-test("the region is that of the phone's first locale", () => {
-  getLocales.mockReturnValue([{ regionCode: "CA" }, { regionCode: "FR" }]);
+test("the languages are the phone's in order, and the region is that of the first", () => {
+  getLocales.mockReturnValue([
+    { languageTag: "en-CA", regionCode: "CA" },
+    { languageTag: "fr-FR", regionCode: "FR" },
+  ]);
 
-  expect(phone.region()).toBe("CA");
+  expect(phone.phoneLocale()).toEqual({ languages: ["en-CA", "fr-FR"], region: "CA" });
 });
 
 test("an id is a random UUID from expo-crypto", () => {

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 
 import { anyEntries } from "../../../test/arbitraries";
 import { reportOf } from "../../../test/report";
+import { english } from "../../../test/texts";
 import { trendOf } from "../../diary/clinic/trend";
 import { hourlyPlot } from "../plot/hourlyPlot";
 import { intakeMaximum, voidsMaximum } from "../plot/scale";
@@ -31,9 +32,13 @@ test("every bar of any diary lies within its plot", () => {
   fc.assert(
     fc.property(anyEntries, (entries) => {
       const report = reportOf(entries);
-      const hourly = hourlyPlot(report, { intakeUnit: "floz", clockStyle: 24, hoursPerLabel: 3 });
+      const hourly = hourlyPlot(english, report, {
+        intakeUnit: "floz",
+        clockStyle: 24,
+        hoursPerLabel: 3,
+      });
 
-      for (const bar of [...hourly.bars, ...trendPlot(trendOf(report.days)).bars]) {
+      for (const bar of [...hourly.bars, ...trendPlot(english, trendOf(report.days)).bars]) {
         expect(bar.height).toBeLessThanOrEqual(1);
         expect(bar.left + bar.width).toBeLessThanOrEqual(1);
       }

@@ -1,9 +1,10 @@
 import { at, aVoid, usualDays, voidAt } from "../../../test/entries";
 import { reportOf } from "../../../test/report";
+import { english } from "../../../test/texts";
 import { trendOf } from "../../diary/clinic/trend";
 import { trendPlot } from "../plot/trendPlot";
 
-const plotOf = (entries) => trendPlot(trendOf(reportOf(entries).days));
+const plotOf = (entries) => trendPlot(english, trendOf(reportOf(entries).days));
 
 test("each of three diaries has its first bar dated, with the year", () => {
   const entries = ["2026-01", "2026-06", "2027-01"].flatMap((month) =>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatNumber } from "../../i18n/numbers";
+import { useLocale } from "../../i18n/LocaleProvider";
 import { useZoom } from "../../ui/FixedScale";
 import { Text } from "../../ui/Text";
 import { useColors } from "../../ui/theme";
@@ -11,6 +11,7 @@ import { type Axis, type Plot, RULES } from "./plot";
 type ValueAxisProps = { axis: Axis; width: number; height: number; side: "left" | "right" };
 
 export function ValueAxis({ axis, width, height, side }: ValueAxisProps) {
+  const { formatNumber } = useLocale();
   const padding = space.xs * useZoom();
   const towardsPlot =
     side === "left"

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatNumber } from "../../i18n/numbers";
+import type { Locale } from "../../i18n/locale";
+import { useLocale } from "../../i18n/LocaleProvider";
 import { useZoom } from "../../ui/FixedScale";
 import { Text } from "../../ui/Text";
 import { space, typography } from "../../ui/tokens";
@@ -26,9 +27,10 @@ type Props = {
 
 /** Measures nothing, so that all of it is there from its first render and can be captured. */
 export function PlotView({ plot, width, height, textScale }: Props) {
+  const locale = useLocale();
   const zoom = useZoom();
   const { leftAxis, rightAxis } = plot;
-  const widthOf = (axis: Axis | null) => (axis ? axisWidth(axis, textScale) * zoom : 0);
+  const widthOf = (axis: Axis | null) => (axis ? axisWidth(locale, axis, textScale) * zoom : 0);
   const area = {
     width: width * zoom - widthOf(leftAxis) - widthOf(rightAxis),
     height: height * zoom,
@@ -69,7 +71,7 @@ export function PlotView({ plot, width, height, textScale }: Props) {
   );
 }
 
-function axisWidth({ max }: Axis, textScale: number): number {
+function axisWidth({ formatNumber }: Locale, { max }: Axis, textScale: number): number {
   const digits = Math.max(...RULES.map((share) => formatNumber(max * share).length));
   return Math.ceil(digits * DIGIT_WIDTH * typography.axis.fontSize * textScale) + space.xs;
 }

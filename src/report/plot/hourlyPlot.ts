@@ -2,9 +2,8 @@ import type { HourBin } from "../../diary/hourBins";
 import { DAY_MINUTES } from "../../diary/localTime";
 import { nightBands } from "../../diary/night";
 import { ML_PER_UNIT, type VolumeUnit } from "../../diary/units";
-import { type ClockStyle, formatHour, formatNight } from "../../i18n/dates";
-import { t } from "../../i18n/t";
-import { unitName } from "../../i18n/volumes";
+import type { ClockStyle } from "../../i18n/dates";
+import type { Locale } from "../../i18n/locale";
 import type { RangeReport } from "../readRange";
 
 import { type Axis, type Bar, inSlot, type Look, type Plot } from "./plot";
@@ -21,10 +20,11 @@ type Options = {
 };
 
 /** Voids by hour of day, with intake behind them and the night shaded to the minute. */
-export function hourlyPlot({ stats, night }: RangeReport, options: Options): Plot {
+export function hourlyPlot(locale: Locale, { stats, night }: RangeReport, options: Options): Plot {
+  const { t, formatHour, formatNight } = locale;
   const { intakeUnit, clockStyle, hoursPerLabel } = options;
-  const voids = voidsSeries(stats.hourBins);
-  const intake = intakeUnit && intakeSeries(stats.hourBins, intakeUnit);
+  const voids = voidsSeries(locale, stats.hourBins);
+  const intake = intakeUnit && intakeSeries(locale, stats.hourBins, intakeUnit);
 
   return {
     bands: nightBands(night).map(({ startMin, endMin }) => ({
@@ -50,7 +50,7 @@ export function hourlyPlot({ stats, night }: RangeReport, options: Options): Plo
 
 type Series = { axis: Axis; bars: Bar[] };
 
-function voidsSeries(bins: HourBin[]): Series {
+function voidsSeries({ t }: Locale, bins: HourBin[]): Series {
   const voids = bins.map((bin) => bin.voids);
   const max = voidsMaximum(voids);
   return {
@@ -59,7 +59,7 @@ function voidsSeries(bins: HourBin[]): Series {
   };
 }
 
-function intakeSeries(bins: HourBin[], unit: VolumeUnit): Series {
+function intakeSeries({ unitName }: Locale, bins: HourBin[], unit: VolumeUnit): Series {
   const amounts = bins.map((bin) => bin.intakeMl / ML_PER_UNIT[unit]);
   const max = intakeMaximum(amounts, unit);
   return {

@@ -1,6 +1,6 @@
 import { trendOf, type TrendStep } from "../../diary/clinic/trend";
-import { formatDay, isInOneYear } from "../../i18n/dates";
-import { t } from "../../i18n/t";
+import { isInOneYear } from "../../i18n/dates";
+import type { Locale } from "../../i18n/locale";
 
 import { type Bar, inSlot, type Plot } from "./plot";
 import { voidsMaximum } from "./scale";
@@ -10,7 +10,10 @@ const SHARE_OF_SLOT = 0.76;
 const LABEL_WIDTH = 0.24;
 
 /** A bar a step, with overnight voids at the foot and daytime voids on top of them. */
-export function trendPlot({ period, steps }: ReturnType<typeof trendOf>): Plot {
+export function trendPlot(
+  { t, formatDay }: Locale,
+  { period, steps }: ReturnType<typeof trendOf>,
+): Plot {
   const slots = withGaps(steps);
   const totalOf = ({ daytime, overnight }: TrendStep) => daytime.voids + overnight.voids;
   const max = voidsMaximum(steps.map(totalOf));

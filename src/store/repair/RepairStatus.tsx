@@ -1,4 +1,6 @@
-import { t } from "../../i18n/t";
+import { useTranslation } from "react-i18next";
+
+import type { Locale } from "../../i18n/locale";
 import { useAnnouncement } from "../../ui/announce";
 import { Card } from "../../ui/Card";
 import { Progress } from "../../ui/Progress";
@@ -7,11 +9,12 @@ import { Warning } from "../../ui/Warning";
 
 import type { RepairState } from "./useRepair";
 
-export function repairTitle({ step }: RepairState): string {
+export function repairTitle({ t }: Locale, { step }: RepairState): string {
   return t(step === "done" ? "repair.doneTitle" : "repair.title");
 }
 
 export function RepairStatus({ state }: { state: RepairState }) {
+  const { t } = useTranslation();
   if (state.step === "done") return <Outcome saved={state.saved} />;
 
   return (
@@ -26,6 +29,7 @@ export function RepairStatus({ state }: { state: RepairState }) {
 }
 
 function Outcome({ saved }: { saved: number }) {
+  const { t } = useTranslation();
   const message = t("repair.saved", { count: saved });
   useAnnouncement(message);
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../i18n/t";
 import { useServices } from "../../services/services";
 import type { ButtonProps } from "../../ui/Button";
 import { nextPaint } from "../../ui/nextPaint";
@@ -16,6 +16,7 @@ export function useRepair({
   onRepaired?: () => void;
   onContinue: () => void;
 }) {
+  const { t } = useTranslation();
   const { repairDiary, reportError } = useServices();
   const [state, setState] = useState<RepairState>({ step: "offered" });
 

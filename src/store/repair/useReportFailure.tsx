@@ -1,4 +1,5 @@
 import { isDamage } from "../../db/damage";
+import { useLocale } from "../../i18n/LocaleProvider";
 import { useServices } from "../../services/services";
 import { Button } from "../../ui/Button";
 import { Sheet } from "../../ui/sheet/Sheet";
@@ -20,13 +21,14 @@ export function useReportFailure() {
 
 /** A sheet, so that whatever could not be saved is still there afterwards. */
 function RepairSheet() {
+  const locale = useLocale();
   const store = useDiaryStore();
   const { close } = useSheet();
   const readAgain = () => store.setState(({ revision }) => ({ revision: revision + 1 }));
   const { state, button } = useRepair({ onRepaired: readAgain, onContinue: close });
 
   return (
-    <Sheet title={repairTitle(state)} isBusy={state.step === "running"}>
+    <Sheet title={repairTitle(locale, state)} isBusy={state.step === "running"}>
       <RepairStatus state={state} />
       <Button {...button} />
     </Sheet>

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
-
-import { t } from "../../i18n/t";
+import { useTranslation } from "react-i18next";
 
 import { Sheet } from "./Sheet";
 import { useSheet } from "./sheets";
@@ -14,6 +13,7 @@ type Props = {
 
 /** Puts Cancel and Done around a picker that reports every turn of its wheel. */
 export function PickerSheet({ title, initial, onDone, children }: Props) {
+  const { t } = useTranslation();
   const [value, setValue] = useState(initial);
   const { close } = useSheet();
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
-import { t } from "../../i18n/t";
 import { Button, type ButtonProps } from "../Button";
 import { TextButton } from "../TextButton";
 import { useColors } from "../theme";
@@ -17,13 +17,14 @@ type Props = {
 
 /** The part of a sheet that stays put, and the only part that drags. */
 export function SheetHeader({ children, confirm, drag, onCancel }: Props) {
+  const { t } = useTranslation();
   const colors = useColors();
 
   return (
     <GestureDetector gesture={drag}>
       <View collapsable={false} style={styles.header}>
         <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-        <View style={styles.row}>
+        <View style={[styles.row, !children && styles.wrapping]}>
           <TextButton label={t("actions.cancel")} color="textSoft" onPress={onCancel} />
           {children}
           {confirm ? (
@@ -39,14 +40,15 @@ export function SheetHeader({ children, confirm, drag, onCancel }: Props) {
 
 const styles = StyleSheet.create({
   header: { paddingVertical: space.xs },
-  confirm: { paddingHorizontal: space.lg },
+  wrapping: { flexWrap: "wrap", rowGap: 0 },
+  confirm: { paddingHorizontal: space.md },
   noConfirm: { width: size.touch },
   grip: { alignSelf: "center", width: 40, height: 4, borderRadius: radius.pill, opacity: 0.5 },
   row: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: space.sm,
+    gap: space.xs,
     paddingLeft: space.sm,
     paddingRight: space.lg,
   },

@@ -25,7 +25,7 @@ export function SheetTitle({ title, subtitle }: { title: string; subtitle?: stri
 
   return (
     <View ref={view} accessible role="heading" style={styles.title}>
-      <Text variant="heading" centered>
+      <Text variant="strong" centered>
         {title}
       </Text>
       {subtitle && (

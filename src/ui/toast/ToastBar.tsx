@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Icon } from "../Icon";
+import { useIsTextLarge } from "../LargeText";
 import { Text } from "../Text";
 import { TextButton } from "../TextButton";
 import { useColors } from "../theme";
@@ -14,6 +15,7 @@ import { dismissToast, expireToast, type Toast } from "./toasts";
 
 /** A toast's time runs only while this shows it. */
 export function ToastBar({ toast }: { toast: Toast }) {
+  const isTextLarge = useIsTextLarge();
   const colors = useColors();
   const { progress, onLayout } = useEntrance(!toast.isGone);
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -35,7 +37,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
       style={toast.isGone && styles.gone}
     >
       <Animated.View style={[styles.bar, { backgroundColor: colors.toast }, fade]}>
-        <View style={styles.message}>
+        <View style={[styles.message, isTextLarge && styles.wholeLine]}>
           {toast.isError && <Icon glyph={CircleAlert} color="toastAction" />}
           <View style={styles.texts}>
             <Text role={toast.isError ? "alert" : "status"} color="onToast">
@@ -73,7 +75,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.md,
   },
+  wholeLine: { flexBasis: "100%" },
   message: {
+    flexGrow: 1,
+    flexBasis: 130,
     flexDirection: "row",
     flexShrink: 1,
     alignItems: "center",

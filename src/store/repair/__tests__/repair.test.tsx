@@ -5,6 +5,7 @@ import { aFile } from "../../../../test/fakeServices";
 import { memoryRepository } from "../../../../test/memoryRepository";
 import { renderApp } from "../../../../test/renderApp";
 import { fileOf, folderWith, openDatabase, zeroPage } from "../../../../test/sqlite";
+import { english } from "../../../../test/texts";
 import { control, rows, tap, type, wait } from "../../../../test/user";
 import { readBackup } from "../../../backup/readBackup";
 import { writeBackup } from "../../../backup/writeBackup";
@@ -101,7 +102,7 @@ test("a damaged preset gives no backup until the diary is repaired, and then one
   expect(shared).toEqual([]);
 
   await tapSlowly("Repair diary", "Continue", /^Save backup/);
-  expect((await readBackup(aFile(shared[0].text))).entries).toHaveLength(1);
+  expect((await readBackup(english, aFile(shared[0].text))).entries).toHaveLength(1);
 });
 
 test("a repair that fails says so, and can be tried again", async () => {
