@@ -25,3 +25,11 @@ export function inTransaction(db: SqlConnection, work: () => void): void {
     throw error;
   }
 }
+
+/** These hold only for one connection. */
+export function configure(db: SqlConnection): void {
+  // Without this, a deleted note stays readable in the file's free pages.
+  db.exec("PRAGMA secure_delete = ON");
+  // Up to 16 MB, so that a long restore keeps the index of ids in memory.
+  db.exec("PRAGMA cache_size = -16000");
+}

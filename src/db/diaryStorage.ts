@@ -1,4 +1,4 @@
-import type { SqlConnection } from "./connection";
+import { configure, type SqlConnection } from "./connection";
 import { isDamage } from "./damage";
 import { salvage } from "./repair/salvage";
 import { openSqlRepository } from "./sqlRepository";
@@ -26,8 +26,12 @@ export function diaryStorage(folder: DatabaseFolder) {
   let handle: OpenDatabase | undefined;
 
   function database(): OpenDatabase {
-    if (!handle) undoUnfinishedRepair(folder);
-    return (handle ??= folder.open(DIARY_FILE));
+    if (!handle) {
+      undoUnfinishedRepair(folder);
+      handle = folder.open(DIARY_FILE);
+      configure(handle);
+    }
+    return handle;
   }
 
   // Through this, a repository from before a repair goes on to work on the new file.
@@ -53,9 +57,9 @@ export function diaryStorage(folder: DatabaseFolder) {
 
     /** Gives the number of entries saved. The old file is set aside only once the new one is whole. */
     repairDiary(): number {
-      const old = database();
+      handle?.close();
       handle = undefined;
-      old.close();
+      undoUnfinishedRepair(folder);
       const saved = writeRepairedFile(folder);
       move(folder, DIARY_FILE, damagedFile(lastDamagedNumber(folder) + 1));
       move(folder, REPAIRED_FILE, DIARY_FILE);
@@ -81,8 +85,9 @@ function writeRepairedFile(folder: DatabaseFolder): number {
 
 /** A repair that stopped between its two moves has left no diary. An empty one must not be made. */
 function undoUnfinishedRepair(folder: DatabaseFolder): void {
-  if (!folder.list().includes(DIARY_FILE))
-    {move(folder, damagedFile(lastDamagedNumber(folder)), DIARY_FILE);}
+  if (!folder.list().includes(DIARY_FILE)) {
+    move(folder, damagedFile(lastDamagedNumber(folder)), DIARY_FILE);
+  }
 }
 
 function lastDamagedNumber(folder: DatabaseFolder): number {

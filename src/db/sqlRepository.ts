@@ -4,7 +4,7 @@ import { defaultPresets } from "../diary/presets";
 import type { DayRange } from "../diary/ranges";
 import { defaultSettings } from "../diary/settings";
 
-import { inTransaction, type SqlConnection } from "./connection";
+import { configure, inTransaction, type SqlConnection } from "./connection";
 import { LOCAL_TIME, selectEntries, selectKind, tableOf, upsertEntries } from "./entryTables";
 import { migrate } from "./migrate";
 import { replacePresets, selectPresets, selectSettings, updateSettings } from "./preferenceTables";
@@ -16,10 +16,7 @@ const boundsOf = ({ first, last }: DayRange) => [localTimeAt(first), endOf(last)
 
 /** Brings the database up to date and returns the diary in it. Throws rather than reset a file. */
 export function openSqlRepository(db: SqlConnection): DiaryRepository {
-  // Without this, a deleted note stays readable in the file's free pages.
-  db.exec("PRAGMA secure_delete = ON");
-  // Up to 16 MB, so that a long restore keeps the index of ids in memory.
-  db.exec("PRAGMA cache_size = -16000");
+  configure(db);
   migrate(db);
   // A damaged file fails on its first real read, which should be here and not in a screen.
   selectSettings(db);

@@ -10,21 +10,23 @@ export type Conventions = { language: Language; numberTag: string; isMonthFirst:
 const MONTH_FIRST_REGIONS = ["US", "CA", "PH", "PR"];
 
 /**
- * The phone's own language writes numbers as the phone's region does. Any other writes them its own
- * way, since it is for someone who may take 1,050 for a little over one.
+ * Numbers are written as the phone's region writes the language. But a language chosen over the
+ * phone's writes them its own way, for a reader who may take 1,050 for a little over one.
  */
 export function conventionsOf(
   { languages, region }: PhoneLocale,
   chosen: Language | null,
 ): Conventions {
   const codes = languages.map((tag) => tag.split(/[-_]/)[0]);
-  const ofPhone = codes.map(asLanguage).find(Boolean) ?? "en";
-  const language = chosen ?? ofPhone;
+  const known = chosen ?? codes.map(asLanguage).find(Boolean);
+  const language = known ?? "en";
+  const isForeign = chosen !== null && chosen !== codes[0];
+  // English stands in for the words of a language that Rill lacks, but not for its numbers.
+  const writtenAs = known ?? codes[0] ?? language;
 
   return {
     language,
-    numberTag:
-      language === ofPhone ? [codes[0] ?? language, region].filter(Boolean).join("-") : language,
+    numberTag: region && !isForeign ? `${writtenAs}-${region}` : writtenAs,
     isMonthFirst: language === "en" && MONTH_FIRST_REGIONS.includes(region ?? ""),
   };
 }

@@ -10,7 +10,10 @@ import {
   MINUTE_MS,
   NOON_MIN,
 } from "../diary/localTime";
+import { LANGUAGES } from "../i18n/languages";
+import { useLocale } from "../i18n/LocaleProvider";
 import type { DateTimeRequest } from "../services/services";
+import { usePhoneLocale } from "../services/useLocaleFor";
 import { PickerSheet } from "../ui/sheet/PickerSheet";
 import { openSheet } from "../ui/sheet/sheets";
 import { useColors } from "../ui/theme";
@@ -46,6 +49,9 @@ function openAndroidDialog(request: DateTimeRequest): void {
 
 function IosPicker(request: DateTimeRequest) {
   const colors = useColors();
+  const { language } = useLocale();
+  // The region says on which day a week starts.
+  const calendarTag = [LANGUAGES[language].tag, usePhoneLocale().region].filter(Boolean).join("-");
   const themeVariant = useColorScheme() === "dark" ? "dark" : "light";
 
   return (
@@ -53,6 +59,8 @@ function IosPicker(request: DateTimeRequest) {
       {...pickerProps(request)}
       // iOS sets a time on a wheel in every style, and this one is large and needs no extra tap.
       display={request.mode === "date" ? "inline" : "spinner"}
+      // A locale would also override the phone's choice of 12 or 24 hours, so the wheel gets none.
+      locale={request.mode === "date" ? calendarTag : undefined}
       themeVariant={themeVariant}
       accentColor={colors.accent}
       style={styles.picker}

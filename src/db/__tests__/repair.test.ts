@@ -164,3 +164,29 @@ test.each([
 ])("%s is not damage", (error) => {
   expect(isDamage(error)).toBe(false);
 });
+
+test("what is deleted after a repair is overwritten, with no restart between", async () => {
+  const folder = await folderWith(file);
+  const storage = diaryStorage(folder);
+  const diary = storage.openDiary();
+  storage.repairDiary();
+
+  entries.slice(0, 300).forEach(diary.deleteEntry);
+
+  expect(entriesLeftIn(Buffer.from(folder.read("rill.db")))).toHaveLength(150);
+});
+
+test.each([
+  [18, 3],
+  [60, 1],
+  [63, 0],
+  [63, 2],
+])("a header whose byte %i has become %i counts as damage", async (offset, value) => {
+  const storage = diaryStorage(await folderWith(Buffer.from(file).fill(value, offset, offset + 1)));
+
+  const failure = await Promise.resolve()
+    .then(() => storage.openDiary().deleteAll())
+    .catch((error) => error);
+
+  expect(isDamage(failure)).toBe(true);
+});

@@ -28,6 +28,12 @@ test.each([
   expect([formatNumber(10_050), formatRate(8.7)]).toEqual([whole, rate]);
 });
 
+test("a phone's second language brings its own numbers", () => {
+  const { formatNumber } = createLocale(conventionsOf(phoneIn("th-DE", "de-DE"), null));
+
+  expect(formatNumber(1050)).toBe("1.050");
+});
+
 test("a count inside a text is grouped the same way", () => {
   expect(localeOn("sv-SE").t("counts.voids", { count: 1200 })).toBe("1\u00A0200 voids");
 });
@@ -35,6 +41,7 @@ test("a count inside a text is grouped the same way", () => {
 test.each([
   ["en-US", "de", "1.050"],
   ["de-DE", "en", "1,050"],
+  ["vi-US", "en", "1,050"],
 ])("on a phone in %s, %s writes its own numbers", (tag, chosen, text) => {
   expect(localeOn(tag, chosen).formatNumber(1050)).toBe(text);
 });

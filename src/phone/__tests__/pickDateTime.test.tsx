@@ -51,6 +51,7 @@ if (isIos) {
 
     expect(picker()).toMatchObject({
       mode: "date",
+      locale: "en-GB",
       timeZoneName: "UTC",
       value: new Date("2027-01-05T12:00Z"),
       maximumDate: new Date("2027-01-07T23:59:59.999Z"),
