@@ -8,6 +8,9 @@ import { openSheet } from "../src/ui/sheet/sheets";
 
 import { DateTimeInput } from "./DateTimeInput";
 
+/** Each file's parts, by its address. */
+const textFiles = new Map<string, string[]>();
+
 /** The nearest thing that a browser has to each of the phone's services. */
 export const previewServices: Omit<Services, keyof DiaryStorage> = {
   appVersion: version,
@@ -43,7 +46,8 @@ export const previewServices: Omit<Services, keyof DiaryStorage> = {
       input.click();
     }),
 
-  writeTextFile: async (name, text) => inMemory(name, text),
+  createFile: async (name) => inMemory(name, ""),
+  appendText: async ({ uri }, text) => void textFiles.get(uri)?.push(text),
 
   async capturePng(name, view, pixels) {
     // The browser capture copies the whole document first, and takes seconds over the icons.
@@ -64,11 +68,15 @@ export const previewServices: Omit<Services, keyof DiaryStorage> = {
 };
 
 function download({ uri, name }: ExportedFile): void {
-  Object.assign(document.createElement("a"), { href: uri, download: name }).click();
+  const parts = textFiles.get(uri);
+  const href = parts ? URL.createObjectURL(new Blob(parts)) : uri;
+  Object.assign(document.createElement("a"), { href, download: name }).click();
 }
 
 function inMemory(name: string, text: string): ExportedFile {
-  return { name, uri: URL.createObjectURL(new Blob([text])) };
+  const uri = crypto.randomUUID();
+  textFiles.set(uri, [text]);
+  return { name, uri };
 }
 
 function picked(file: File | undefined): PickedFile | null {

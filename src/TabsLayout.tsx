@@ -3,9 +3,13 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import Droplet from "lucide-react-native/icons/droplet";
 import List from "lucide-react-native/icons/list";
 import Settings from "lucide-react-native/icons/settings";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import { Page } from "./ui/Page";
 import { TabBar } from "./ui/TabBar";
+import { ToastStack } from "./ui/toast/ToastStack";
 
 const TABS = [
   { name: "index", title: "log", icon: Droplet },
@@ -15,12 +19,23 @@ const TABS = [
 ] as const;
 
 export function TabsLayout() {
+  const [barHeight, setBarHeight] = useState(0);
+
+  const renderTabBar = (props: BottomTabBarProps) => (
+    <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+      <RillTabBar {...props} />
+    </View>
+  );
+
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RillTabBar {...props} />}>
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <Page>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <ToastStack barHeight={barHeight} />
+    </Page>
   );
 }
 
@@ -30,7 +45,7 @@ function RillTabBar({ state, navigation }: BottomTabBarProps) {
     <TabBar
       tabs={TABS.map(({ name, title, icon }) => ({ name, icon, label: t(`tabs.${title}`) }))}
       selected={state.routes[state.index]?.name}
-      onSelect={(name) => navigation.navigate(name)}
+      onSelect={navigation.navigate}
     />
   );
 }

@@ -1,6 +1,12 @@
 import type { DiaryRepository } from "../src/db/repository";
 import type { PhoneLocale } from "../src/i18n/conventions";
-import type { DateTimeRequest, PickedFile, Services, Size } from "../src/services/services";
+import type {
+  DateTimeRequest,
+  ExportedFile,
+  PickedFile,
+  Services,
+  Size,
+} from "../src/services/services";
 
 import { LONDON } from "./zones";
 
@@ -37,7 +43,10 @@ export function fakeServices(diary: DiaryRepository) {
     }),
     pickDateTime: jest.fn<void, [DateTimeRequest]>(),
     pickFile: jest.fn<Promise<PickedFile | null>, []>(),
-    writeTextFile: jest.fn(store),
+    createFile: jest.fn((name: string) => store(name, "")),
+    appendText: jest.fn(
+      async ({ uri }: ExportedFile, text: string) => void cache.set(uri, cache.get(uri) + text),
+    ),
     capturePng: jest.fn((name: string, _view: unknown, _pixels: Size) => store(name, "")),
     printPdf: jest.fn((name: string, html: string, _page: Size) => store(name, html)),
     removeExportedFiles: jest.fn(),

@@ -40,10 +40,17 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
     failNextWrite: () => void (shouldFail = true),
 
     entriesIn,
+    factsIn: (range) =>
+      entriesIn(range).map(({ id, note, createdAt, updatedAt, ...facts }) => facts),
+    entriesBetween: (from, to, kinds) =>
+      inOrder().filter(
+        ({ kind, occurredAt }) => kinds.includes(kind) && occurredAt >= from && occurredAt <= to,
+      ),
     marksIn: (range) => entriesIn(range).filter(isMark),
     latestEntries: (count, until) => latestFirst(until).slice(0, count),
     latestDrinks: (count, until) => latestFirst(until).filter(isDrink).slice(0, count),
     span: () => spanOf(inOrder()),
+    lastDay: () => spanOf(inOrder())?.last ?? null,
     dayReached(from, direction, count, kinds = ENTRY_KINDS) {
       const sign = direction === "later" ? 1 : -1;
       const ahead = inOrder()

@@ -3,7 +3,7 @@ import type { Entry, Moment } from "../src/diary/entry";
 import { localTimeOf } from "../src/diary/localTime";
 import type { NightWindow } from "../src/diary/night";
 import type { DayRange } from "../src/diary/ranges";
-import { readRange } from "../src/report/readRange";
+import { readRangeWithNotes } from "../src/report/readRange";
 
 import { ALL_TIME, at } from "./entries";
 import { memoryRepository } from "./memoryRepository";
@@ -18,5 +18,5 @@ export function reportOf(
   const diary = memoryRepository();
   addEntries(diary, entries);
   diary.savePreferences({ settings: night });
-  return readRange(diary, range, localTimeOf(now));
+  return readRangeWithNotes(diary, range, localTimeOf(now));
 }

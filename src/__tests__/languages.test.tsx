@@ -5,13 +5,12 @@ import { addEntries } from "../../dev/samples/samples";
 import { summaryTexts } from "../../test/chart";
 import { aDrink, ALL_TIME, NOW, voidAt } from "../../test/entries";
 import { aFile } from "../../test/fakeServices";
+import { toCsv, writeBackup } from "../../test/files";
 import { memoryRepository } from "../../test/memoryRepository";
 import { renderApp } from "../../test/renderApp";
 import { localeOf } from "../../test/texts";
 import { control, returnAt, tap, type, waitAMoment } from "../../test/user";
-import { writeBackup } from "../backup/writeBackup";
 import { LANGUAGE_CODES } from "../diary/settings";
-import { toCsv } from "../export/csv";
 
 const german = localeOf("de").t;
 const spanish = localeOf("es").t;

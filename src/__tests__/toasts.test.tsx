@@ -1,5 +1,6 @@
 import { aDrink, aVoid, jan, NOW } from "../../test/entries";
 import { aFile } from "../../test/fakeServices";
+import { writeBackup } from "../../test/files";
 import { renderApp } from "../../test/renderApp";
 import {
   control,
@@ -11,7 +12,6 @@ import {
   wait,
   waitAMoment,
 } from "../../test/user";
-import { writeBackup } from "../backup/writeBackup";
 
 test("each toast names its entry", async () => {
   await renderApp({ entries: [aDrink({ type: "tea", volumeMl: 300 })] });

@@ -2,22 +2,26 @@ import * as fc from "fast-check";
 
 import { anyContents } from "../../test/arbitraries";
 import { day, NOW } from "../../test/entries";
+import { toCsv } from "../../test/files";
 import { memoryRepository } from "../../test/memoryRepository";
 import { english } from "../../test/texts";
 import { inMachineZone } from "../../test/zones";
 import { localTimeOf } from "../diary/localTime";
 import { periodRange } from "../diary/ranges";
-import { toCsv } from "../export/csv";
 import { diaryHtml } from "../export/pdf/diaryHtml";
 import { paperOf } from "../export/pdf/paper";
-import { readRange } from "../report/readRange";
+import { readRangeWithNotes } from "../report/readRange";
 
 const anyZone = fc.constantFrom("America/Los_Angeles", "Asia/Kathmandu", "Pacific/Kiritimati");
 
 function everythingShown(contents) {
   const diary = memoryRepository();
   diary.restore(contents);
-  const report = readRange(diary, periodRange("month", day("2027-01-07")), localTimeOf(NOW));
+  const report = readRangeWithNotes(
+    diary,
+    periodRange("month", day("2027-01-07")),
+    localTimeOf(NOW),
+  );
   return [
     report.stats,
     toCsv(report.entries),

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { ActionRow } from "../ui/ActionRow";
 import { Card } from "../ui/Card";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 
 export function DestinationSheet({ onFolder, onApp }: { onFolder: () => void; onApp: () => void }) {
   const { t } = useTranslation();
-  const { close } = useSheet();
+  const close = useCloseSheet();
 
   function choose(action: () => void) {
     close();

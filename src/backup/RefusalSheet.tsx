@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "../ui/Card";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { Warning } from "../ui/Warning";
 
@@ -11,7 +11,7 @@ type Props = { problem: string; onPickAnother: () => void };
 /** Says why a file cannot be restored, for as long as the user needs to read it. */
 export function RefusalSheet({ problem, onPickAnother }: Props) {
   const { t } = useTranslation();
-  const { close } = useSheet();
+  const close = useCloseSheet();
 
   function pickAnother() {
     close();

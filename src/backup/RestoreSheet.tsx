@@ -10,7 +10,7 @@ import { Card } from "../ui/Card";
 import { nextPaint } from "../ui/nextPaint";
 import { Progress } from "../ui/Progress";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { dismissToasts } from "../ui/toast/toasts";
 import { Wrap } from "../ui/Wrap";
@@ -22,9 +22,9 @@ type Props = { contents: DiaryContents; preview: ReturnType<typeof previewRestor
 /** Shows what a checked backup holds, and merges it in when the user says so. */
 export function RestoreSheet({ contents, preview }: Props) {
   const { t, formatRange, formatNumber } = useLocale();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
   const toast = useToast();
-  const { close } = useSheet();
+  const close = useCloseSheet();
   const [isRestoring, setIsRestoring] = useState(false);
 
   async function restore() {

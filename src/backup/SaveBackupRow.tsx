@@ -8,17 +8,19 @@ import { type Destination, useShare } from "../services/useShare";
 import { useToast } from "../services/useToast";
 import { useDiary } from "../store/OpenDiary";
 import { useReportFailure } from "../store/repair/useReportFailure";
+import { useDiaryFile } from "../store/useDiaryFile";
 import { ActionRow } from "../ui/ActionRow";
 import { Progress } from "../ui/Progress";
 import { openSheet } from "../ui/sheet/sheets";
 
 import { DestinationSheet } from "./DestinationSheet";
 import { MAX_FILE_MB } from "./format";
-import { backupFileName, BackupTooLargeError, writeBackup } from "./writeBackup";
+import { backupFileName, backupParts, BackupTooLargeError } from "./writeBackup";
 
 export function SaveBackupRow() {
   const { t } = useTranslation();
-  const { writeTextFile, saveToFolder } = useServices();
+  const { saveToFolder } = useServices();
+  const { writeFile, progress } = useDiaryFile();
   const diary = useDiary();
   const { today } = usePresent();
   const reportFailure = useReportFailure();
@@ -27,7 +29,7 @@ export function SaveBackupRow() {
 
   async function createFile(): Promise<ExportedFile | null> {
     try {
-      return await writeTextFile(backupFileName(today), writeBackup(diary));
+      return await writeFile(backupFileName(today), diary.countEntries(), backupParts);
     } catch (error) {
       if (error instanceof BackupTooLargeError) {
         toast.showError({ key: "backup", message: t("backup.tooLarge", { max: MAX_FILE_MB }) });
@@ -63,7 +65,7 @@ export function SaveBackupRow() {
         hue="sage"
         onPress={save}
       />
-      {preparing && <Progress message={t("backup.saving")} />}
+      {preparing && <Progress message={t("backup.saving")} done={progress} />}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import * as v from "valibot";
 
 import { DamagedDiaryError } from "../db/damage";
+import { type FilePart, inBatches } from "../db/inBatches";
 import type { DiaryRepository } from "../db/repository";
-import { entriesOfKind, type Entry, ENTRY_KINDS, type PerField } from "../diary/entry";
+import { ENTRY_KINDS, type PerField } from "../diary/entry";
 import { type LocalDay, toIsoDate } from "../diary/localTime";
+import { recordSchemas } from "../diary/recordSchemas";
 
 import { BACKUP_FORMAT, BACKUP_VERSION, listName, MAX_FILE_BYTES } from "./format";
-import { backupSchema } from "./schema";
 
 const SHARED = {
   id: true,
@@ -33,32 +34,48 @@ export function backupFileName(today: LocalDay): string {
 
 export class BackupTooLargeError extends Error {}
 
-/** The whole diary as compact JSON. Throws rather than write a file that Rill would refuse. */
-export function writeBackup(diary: DiaryRepository): string {
-  const span = diary.span();
-  const entries = span ? diary.entriesIn(span) : [];
-  const { nightStartMin, nightEndMin, volumeUnit, patientName } = diary.settings();
-  const lists = ENTRY_KINDS.map((kind) => [
-    listName(kind),
-    entriesOfKind(entries, kind).map(recordOf),
-  ]);
-  const backup = {
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    ...Object.fromEntries(lists),
-    presets: diary.presets(),
-    settings: { nightStartMin, nightEndMin, volumeUnit, patientName },
-  };
-  if (!v.is(backupSchema(BACKUP_VERSION, String), backup))
-    {throw new DamagedDiaryError("A stored value is out of its limits");}
-
-  const json = JSON.stringify(backup);
-  if (new TextEncoder().encode(json).length > MAX_FILE_BYTES) throw new BackupTooLargeError();
-  return json;
+/** The whole diary as compact JSON, in parts. Throws rather than end a file that Rill would refuse. */
+export function* backupParts(diary: DiaryRepository): Generator<FilePart> {
+  let bytes = 0;
+  let entries = 0;
+  for (const part of jsonParts(diary)) {
+    bytes += new TextEncoder().encode(part.text).length;
+    entries += part.entries;
+    if (bytes > MAX_FILE_BYTES) throw new BackupTooLargeError();
+    yield part;
+  }
+  // A damaged index can hide entries with no error from SQLite.
+  if (entries !== diary.countEntries()) throw new DamagedDiaryError("The indexes disagree");
 }
 
-function recordOf(entry: Entry) {
-  return Object.fromEntries(
-    Object.entries(entry).filter(([field]) => field in WRITTEN[entry.kind]),
-  );
+function* jsonParts(diary: DiaryRepository): Generator<FilePart> {
+  const schemas = recordSchemas();
+  const opening = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    presets: checked(schemas.presets, diary.presets()),
+    settings: checked(schemas.settings, diary.settings()),
+  });
+
+  // Without its closing brace, so that the lists can follow.
+  yield { text: opening.slice(0, -1), entries: 0 };
+  for (const kind of ENTRY_KINDS) {
+    yield { text: `,"${listName(kind)}":[`, entries: 0 };
+    let separator = "";
+    for (const batch of inBatches(diary, [kind])) {
+      const records = checked(v.array(schemas.entries[kind]), batch);
+      const list = JSON.stringify(records, Object.keys(WRITTEN[kind]));
+      yield { text: separator + list.slice(1, -1), entries: batch.length };
+      separator = ",";
+    }
+    yield { text: "]", entries: 0 };
+  }
+  yield { text: "}", entries: 0 };
+}
+
+/** The value as a restore would read it, which leaves out whatever a backup does not hold. */
+function checked<Schema extends v.GenericSchema>(schema: Schema, value: unknown) {
+  const result = v.safeParse(schema, value);
+  if (!result.success) throw new DamagedDiaryError("A stored value is out of its limits");
+  return result.output;
 }

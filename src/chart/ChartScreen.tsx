@@ -1,19 +1,17 @@
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { VolumeUnit } from "../diary/units";
+import type { LocalDay } from "../diary/localTime";
+import { type Period, periodRange } from "../diary/ranges";
 import { ExportButton } from "../report/ExportButton";
 import { NearestEntries } from "../report/NearestEntries";
-import type { RangeReport } from "../report/readRange";
 import { useReport } from "../report/useReport";
 import { useDiaryEra } from "../store/OpenDiary";
 import { useSettings } from "../store/usePreferences";
 import { Screen, ScreenBody } from "../ui/Screen";
-import { Section } from "../ui/Section";
 
 import { ChartCard } from "./ChartCard";
-import { DayByDay } from "./DayByDay";
-import { Per24HoursCard, StatsCards } from "./FigureCards";
-import { HourByHour } from "./HourByHour";
+import { FigureCards } from "./FigureCards";
 import { RangeControls } from "./RangeControls";
 import { useChartRange } from "./useChartRange";
 
@@ -25,54 +23,42 @@ export function ChartScreen() {
 function Chart() {
   const { t } = useTranslation();
   const chartRange = useChartRange();
-  const { period, range, lastDay, goTo } = chartRange;
-  const unit = useSettings().volumeUnit;
-  const report = useReport(range, unit);
-  const isOneDay = period === "day";
-  const isEmpty = report.stats.daysWithEntries === 0;
-  // One day's chart shows totals. A longer one shows averages, and says so.
-  const title = t(isOneDay ? "chart.byHour" : "chart.byHourPerDay");
-  const rangeToExport = isOneDay ? undefined : { ...range, last: Math.min(range.last, lastDay) };
+  const { period, day, range, lastDay, goTo } = chartRange;
+  const rangeToExport =
+    period === "day" ? undefined : { ...range, last: Math.min(range.last, lastDay) };
+  // The controls answer a tap at once, and the report follows.
+  const shown = { period: useDeferredValue(period), day: useDeferredValue(day) };
 
   return (
     <Screen title={t("tabs.chart")} trailing={<ExportButton range={rangeToExport} />}>
       <ScreenBody>
         <RangeControls {...chartRange} />
-        <ChartCard title={title} report={report} unit={unit} />
-        {isEmpty ? (
-          <NearestEntries
-            range={range}
-            onGo={(day, moved) => goTo(period === "week" ? moved.last : day)}
-          />
-        ) : (
-          <>
-            {isOneDay ? (
-              <StatsCards stats={report.stats} unit={unit} />
-            ) : (
-              <ManyDays report={report} unit={unit} />
-            )}
-            <HourByHour title={title} report={report} unit={unit} />
-          </>
-        )}
+        <Report {...shown} onGo={goTo} />
       </ScreenBody>
     </Screen>
   );
 }
 
-function ManyDays({ report, unit }: { report: RangeReport; unit: VolumeUnit }) {
+type ReportProps = { period: Period; day: LocalDay; onGo: (day: LocalDay) => void };
+
+const Report = memo(function Report({ period, day, onGo }: ReportProps) {
   const { t } = useTranslation();
-  const { per24Hours, days, stats } = report;
-  const allEntries = (
-    <Section title={t("stats.allEntries")}>
-      <StatsCards stats={stats} unit={unit} />
-    </Section>
-  );
+  const unit = useSettings().volumeUnit;
+  const report = useReport(periodRange(period, day), unit);
+  // One day's chart shows totals. A longer one shows averages, and says so.
+  const title = t(period === "day" ? "chart.byHour" : "chart.byHourPerDay");
 
   return (
     <>
-      {per24Hours ? <Per24HoursCard means={per24Hours} unit={unit} /> : allEntries}
-      <DayByDay days={days} unit={unit} />
-      {per24Hours && allEntries}
+      <ChartCard title={title} report={report} unit={unit} />
+      {report.stats.daysWithEntries > 0 ? (
+        <FigureCards title={title} report={report} unit={unit} />
+      ) : (
+        <NearestEntries
+          range={report.range}
+          onGo={(nearest, moved) => onGo(period === "week" ? moved.last : nearest)}
+        />
+      )}
     </>
   );
-}
+});

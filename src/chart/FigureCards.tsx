@@ -1,14 +1,75 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+
 import type { Per24Hours } from "../diary/clinic/per24Hours";
-import type { Stats } from "../diary/stats";
+import { countDays } from "../diary/ranges";
 import type { VolumeUnit } from "../diary/units";
 import { useLocale } from "../i18n/LocaleProvider";
 import { per24HourBasis, per24HourFigures } from "../report/dayFigures";
 import { figuresOf, notesOf } from "../report/figures";
+import type { RangeReport } from "../report/readRange";
 import { Section } from "../ui/Section";
+import { useOnceDrawn } from "../ui/useOnceDrawn";
 
+import { DayByDay } from "./DayByDay";
 import { FigureCard } from "./FigureCard";
+import { HourByHour } from "./HourByHour";
 
-export function Per24HoursCard({ means, unit }: { means: Per24Hours; unit: VolumeUnit }) {
+type Props = { report: RangeReport; unit: VolumeUnit };
+
+/** The first card is in view under the chart. The others are not, so they are drawn after it. */
+export function FigureCards({ title, report, unit }: Props & { title: string }) {
+  return (
+    <>
+      <LeadingCard report={report} unit={unit} />
+      <LaterCards report={useOnceDrawn(report)} unit={unit} />
+      <HourByHour title={title} report={report} unit={unit} />
+    </>
+  );
+}
+
+/** One date holds no whole day from morning to morning. */
+function meansOf({ range, per24Hours }: RangeReport): Per24Hours | null {
+  return countDays(range) > 1 ? per24Hours : null;
+}
+
+function LeadingCard({ report, unit }: Props) {
+  const means = meansOf(report);
+  return means ? (
+    <Per24HoursCard means={means} unit={unit} />
+  ) : (
+    <FrequencyCard report={report} unit={unit} />
+  );
+}
+
+const LaterCards = memo(function LaterCards({
+  report,
+  unit,
+}: {
+  report: RangeReport | null;
+  unit: VolumeUnit;
+}) {
+  const { t } = useTranslation();
+  if (!report) return null;
+  const dayByDay = countDays(report.range) > 1 && <DayByDay days={report.days} unit={unit} />;
+
+  return meansOf(report) ? (
+    <>
+      {dayByDay}
+      <Section title={t("stats.allEntries")}>
+        <FrequencyCard report={report} unit={unit} />
+        <TotalsCards report={report} unit={unit} />
+      </Section>
+    </>
+  ) : (
+    <>
+      <TotalsCards report={report} unit={unit} />
+      {dayByDay}
+    </>
+  );
+});
+
+function Per24HoursCard({ means, unit }: { means: Per24Hours; unit: VolumeUnit }) {
   const locale = useLocale();
   const { t } = locale;
   const { voids, daytime, overnight, voided, voidedOvernight, intake, leaks } = per24HourFigures(
@@ -16,6 +77,7 @@ export function Per24HoursCard({ means, unit }: { means: Per24Hours; unit: Volum
     means,
     unit,
   );
+  const lacksOvernightVolume = means.voidedOvernight.volumeMl === null;
 
   return (
     <Section title={t("days.per24Hours")}>
@@ -27,24 +89,28 @@ export function Per24HoursCard({ means, unit }: { means: Per24Hours; unit: Volum
         ]}
         notes={[
           per24HourBasis(locale, means),
-          means.voidedOvernight.volumeMl === null ? t("days.overnightNeeds") : null,
+          lacksOvernightVolume ? t("days.overnightNeeds") : null,
         ]}
       />
     </Section>
   );
 }
 
-export function StatsCards({ stats, unit }: { stats: Stats; unit: VolumeUnit }) {
+function FrequencyCard({ report: { stats }, unit }: Props) {
+  const locale = useLocale();
+  const { voidsPerDay, daytime, night } = figuresOf(locale, stats, unit);
+  const { basis, split } = notesOf(locale, stats, unit);
+
+  return <FigureCard rows={[[voidsPerDay, daytime, night]]} notes={[basis, split]} />;
+}
+
+function TotalsCards({ report: { stats }, unit }: Props) {
   const locale = useLocale();
   const figures = figuresOf(locale, stats, unit);
   const notes = notesOf(locale, stats, unit);
 
   return (
     <>
-      <FigureCard
-        rows={[[figures.voidsPerDay, figures.daytime, figures.night]]}
-        notes={[notes.basis, notes.split]}
-      />
       <FigureCard rows={[[figures.averageVoid, figures.largestVoid]]} />
       <FigureCard
         rows={[[figures.totalIntake, figures.totalVoided]]}

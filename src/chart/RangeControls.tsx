@@ -3,7 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
-import { daysEndingOn, holds, PERIODS } from "../diary/ranges";
+import { includesDay, PERIODS } from "../diary/ranges";
 import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
@@ -23,7 +23,7 @@ export function RangeControls({ period, day, lastDay, range, goTo, step, setPeri
   const { today } = usePresent();
   const { pickDay } = usePicker();
   const isTextLarge = useIsTextLarge();
-  const showsToday = holds(range, daysEndingOn(today, 1));
+  const showsToday = includesDay(range, today);
   const title = {
     day: formatRelativeDay(day, today, "weekdayShort"),
     week: formatRange(range),

@@ -1,4 +1,12 @@
-import { byInstant, type Entry, ENTRY_KINDS, type EntryKind, type PerField } from "../diary/entry";
+import {
+  byInstant,
+  type Entry,
+  ENTRY_KINDS,
+  type EntryFacts,
+  type EntryKind,
+  NOT_FACTS,
+  type PerField,
+} from "../diary/entry";
 
 import type { SqlConnection, SqlValue } from "./connection";
 
@@ -33,24 +41,42 @@ export function tableOf(kind: EntryKind): string {
   return `${kind}_entries`;
 }
 
-/** Applies the same clauses to each entry table, and merges what they give by instant. */
-export function selectEntries(db: SqlConnection, clauses: string, params: SqlValue[]): Entry[] {
-  return ENTRY_KINDS.flatMap((kind) => selectKind(db, kind, clauses, params)).sort(byInstant);
-}
-
-export function selectKind(
+/** Applies the same clauses to each kind's table, and merges what they give by instant. */
+export function selectEntries(
   db: SqlConnection,
-  kind: EntryKind,
   clauses: string,
   params: SqlValue[],
+  kinds = ENTRY_KINDS,
 ): Entry[] {
-  const sql = `SELECT '${kind}' AS kind, * FROM ${tableOf(kind)} ${clauses}`;
-  const rows = db.all<Entry & Record<string, SqlValue>>(sql, params);
+  return kinds.flatMap((kind) => selectRows<Entry>(db, kind, "*", clauses, params)).sort(byInstant);
+}
+
+export function selectFacts(db: SqlConnection, clauses: string, params: SqlValue[]): EntryFacts[] {
+  return ENTRY_KINDS.flatMap((kind) => {
+    const facts = Object.keys(COLUMNS[kind]).filter(
+      (name) => !NOT_FACTS.some((other) => other === name),
+    );
+    return selectRows<EntryFacts>(db, kind, facts.join(), clauses, params);
+  }).sort((a, b) => a.occurredAt - b.occurredAt);
+}
+
+function selectRows<Row>(
+  db: SqlConnection,
+  kind: EntryKind,
+  columns: string,
+  clauses: string,
+  params: SqlValue[],
+): Row[] {
+  const rows = db.all<Record<string, SqlValue>>(
+    `SELECT ${columns} FROM ${tableOf(kind)} ${clauses}`,
+    params,
+  );
+  for (const row of rows) row.kind = kind;
   for (const [name, type] of Object.entries(COLUMNS[kind])) {
     // SQLite has no booleans, and gave 0 or 1.
     if (type === "flag") rows.forEach((row) => (row[name] = Boolean(row[name])));
   }
-  return rows;
+  return rows as Row[];
 }
 
 /** Inserts entries of one kind. One whose id is taken replaces the stored row if `replaceIf`. */

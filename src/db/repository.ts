@@ -1,4 +1,4 @@
-import type { Entry, EntryKind, IntakeEntry, MarkEntry } from "../diary/entry";
+import type { Entry, EntryFacts, EntryKind, IntakeEntry, MarkEntry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
 import type { Preset } from "../diary/presets";
 import type { DayRange } from "../diary/ranges";
@@ -18,14 +18,20 @@ export type DiaryContents = {
 export interface DiaryRepository {
   /** The entries whose local date is in the range, earliest instant first. */
   entriesIn(range: DayRange): Entry[];
-  /** The marks among those. */
+  /** Their facts alone, which take about half the time to read. */
+  factsIn(range: DayRange): EntryFacts[];
+  /** The marks among them. */
   marksIn(range: DayRange): MarkEntry[];
+  /** The entries of some kinds from one instant to another, both included, earliest first. */
+  entriesBetween(from: number, to: number, kinds: EntryKind[]): Entry[];
   /** The last entries up to an instant, latest first. */
   latestEntries(count: number, until: number): Entry[];
   /** The same, of drinks alone. */
   latestDrinks(count: number, until: number): IntakeEntry[];
   /** From the first local date with an entry to the last. */
   span(): DayRange | null;
+  /** That last date alone. */
+  lastDay(): LocalDay | null;
   /**
    * The date reached by walking `count` entries from `from`, which is included. The walk stops at
    * the end of the diary, and gives null if it meets no entry at all. It passes over any

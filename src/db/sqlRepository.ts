@@ -1,11 +1,11 @@
-import { byInstant, entriesOfKind, ENTRY_KINDS, isDrink, isMark } from "../diary/entry";
+import { entriesOfKind, ENTRY_KINDS, isDrink, isMark } from "../diary/entry";
 import { dayOf, endOf, type LocalTime, localTimeAt } from "../diary/localTime";
 import { defaultPresets } from "../diary/presets";
 import type { DayRange } from "../diary/ranges";
 import { defaultSettings } from "../diary/settings";
 
 import { configure, inTransaction, type SqlConnection } from "./connection";
-import { LOCAL_TIME, selectEntries, selectKind, tableOf, upsertEntries } from "./entryTables";
+import { LOCAL_TIME, selectEntries, selectFacts, tableOf, upsertEntries } from "./entryTables";
 import { migrate } from "./migrate";
 import { replacePresets, selectPresets, selectSettings, updateSettings } from "./preferenceTables";
 import type { DiaryRepository, Direction } from "./repository";
@@ -24,20 +24,26 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
   return {
     entriesIn: (range) => selectEntries(db, IN_RANGE, boundsOf(range)),
 
-    marksIn: (range) =>
-      selectKind(db, "mark", IN_RANGE, boundsOf(range)).filter(isMark).sort(byInstant),
+    factsIn: (range) => selectFacts(db, IN_RANGE, boundsOf(range)),
+
+    marksIn: (range) => selectEntries(db, IN_RANGE, boundsOf(range), ["mark"]).filter(isMark),
+
+    entriesBetween: (from, to, kinds) =>
+      selectEntries(db, "WHERE occurredAt BETWEEN ? AND ?", [from, to], kinds),
 
     latestEntries: (count, until) =>
       selectEntries(db, LATEST, [until, count]).reverse().slice(0, count),
 
     latestDrinks: (count, until) =>
-      selectKind(db, "intake", LATEST, [until, count]).filter(isDrink),
+      selectEntries(db, LATEST, [until, count], ["intake"]).filter(isDrink).reverse(),
 
     span() {
       const first = walk(db, Number.MIN_SAFE_INTEGER, "later", 1);
       const last = walk(db, Number.MAX_SAFE_INTEGER, "earlier", 1);
       return first === null || last === null ? null : { first, last };
     },
+
+    lastDay: () => walk(db, Number.MAX_SAFE_INTEGER, "earlier", 1),
 
     dayReached(from, direction, count, kinds) {
       const start = direction === "later" ? localTimeAt(from) : endOf(from);

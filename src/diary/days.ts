@@ -1,4 +1,4 @@
-import type { Entry } from "./entry";
+import type { Entry, Moment } from "./entry";
 import { gather } from "./lists";
 import { dayOf, type LocalDay, localTimeOf } from "./localTime";
 import type { NightWindow } from "./night";
@@ -8,7 +8,7 @@ import { roundedAsShown, type VolumeUnit } from "./units";
 
 export type DiaryDay = { day: LocalDay; entries: Entry[]; totals: Totals };
 
-export function entryDay(entry: Entry): LocalDay {
+export function entryDay(entry: Moment): LocalDay {
   return dayOf(localTimeOf(entry));
 }
 
@@ -27,9 +27,12 @@ export function groupByDay(
 }
 
 /** From the earliest entry's local date to the latest one's. */
-export function spanOf(entries: readonly Entry[]): DayRange | null {
-  if (entries.length === 0) return null;
-  const days = entries.map(entryDay);
+export function spanOf(entries: readonly Moment[]): DayRange | null {
+  return spanOfDays(entries.map(entryDay));
+}
+
+export function spanOfDays(days: readonly LocalDay[]): DayRange | null {
+  if (days.length === 0) return null;
   return {
     first: days.reduce((a, b) => Math.min(a, b)),
     last: days.reduce((a, b) => Math.max(a, b)),

@@ -62,6 +62,13 @@ export type PerField<Value> = { [Kind in EntryKind]: Record<keyof FieldsOf<Kind>
 export type EntryWithVolume = Extract<Entry, { volumeMl: unknown }>;
 export type EntryWithSymptoms = Extract<Entry, { urgency: unknown }>;
 
+/** What figures are made from: all of an entry but its note and its bookkeeping. */
+export type FactsOf<One extends Entry> = One extends unknown
+  ? Omit<One, (typeof NOT_FACTS)[number]>
+  : never;
+export type EntryFacts = FactsOf<Entry>;
+export const NOT_FACTS = ["id", "note", "createdAt", "updatedAt"] as const;
+
 type OwnFields = { [Kind in EntryKind]: Omit<EntryOf<Kind>, keyof EntryBase> };
 
 const NO_SYMPTOMS = { urgency: null, activity: null, padChanged: false };
@@ -86,25 +93,25 @@ export function newEntry<Kind extends EntryKind>(
   return { ...UNANSWERED[kind], ...base };
 }
 
-export function isVoid(entry: Entry): entry is VoidEntry {
+export function isVoid<Any extends EntryFacts>(entry: Any): entry is Any & FactsOf<VoidEntry> {
   return entry.kind === "void";
 }
 
-export function isDrink(entry: Entry): entry is IntakeEntry {
+export function isDrink<Any extends EntryFacts>(entry: Any): entry is Any & FactsOf<IntakeEntry> {
   return entry.kind === "intake";
 }
 
-export function isMark(entry: Entry): entry is MarkEntry {
+export function isMark<Any extends EntryFacts>(entry: Any): entry is Any & FactsOf<MarkEntry> {
   return entry.kind === "mark";
 }
 
 /** Its kind takes an amount, whether or not this one was measured. */
-export function hasVolume(entry: Entry): entry is EntryWithVolume {
+export function hasVolume(entry: EntryFacts): entry is FactsOf<EntryWithVolume> {
   return "volumeMl" in entry;
 }
 
 /** Its kind takes an urgency, a leak and a pad change. */
-export function hasSymptoms(entry: Entry): entry is EntryWithSymptoms {
+export function hasSymptoms(entry: EntryFacts): entry is FactsOf<EntryWithSymptoms> {
   return "urgency" in entry;
 }
 

@@ -1,4 +1,4 @@
-import type { Entry } from "./entry";
+import type { EntryFacts } from "./entry";
 import { gather, lastIndexUpTo } from "./lists";
 import { DAY_MINUTES, localTimeOf, minuteOf } from "./localTime";
 import { type NightWindow, overlapsNight } from "./night";
@@ -9,13 +9,13 @@ export type HourBin = { startMin: number; voids: number; intakeMl: number; isNig
 
 const HOUR_STARTS = Array.from({ length: 24 }, (_, hour) => hour * 60);
 
-export function binByHour(entries: readonly Entry[], night: NightWindow, daysCovered: number) {
+export function binByHour(entries: readonly EntryFacts[], night: NightWindow, daysCovered: number) {
   return binAt(HOUR_STARTS, entries, night, daysCovered);
 }
 
 /** The same, but an hour in which the night starts or ends is two bins, one on each side. */
 export function binByHourAndNight(
-  entries: readonly Entry[],
+  entries: readonly EntryFacts[],
   night: NightWindow,
   daysCovered: number,
 ) {
@@ -30,7 +30,7 @@ export function binByHourAndNight(
 
 function binAt(
   starts: number[],
-  entries: readonly Entry[],
+  entries: readonly EntryFacts[],
   night: NightWindow,
   daysCovered: number,
 ): HourBin[] {

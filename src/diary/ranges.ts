@@ -22,6 +22,15 @@ export function holds(outer: DayRange, inner: DayRange): boolean {
   return outer.first <= inner.first && inner.last <= outer.last;
 }
 
+export function includesDay({ first, last }: DayRange, day: LocalDay): boolean {
+  return first <= day && day <= last;
+}
+
+export function overlapOf(a: DayRange, b: DayRange): DayRange | null {
+  const overlap = { first: Math.max(a.first, b.first), last: Math.min(a.last, b.last) };
+  return overlap.first <= overlap.last ? overlap : null;
+}
+
 export function widen({ first, last }: DayRange, days: number): DayRange {
   return { first: first - days, last: last + days };
 }
@@ -47,8 +56,8 @@ export function stepPeriod(period: Period, day: LocalDay, step: 1 | -1, limit: L
 }
 
 /** An entry logged further east can be dated tomorrow here, and must stay within reach. */
-export function lastReachableDay(today: LocalDay, diarySpan: DayRange | null): LocalDay {
-  return Math.max(today, diarySpan?.last ?? today);
+export function lastReachableDay(today: LocalDay, lastEntryDay: LocalDay | null): LocalDay {
+  return Math.max(today, lastEntryDay ?? today);
 }
 
 /** Moves one end of a range, and takes the other along rather than reverse the two. */

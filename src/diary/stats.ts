@@ -1,5 +1,5 @@
-import { entryDay, spanOf } from "./days";
-import { type Entry, isMark } from "./entry";
+import { entryDay, spanOfDays } from "./days";
+import { type EntryFacts, isMark } from "./entry";
 import { binByHour, type HourBin } from "./hourBins";
 import type { NightWindow } from "./night";
 import { countDays } from "./ranges";
@@ -17,17 +17,18 @@ export type Stats = Totals & {
 };
 
 /** The figures by calendar day and by the clock's night. Marks change none of them. */
-export function summarize(entriesAndMarks: readonly Entry[], night: NightWindow): Stats {
+export function summarize(entriesAndMarks: readonly EntryFacts[], night: NightWindow): Stats {
   const entries = entriesAndMarks.filter((entry) => !isMark(entry));
   const totals = totalsOf(entries, night);
-  const span = spanOf(entries);
+  const dates = [...new Set(entries.map(entryDay))];
+  const span = spanOfDays(dates);
   const daysCovered = span ? countDays(span) : 1;
   const { measuredVoids, totalMeasuredVoidMl } = totals;
 
   return {
     ...totals,
     daysCovered,
-    daysWithEntries: new Set(entries.map(entryDay)).size,
+    daysWithEntries: dates.length,
     voidsPerDay: totals.voids / daysCovered,
     dayVoidsPerDay: totals.dayVoids / daysCovered,
     nightVoidsPerDay: totals.nightVoids / daysCovered,

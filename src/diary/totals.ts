@@ -1,6 +1,7 @@
 import {
-  type Entry,
+  type EntryFacts,
   type EntryWithSymptoms,
+  type FactsOf,
   hasSymptoms,
   type IntakeEntry,
   isDrink,
@@ -32,7 +33,7 @@ function noTotals() {
   };
 }
 
-export function totalsOf(entries: readonly Entry[], night: NightWindow): Totals {
+export function totalsOf(entries: readonly EntryFacts[], night: NightWindow): Totals {
   const totals = noTotals();
   for (const entry of entries) {
     if (isVoid(entry)) addVoid(totals, entry, night);
@@ -42,7 +43,7 @@ export function totalsOf(entries: readonly Entry[], night: NightWindow): Totals 
   return totals;
 }
 
-function addVoid(totals: Totals, entry: VoidEntry, night: NightWindow): void {
+function addVoid(totals: Totals, entry: FactsOf<VoidEntry>, night: NightWindow): void {
   totals.voids++;
   if (isAtNight(entry, night)) totals.nightVoids++;
   else totals.dayVoids++;
@@ -53,7 +54,7 @@ function addVoid(totals: Totals, entry: VoidEntry, night: NightWindow): void {
   totals.maxVoidMl = Math.max(totals.maxVoidMl ?? 0, entry.volumeMl);
 }
 
-function addDrink(totals: Totals, { volumeMl }: IntakeEntry): void {
+function addDrink(totals: Totals, { volumeMl }: FactsOf<IntakeEntry>): void {
   totals.drinks++;
 
   if (volumeMl === null) return;
@@ -61,7 +62,7 @@ function addDrink(totals: Totals, { volumeMl }: IntakeEntry): void {
   totals.totalIntakeMl += volumeMl;
 }
 
-function addSymptoms(totals: Totals, entry: EntryWithSymptoms): void {
+function addSymptoms(totals: Totals, entry: FactsOf<EntryWithSymptoms>): void {
   if (entry.padChanged) totals.padChanges++;
   if (entry.urgency !== null) totals.ratedUrges++;
   if ((entry.urgency ?? 0) >= STRONG_URGENCY) totals.strongUrges++;

@@ -1,4 +1,4 @@
-import { type Entry, hasVolume } from "./entry";
+import { type EntryFacts, hasVolume } from "./entry";
 
 export const VOLUME_UNITS = ["ml", "floz"] as const;
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
@@ -23,7 +23,7 @@ export function fromMl(volumeMl: number, unit: VolumeUnit): number {
 }
 
 /** The entries with each volume as its row shows it, so that a total is the sum of the rows. */
-export function roundedAsShown(entries: Entry[], unit: VolumeUnit): Entry[] {
+export function roundedAsShown<Item extends EntryFacts>(entries: Item[], unit: VolumeUnit): Item[] {
   if (unit === "ml") return entries;
   return entries.map((entry) =>
     hasVolume(entry) && entry.volumeMl !== null

@@ -15,7 +15,7 @@ import { radius, space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
-import { prefilledAmount } from "./amount";
+import { isBlank, prefilledAmount } from "./amount";
 import { AmountDisplay } from "./AmountDisplay";
 import type { AmountStore } from "./useAmount";
 
@@ -26,7 +26,7 @@ export function AmountOrUsualDrinks({ store, onChoose }: Props) {
   const { t, formatAmount, formatWithUnit } = useLocale();
   const colors = useColors();
   const usuals = useUsualDrinks();
-  const isBlank = useStore(store, ({ text }) => text === "");
+  const hasNoAmount = useStore(store, isBlank);
   const isTextLarge = useIsTextLarge();
   const { unit, limitsMl } = store.getState();
   if (usuals.length === 0) return <AmountDisplay store={store} />;
@@ -53,7 +53,7 @@ export function AmountOrUsualDrinks({ store, onChoose }: Props) {
   });
 
   // Large text makes them taller than the amount, so they then keep a place of their own.
-  const isCovered = isBlank && !isTextLarge;
+  const isCovered = hasNoAmount && !isTextLarge;
   return (
     <View>
       {isTextLarge && <Wrap>{chips}</Wrap>}

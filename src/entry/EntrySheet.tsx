@@ -1,5 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
+import { useCallback, useState } from "react";
+import { useStore } from "zustand";
 
 import { type Entry, hasVolume, isDrink } from "../diary/entry";
 import { MAX_FUTURE_MIN, MAX_NOTE_LENGTH, noteFits, VOLUME_ML } from "../diary/limits";
@@ -8,11 +9,13 @@ import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent, usePresentMinute } from "../services/Present";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../store/useDiaryWrite";
+import { BelowTheFold } from "../ui/BelowTheFold";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 import { TextField } from "../ui/TextField";
 
+import { isBlank } from "./amount";
 import { dayAndTime, kindName } from "./describeEntry";
 import { type Draft, draftOf, finishDraft, isInTheFuture, isUnchanged } from "./draft";
 import { KindFields } from "./KindFields";
@@ -38,10 +41,10 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
   const { clock } = useServices();
   const present = usePresent();
   const now = usePresentMinute();
-  const write = useDiaryWrite();
+  const { writeEntry } = useDiaryWrite();
   const toast = useEntryToast();
   const deleteEntry = useDeleteEntry();
-  const { close } = useSheet();
+  const close = useCloseSheet();
   const amount = useAmount(hasVolume(entry) ? entry.volumeMl : null, VOLUME_ML);
   const [untouched] = useState(() => draftOf(entry, purpose === "new" ? null : time));
   const [draft, setDraft] = useState(untouched);
@@ -52,16 +55,20 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
     : null;
   const noteError = noteFits(draft.note) ? null : t("field.tooLong", { count: MAX_NOTE_LENGTH });
   const error = amount.error ?? timeError ?? noteError;
-  const isBlankDrink = isDrink(entry) && amount.isBlank;
+  const isBlankDrink = useStore(amount.store, (shown) => isDrink(entry) && isBlank(shown));
   const blockedBecause = error ?? (isBlankDrink ? t("amount.blank") : null);
 
   const change = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));
+  const changeEntry = useCallback(
+    (changed: Entry) => setDraft((current) => ({ ...current, entry: changed })),
+    [],
+  );
 
   function save() {
     const finished = finishDraft(draft, amount.readMl(), clock);
-    const adds = purpose === "edit" ? undefined : finished;
-    const needsWrite = purpose !== "edit" || !isUnchanged(entry, finished);
-    if (needsWrite && !write((diary) => diary.saveEntry(finished), { adds })) return;
+    const before = purpose === "edit" ? entry : undefined;
+    const needsWrite = !before || !isUnchanged(before, finished);
+    if (needsWrite && !writeEntry({ before, after: finished })) return;
     close();
     toast.show(finished, t(`entry.saved.${loggableOf(finished)}`));
     onSaved?.(finished);
@@ -79,31 +86,8 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
     />
   );
 
-  return (
-    <Sheet
-      title={kindName(locale, draft.entry)}
-      subtitle={dayAndTime(locale, shownTime, present)}
-      showsEnd={timeError !== null && purpose !== "forgotten"}
-      tall={hasVolume(entry)}
-      hasChanges={draft !== untouched || amount.isTouched}
-      confirm={{ label: t("actions.save"), disabled: blockedBecause !== null, onPress: save }}
-      blockedBecause={blockedBecause}
-    >
-      {purpose === "forgotten" && when}
-      <KindFields
-        entry={draft.entry}
-        amountStore={amount.store}
-        offersUsual={purpose !== "edit"}
-        onChange={(changed) => change({ entry: changed })}
-      />
-      {isDrink(entry) && (
-        <Button
-          label={t("entry.saveWithoutAmount")}
-          variant="sage"
-          disabled={!isBlankDrink || error !== null}
-          onPress={save}
-        />
-      )}
+  const lastFields = (
+    <>
       {purpose !== "forgotten" && when}
       <TextField
         label={t("entry.note")}
@@ -115,6 +99,35 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
       {purpose === "edit" && (
         <Button label={t("actions.delete")} icon={Trash} variant="dangerQuiet" onPress={remove} />
       )}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={kindName(locale, draft.entry)}
+      subtitle={dayAndTime(locale, shownTime, present)}
+      showsEnd={timeError !== null && purpose !== "forgotten"}
+      tall={hasVolume(entry)}
+      hasChanges={() => draft !== untouched || amount.isTouched()}
+      confirm={{ label: t("actions.save"), disabled: blockedBecause !== null, onPress: save }}
+      blockedBecause={blockedBecause}
+    >
+      {purpose === "forgotten" && when}
+      <KindFields
+        entry={draft.entry}
+        amountStore={amount.store}
+        offersUsual={purpose !== "edit"}
+        onChange={changeEntry}
+      />
+      {isDrink(entry) && (
+        <Button
+          label={t("entry.saveWithoutAmount")}
+          variant="sage"
+          disabled={!isBlankDrink || error !== null}
+          onPress={save}
+        />
+      )}
+      {hasVolume(entry) ? <BelowTheFold>{lastFields}</BelowTheFold> : lastFields}
     </Sheet>
   );
 }

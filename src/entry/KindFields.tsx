@@ -1,6 +1,8 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type Entry, MARK_TYPES } from "../diary/entry";
+import { BelowTheFold } from "../ui/BelowTheFold";
 import { Segmented } from "../ui/Segmented";
 
 import { AmountDisplay } from "./AmountDisplay";
@@ -18,8 +20,13 @@ type Props = {
   onChange: (entry: Entry) => void;
 };
 
-/** The fields that only an entry of this kind has. */
-export function KindFields({ entry, amountStore, offersUsual, onChange }: Props) {
+/** The fields that only an entry of this kind has. Memoised, so that a key or a letter redraws none. */
+export const KindFields = memo(function KindFields({
+  entry,
+  amountStore,
+  offersUsual,
+  onChange,
+}: Props) {
   const { t } = useTranslation();
   switch (entry.kind) {
     case "void":
@@ -28,7 +35,9 @@ export function KindFields({ entry, amountStore, offersUsual, onChange }: Props)
           <AmountDisplay store={amountStore} />
           <PresetChips store={amountStore} kind="void" />
           <Keypad store={amountStore} />
-          <SymptomFields entry={entry} onChange={onChange} />
+          <BelowTheFold>
+            <SymptomFields entry={entry} onChange={onChange} />
+          </BelowTheFold>
         </>
       );
     case "intake":
@@ -59,4 +68,4 @@ export function KindFields({ entry, amountStore, offersUsual, onChange }: Props)
         />
       );
   }
-}
+});

@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { LocalDay } from "../diary/localTime";
+import { lastReachableDay } from "../diary/ranges";
 import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
-import { useLastReachableDay } from "../store/useDiarySpan";
+import { useDiary } from "../store/OpenDiary";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { useCardSurface } from "../ui/theme";
@@ -20,15 +21,20 @@ type Props<Value> = { label: string; value: Value; onChange: (value: Value) => v
 export function DayField({ label, value, onChange }: Props<LocalDay>) {
   const { formatRelativeDay } = useLocale();
   const { today } = usePresent();
-  const lastDay = useLastReachableDay();
+  const diary = useDiary();
   const { pickDay } = usePicker();
+
+  function pick() {
+    const lastDay = lastReachableDay(today, diary.lastDay());
+    pickDay({ title: label, day: value, lastDay, onPick: onChange });
+  }
 
   return (
     <Field
       label={label}
       icon={Calendar}
       text={formatRelativeDay(value, today, "short")}
-      onPress={() => pickDay({ title: label, day: value, lastDay, onPick: onChange })}
+      onPress={pick}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Segmented } from "../ui/Segmented";
 
 export function UnitChoice({ onChanged }: { onChanged?: () => void }) {
   const { t } = useTranslation();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
 
   function switchTo(diary: DiaryRepository, volumeUnit: VolumeUnit) {
     const presets = presetsInUnit(diary.presets(), diary.settings().volumeUnit, volumeUnit);

@@ -49,6 +49,10 @@ export function addPreset(amount: Amount, presetMl: number): Amount {
   return { ...showing(amount, String(sum)), isTyping: false };
 }
 
+export function isBlank({ text }: Amount): boolean {
+  return text === "";
+}
+
 export function amountInMl({ text, unit, untouchedMl }: Amount): number | null {
   if (text === "") return null;
   return untouchedMl ?? toMl(Number(text), unit);

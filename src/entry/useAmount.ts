@@ -18,8 +18,7 @@ export function useAmount(volumeMl: number | null, limits: Limits) {
 
   return {
     store,
-    isBlank: useStore(store, (amount) => amount.text === ""),
-    isTouched: useStore(store, (amount) => amount !== store.getInitialState()),
+    isTouched: () => store.getState() !== store.getInitialState(),
     error: useStore(store, (amount) => limitError(locale, amount)),
     readMl: () => amountInMl(store.getState()),
   };

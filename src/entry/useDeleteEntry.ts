@@ -9,20 +9,23 @@ import { useEntryToast } from "./useEntryToast";
 /** Deletes at once, with a toast whose Undo puts back the same entry. Gives whether it did. */
 export function useDeleteEntry() {
   const { t } = useTranslation();
-  const write = useDiaryWrite();
+  const { writeEntry } = useDiaryWrite();
   const toast = useEntryToast();
 
   function putBack(entry: Entry) {
-    const isBack = write((diary) => diary.saveEntry(entry), { failure: null, adds: entry });
+    const isBack = writeEntry({ after: entry }, { failure: null });
     if (isBack) toast.show(entry, t(`entry.restored.${loggableOf(entry)}`));
     else toast.showError(entry, t("errors.undo"), () => putBack(entry));
   }
 
   return function deleteEntry(entry: Entry): boolean {
     const undo = { label: t("actions.undo"), run: () => putBack(entry) };
-    return write((diary) => diary.deleteEntry(entry), {
-      failure: "delete",
-      onSaved: () => toast.show(entry, t(`entry.deleted.${loggableOf(entry)}`), [undo]),
-    });
+    return writeEntry(
+      { before: entry },
+      {
+        failure: "delete",
+        onSaved: () => toast.show(entry, t(`entry.deleted.${loggableOf(entry)}`), [undo]),
+      },
+    );
   };
 }

@@ -19,7 +19,7 @@ const unsaved = createStore<Entry[]>(() => []);
 /** Keeps an entry whose write has failed in the one toast whose Retry saves them all. */
 export function useKeepUnsaved() {
   const { t, formatTime } = useLocale();
-  const write = useDiaryWrite();
+  const { writeEntry } = useDiaryWrite();
   const toast = useToast();
   const { clockStyle } = usePresent();
 
@@ -53,8 +53,7 @@ export function useKeepUnsaved() {
   }
 
   function retry(entries: Entry[]) {
-    const save = (entry: Entry) =>
-      write((diary) => diary.saveEntry(entry), { failure: null, adds: entry });
+    const save = (entry: Entry) => writeEntry({ after: entry }, { failure: null });
     const failed = entries.filter((entry) => !save(entry));
     if (failed.length > 0) offer(failed);
     else {

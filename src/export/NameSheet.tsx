@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { MAX_NAME_LENGTH, nameFits, tidyText } from "../diary/limits";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
 
 export function NameSheet({ name }: { name: string | null }) {
   const { t } = useTranslation();
-  const write = useDiaryWrite();
-  const { close } = useSheet();
+  const { write } = useDiaryWrite();
+  const close = useCloseSheet();
   const [typed, setTyped] = useState(name ?? "");
   const error = nameFits(typed) ? null : t("field.tooLong", { count: MAX_NAME_LENGTH });
 
@@ -25,7 +25,7 @@ export function NameSheet({ name }: { name: string | null }) {
       title={t("pdf.name")}
       confirm={{ label: t("actions.save"), disabled: error !== null, onPress: save }}
       blockedBecause={error}
-      hasChanges={typed !== (name ?? "")}
+      hasChanges={() => typed !== (name ?? "")}
     >
       <Text color="textSoft" centered>
         {t("export.nameHint")}

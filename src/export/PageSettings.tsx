@@ -14,7 +14,7 @@ import { NameSheet } from "./NameSheet";
 export function PageSettings() {
   const { t } = useTranslation();
   const { patientName, pageLanguage } = useSettings();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
 
   return (
     <Card>

@@ -2,19 +2,23 @@ import ImageIcon from "lucide-react-native/icons/image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { localTimeOf } from "../diary/localTime";
 import type { Locale } from "../i18n/locale";
 import { useLocale } from "../i18n/LocaleProvider";
-import type { RangeReport } from "../report/readRange";
-import { usePresent } from "../services/Present";
+import { type RangeReport, readRangeWithNotes } from "../report/readRange";
+import { presentMoment, usePresent } from "../services/Present";
 import { type ExportedFile, useServices } from "../services/services";
 import { useShare } from "../services/useShare";
+import { useDiary } from "../store/OpenDiary";
+import { useDiaryFile } from "../store/useDiaryFile";
 import { useSettings } from "../store/usePreferences";
 import { Button } from "../ui/Button";
+import { Progress } from "../ui/Progress";
 import { size } from "../ui/tokens";
 import { Warning } from "../ui/Warning";
 import { Wrap } from "../ui/Wrap";
 
-import { toCsv } from "./csv";
+import { csvParts } from "./csv";
 import { exportFileName } from "./fileName";
 import { diaryHtml, MAX_PDF_ENTRIES } from "./pdf/diaryHtml";
 import { paperOf } from "./pdf/paper";
@@ -23,7 +27,9 @@ type Props = { report: RangeReport; pageLocale: Locale; image: ExportedFile | nu
 
 export function ShareButtons({ report, pageLocale, image }: Props) {
   const { t, formatNumber } = useLocale();
-  const { writeTextFile, printPdf, phoneLocale } = useServices();
+  const { printPdf, phoneLocale, clock } = useServices();
+  const diary = useDiary();
+  const { writeFile, progress } = useDiaryFile();
   const { clockStyle } = usePresent();
   const { patientName } = useSettings();
   const { share, preparing } = useShare();
@@ -35,19 +41,19 @@ export function ShareButtons({ report, pageLocale, image }: Props) {
   }
 
   function shareCsv() {
-    void share("csv", () => writeTextFile(exportFileName(range, "csv"), toCsv(entries)));
+    void share("csv", () =>
+      writeFile(exportFileName(range, "csv"), entries.length, () => csvParts(diary, range)),
+    );
   }
 
   function sharePdf() {
     if (entries.length > MAX_PDF_ENTRIES) return setTooLongToPrint(report);
     const paper = paperOf(phoneLocale().region);
-    void share("pdf", () =>
-      printPdf(
-        exportFileName(range, "pdf"),
-        diaryHtml(pageLocale, report, { patientName, clockStyle }, paper),
-        paper,
-      ),
-    );
+    void share("pdf", () => {
+      const whole = readRangeWithNotes(diary, range, localTimeOf(presentMoment(clock)));
+      const html = diaryHtml(pageLocale, whole, { patientName, clockStyle }, paper);
+      return printPdf(exportFileName(range, "pdf"), html, paper);
+    });
   }
 
   return (
@@ -75,6 +81,7 @@ export function ShareButtons({ report, pageLocale, image }: Props) {
           style={styles.other}
         />
       </Wrap>
+      {preparing === "csv" && <Progress message={t("export.creatingCsv")} done={progress} />}
       {tooLongToPrint === report && (
         <Warning
           message={t("export.pdfTooLong", {

@@ -1,7 +1,11 @@
 import Papa from "papaparse";
 
-import type { Entry, PerField } from "../diary/entry";
-import { localTimeOf, toIsoDateTime } from "../diary/localTime";
+import { type FilePart, inBatches } from "../db/inBatches";
+import type { DiaryRepository } from "../db/repository";
+import { entryDay } from "../diary/days";
+import { type Entry, ENTRY_KINDS, type PerField } from "../diary/entry";
+import { endOf, localTimeAt, localTimeOf, toIsoDateTime } from "../diary/localTime";
+import { type DayRange, includesDay } from "../diary/ranges";
 
 const COLUMNS = [
   "kind",
@@ -54,18 +58,18 @@ const OPTIONS = {
   escapeFormulae: STARTS_A_FORMULA,
 };
 
-/** Written a batch at a time, so that years of rows and cells are never in memory together. */
-const BATCH_SIZE = 500;
+/** The entries of a range as a spreadsheet, in parts. */
+export function* csvParts(diary: DiaryRepository, range: DayRange): Generator<FilePart> {
+  // A local date is never a whole day from its instant.
+  const instants = { from: localTimeAt(range.first - 1), to: endOf(range.last + 1) };
+  const isInRange = (entry: Entry) => includesDay(range, entryDay(entry));
 
-/** The entries as a spreadsheet, in the order given. */
-export function toCsv(entries: readonly Entry[]): string {
-  const parts = [BYTE_ORDER_MARK, COLUMNS.join(), NEWLINE];
-  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
-    const rows = entries.slice(start, start + BATCH_SIZE).map(toRow);
-    // A join makes one flat string, where + would keep every piece that papaparse added.
-    parts.push([Papa.unparse(rows, OPTIONS), NEWLINE].join(""));
+  yield { text: BYTE_ORDER_MARK + COLUMNS.join() + NEWLINE, entries: 0 };
+  for (const batch of inBatches(diary, ENTRY_KINDS, instants)) {
+    const rows = batch.filter(isInRange).map(toRow);
+    if (rows.length > 0)
+      yield { text: Papa.unparse(rows, OPTIONS) + NEWLINE, entries: rows.length };
   }
-  return parts.join("");
 }
 
 function toRow(entry: Entry) {

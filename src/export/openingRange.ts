@@ -1,10 +1,10 @@
 import type { DiaryRepository } from "../db/repository";
 import { latestDiary } from "../diary/clinic/latestDiary";
 import { dayOf, type LocalDay, type LocalTime } from "../diary/localTime";
-import { countDays, type DayRange, daysEndingOn, holds } from "../diary/ranges";
+import { countDays, type DayRange, daysEndingOn, holds, includesDay } from "../diary/ranges";
 import type { Settings } from "../diary/settings";
 import { nearestDay } from "../report/nearestDay";
-import { readDays } from "../report/readRange";
+import { readRange } from "../report/readRange";
 
 /** Over three weeks of even 40 entries a day. Looking no further keeps Export quick for good. */
 const ENTRIES_SEARCHED = 1000;
@@ -22,7 +22,7 @@ export function readShortDiary(diary: DiaryRepository, now: LocalTime): DayRange
   const first = diary.dayReached(last, "earlier", ENTRIES_SEARCHED);
   if (first === null) return null;
 
-  const { days, entries } = readDays(diary, { first, last }, now);
+  const { days, entries } = readRange(diary, { first, last }, now);
   const found = latestDiary(days, entries);
   return found && countDays(found) <= LONGEST_SHORT_DIARY_DAYS ? found : null;
 }
@@ -44,7 +44,7 @@ export function openingSelection(
   const lastDays = daysEndingOn(today, remembered);
   const hasEntries = (range: DayRange) => {
     const day = nearestDay(diary, range);
-    return day !== null && holds(range, daysEndingOn(day, 1));
+    return day !== null && includesDay(range, day);
   };
   const asRemembered: RangeSelection = { choice: remembered, custom: fromChart ?? lastDays };
   const asCustom = (custom: DayRange): RangeSelection => ({ choice: "custom", custom });

@@ -18,7 +18,7 @@ export function useExportRange() {
   const { clock } = useServices();
   const { today } = usePresent();
   const span = useDiarySpan();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
   const fromChart = useHandedRange();
   const { ownDates, keepOwnDates } = useOwnDates(fromChart);
   const [shortDiary] = useState(() => readShortDiary(diary, localTimeOf(presentMoment(clock))));

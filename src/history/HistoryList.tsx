@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { type Entry, entryKey } from "../diary/entry";
+import { useSettings } from "../store/usePreferences";
 import { TextButton } from "../ui/TextButton";
 import { size, space } from "../ui/tokens";
 
@@ -19,7 +20,8 @@ type Props = { history: History; onScrolledFar: (isFar: boolean) => void };
 
 export function HistoryList({ history, onScrolledFar }: Props) {
   const { t } = useTranslation();
-  const { items, unit, toReveal, hasLater, loadEarlier, loadLater } = history;
+  const unit = useSettings().volumeUnit;
+  const { items, toReveal, hasLater, loadEarlier, loadLater } = history;
   const list = useRef<FlashListRef<HistoryItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const headings = useMemo(

@@ -7,9 +7,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { lastReachableDay } from "../diary/ranges";
 import { ExportButton } from "../report/ExportButton";
+import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
-import { useLastReachableDay } from "../store/useDiarySpan";
+import { useDiary } from "../store/OpenDiary";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
@@ -25,7 +27,8 @@ import { type History, useHistory } from "./useHistory";
 export function HistoryScreen() {
   const { t } = useTranslation();
   const history = useHistory();
-  const lastDay = useLastReachableDay();
+  const diary = useDiary();
+  const { today } = usePresent();
   const { pickDay } = usePicker();
   const { topDay, hasLater, jumpTo } = history;
   const addForgotten = useAddForgotten(hasLater ? topDay : undefined);
@@ -38,7 +41,12 @@ export function HistoryScreen() {
           icon={CalendarSearch}
           color="accent"
           onPress={() =>
-            pickDay({ title: t("history.jump"), day: topDay, lastDay, onPick: jumpTo })
+            pickDay({
+              title: t("history.jump"),
+              day: topDay,
+              lastDay: lastReachableDay(today, diary.lastDay()),
+              onPick: jumpTo,
+            })
           }
         />
       )}

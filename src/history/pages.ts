@@ -17,8 +17,8 @@ export function pageAt(diary: DiaryRepository, day: LocalDay): Loaded {
 }
 
 export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | null {
-  const last = loaded.last ?? diary.span()?.last;
-  if (last === undefined) return null;
+  const last = loaded.last ?? diary.lastDay();
+  if (last === null) return null;
   const onePageBack = diary.dayReached(last, "earlier", PAGE_ENTRIES);
   // Everything up to the loaded days has been deleted.
   if (onePageBack === null) return loadedRange(diary, latestPage);

@@ -15,7 +15,7 @@ import { type Loggable, LOGGABLES, newLoggable } from "../entry/loggables";
 import { presentMoment, usePresent } from "../services/Present";
 import { useServices } from "../services/services";
 import { Sheet } from "../ui/sheet/Sheet";
-import { openSheet, useSheet } from "../ui/sheet/sheets";
+import { openSheet, useCloseSheet } from "../ui/sheet/sheets";
 
 /** Asks what was forgotten, and opens its sheet on a date: the one given, or else today. */
 export function useAddForgotten(day: LocalDay | undefined) {
@@ -44,7 +44,7 @@ export function useAddForgotten(day: LocalDay | undefined) {
 
 function ForgottenKindSheet({ onChoose }: { onChoose: (what: Loggable) => void }) {
   const { t } = useTranslation();
-  const { close } = useSheet();
+  const close = useCloseSheet();
 
   function choose(what: Loggable) {
     close();

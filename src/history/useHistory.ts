@@ -1,11 +1,12 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { entryDay } from "../diary/days";
 import type { Entry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
 import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
-import { useDiaryRevision } from "../store/useDiaryRevision";
+import { datesChanged } from "../store/diaryStore";
+import { type DiaryRevision, useDiaryRevision } from "../store/useDiaryRevision";
 
 import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
 import { isHeading, readHistory } from "./readHistory";
@@ -18,7 +19,7 @@ export function useHistory() {
   const [loaded, setLoaded] = useState(latestPage);
   // Counts the jumps, after each of which the list starts again from its top.
   const [jumps, setJumps] = useState(0);
-  const list = useMemo(() => readHistory(diary, loaded), [diary, loaded]);
+  const list = useLoadedDays(diary, loaded);
 
   const [lastAdded, setLastAdded] = useState(diary.lastAdded);
   const [toReveal, setToReveal] = useState<Entry | null>(null);
@@ -46,7 +47,9 @@ export function useHistory() {
   }
 
   return {
-    ...list,
+    items: list.items,
+    topDay: list.range?.last,
+    hasLater: list.hasLater,
     jumps,
     toReveal,
     jumpTo,
@@ -57,3 +60,15 @@ export function useHistory() {
 }
 
 export type History = ReturnType<typeof useHistory>;
+
+/** Carries each read over to the next, so that an edit costs the same however far the user has scrolled. */
+function useLoadedDays(diary: DiaryRevision, loaded: Loaded) {
+  const { revision } = diary;
+  const [last, setLast] = useState(() => ({ revision, loaded, list: readHistory(diary, loaded) }));
+  if (last.revision === revision && last.loaded === loaded) return last.list;
+
+  const changed = datesChanged(last.revision, revision);
+  const list = readHistory(diary, loaded, changed ? { ...last.list, changed } : undefined);
+  setLast({ revision, loaded, list });
+  return list;
+}

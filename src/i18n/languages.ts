@@ -1,4 +1,5 @@
 import type { Locale as DateNames } from "date-fns";
+import { enUS } from "date-fns/locale/en-US";
 
 import type { Language } from "../diary/settings";
 
@@ -20,7 +21,7 @@ export const LANGUAGES: Record<Language, About> = {
   en: {
     name: "English",
     tag: "en",
-    load: () => [require("./locales/en.json"), require("date-fns/locale/en-US").enUS],
+    load: () => [require("./locales/en.json"), enUS],
   },
   es: {
     name: "Español",

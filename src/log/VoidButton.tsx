@@ -8,7 +8,7 @@ import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
 import { useCardSurface, useColors } from "../ui/theme";
 import { radius, space } from "../ui/tokens";
-import { Touchable } from "../ui/Touchable";
+import { SpringyTouchable } from "../ui/Touchable";
 import { useIsScreenShort } from "../ui/useIsScreenShort";
 
 import { useLogNow } from "./useLogNow";
@@ -25,7 +25,7 @@ export const VoidButton = memo(function VoidButton() {
   const logVoid = useLogNow("void");
 
   return (
-    <Touchable
+    <SpringyTouchable
       label={`${t("entry.kinds.void")}, ${t("log.voidMeaning")}`}
       accessibilityHint={t("log.voidHint")}
       onPress={logVoid}
@@ -42,7 +42,7 @@ export const VoidButton = memo(function VoidButton() {
       <Text color="onHero" centered>
         {t("log.voidMeaning")}
       </Text>
-    </Touchable>
+    </SpringyTouchable>
   );
 });
 

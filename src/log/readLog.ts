@@ -11,7 +11,7 @@ const LATEST_COUNT = 5;
 /** All that the Log tab shows. */
 export function readLog(diary: DiaryRepository, now: Moment) {
   const settings = diary.settings();
-  const today = diary.entriesIn(periodRange("day", dayOf(localTimeOf(now))));
+  const today = diary.factsIn(periodRange("day", dayOf(localTimeOf(now))));
   return {
     unit: settings.volumeUnit,
     totals: totalsOf(roundedAsShown(today, settings.volumeUnit), settings),

@@ -1,3 +1,4 @@
+import { startTransition } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isVoid, type MarkType } from "../diary/entry";
@@ -14,19 +15,22 @@ import { useDiaryWrite } from "../store/useDiaryWrite";
 export function useLogNow(what: "void" | MarkType) {
   const { t } = useTranslation();
   const { clock, newId, hapticTap } = useServices();
-  const write = useDiaryWrite();
+  const { writeEntry } = useDiaryWrite();
   const toast = useEntryToast();
   const deleteEntry = useDeleteEntry();
   const keepUnsaved = useKeepUnsaved();
 
-  return function logNow(): void {
+  function logNow() {
     const entry = newLoggable(what, newId(), presentMoment(clock));
-    const isSaved = write((diary) => diary.saveEntry(entry), { failure: null, adds: entry });
+    const isSaved = writeEntry({ after: entry }, { failure: null });
     if (!isSaved) return keepUnsaved(entry);
 
     const undo = { label: t("actions.undo"), run: () => deleteEntry(entry) };
     const addDetails = { label: t("log.addDetails"), run: () => editEntry(entry) };
     hapticTap();
     toast.show(entry, t(`log.logged.${what}`), isVoid(entry) ? [undo, addDetails] : [undo]);
-  };
+  }
+
+  // As a transition, so that the toast is drawn before the lists read again.
+  return () => startTransition(logNow);
 }

@@ -7,6 +7,7 @@ import { Landscape } from "../ui/Landscape";
 import { Page } from "../ui/Page";
 import { Scroller } from "../ui/Scroller";
 import { useColors } from "../ui/theme";
+import { ToastStack } from "../ui/toast/ToastStack";
 import { size, space } from "../ui/tokens";
 
 type Props = { heading: ReactNode; action: ButtonProps; children: ReactNode };
@@ -25,6 +26,7 @@ export function NoticePage({ heading, action, children }: Props) {
           </Landscape>
           <View style={styles.body}>{children}</View>
         </Scroller>
+        <ToastStack barHeight={0} />
       </Page>
       <Button {...action} style={styles.action} />
     </View>

@@ -24,7 +24,7 @@ const POINTS = [
 /** Shown until it is accepted. */
 export function NoticeScreen() {
   const { t } = useTranslation();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
   const usesOunces = usePhoneLocale().region === "US";
   const accept = () =>
     write((diary) => diary.savePreferences({ settings: { disclaimerAccepted: true } }));

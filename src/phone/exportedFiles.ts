@@ -25,9 +25,18 @@ export async function createExport(
   return { uri: file.uri, name };
 }
 
-export function writeTextFile(name: string, text: string): Promise<ExportedFile> {
+export function createFile(name: string): Promise<ExportedFile> {
+  return createExport(name, (file) => file.create());
+}
+
+export async function appendText({ uri }: ExportedFile, text: string): Promise<void> {
+  const file = new File(uri);
   // As bytes, so that a byte-order mark reaches the file exactly.
-  return createExport(name, (file) => file.write(new TextEncoder().encode(text)));
+  const bytes = new TextEncoder().encode(text);
+  const expectedSize = file.size + bytes.length;
+  await file.write(bytes, { append: true });
+  // On a nearly full disk, Android writes what fits and reports nothing.
+  if (file.size !== expectedSize) throw new Error("The file was not written in full");
 }
 
 export function removeExportedFiles(before: number): void {

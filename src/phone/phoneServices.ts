@@ -10,7 +10,7 @@ import type { Services } from "../services/services";
 import { capturePng } from "./capturePng";
 import { clock } from "./clock";
 import { databaseFolder } from "./database";
-import { removeExportedFiles, writeTextFile } from "./exportedFiles";
+import { appendText, createFile, removeExportedFiles } from "./exportedFiles";
 import { hapticTap } from "./hapticTap";
 import { pickDateTime } from "./pickDateTime";
 import { pickFile } from "./pickFile";
@@ -36,7 +36,8 @@ export const phoneServices: Services = {
   reportError,
   pickDateTime,
   pickFile,
-  writeTextFile,
+  createFile,
+  appendText,
   capturePng,
   printPdf,
   removeExportedFiles,

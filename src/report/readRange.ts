@@ -1,44 +1,53 @@
 import type { DiaryRepository } from "../db/repository";
-import { clinicDaysOf } from "../diary/clinic/clinicDays";
+import { type ClinicDay, clinicDaysOf } from "../diary/clinic/clinicDays";
 import { NIGHT_REACH_DAYS } from "../diary/clinic/nights";
-import { per24HoursOf } from "../diary/clinic/per24Hours";
+import { type Per24Hours, per24HoursOf } from "../diary/clinic/per24Hours";
+import type { EntryFacts } from "../diary/entry";
 import type { LocalTime } from "../diary/localTime";
 import type { NightWindow } from "../diary/night";
 import { type DayRange, widen } from "../diary/ranges";
-import { summarize } from "../diary/stats";
+import { type Stats, summarize } from "../diary/stats";
 import { roundedAsShown, type VolumeUnit } from "../diary/units";
 
-/** A range's entries, and the days from morning to morning that they fall into. */
-export function readDays(
-  diary: DiaryRepository,
-  range: DayRange,
-  now: LocalTime,
-  unit: VolumeUnit = "ml",
-) {
-  const night: NightWindow = diary.settings();
-  const entries = roundedAsShown(diary.entriesIn(range), unit);
-  const marks = diary.marksIn(widen(range, NIGHT_REACH_DAYS));
-  return {
-    range,
-    night,
-    entries,
-    days: clinicDaysOf({ range, entries, marks, window: night, now }),
-  };
-}
+/** A range's figures. Chart and every export start from this. */
+export type RangeReport<Item = EntryFacts> = {
+  range: DayRange;
+  night: NightWindow;
+  entries: Item[];
+  days: ClinicDay<Item>[];
+  per24Hours: Per24Hours | null;
+  stats: Stats;
+};
 
-/** Those with their figures. Chart and every export start from this. */
 export function readRange(
   diary: DiaryRepository,
   range: DayRange,
   now: LocalTime,
-  unit?: VolumeUnit,
-) {
-  const read = readDays(diary, range, now, unit);
-  return {
-    ...read,
-    stats: summarize(read.entries, read.night),
-    per24Hours: per24HoursOf(read.days),
-  };
+  unit: VolumeUnit = "ml",
+): RangeReport {
+  return reportOn(roundedAsShown(diary.factsIn(range), unit), diary, range, now);
 }
 
-export type RangeReport = ReturnType<typeof readRange>;
+/** The same with whole entries, for the PDF. */
+export function readRangeWithNotes(diary: DiaryRepository, range: DayRange, now: LocalTime) {
+  return reportOn(diary.entriesIn(range), diary, range, now);
+}
+
+function reportOn<Item extends EntryFacts>(
+  entries: Item[],
+  diary: DiaryRepository,
+  range: DayRange,
+  now: LocalTime,
+): RangeReport<Item> {
+  const night = diary.settings();
+  const marks = diary.marksIn(widen(range, NIGHT_REACH_DAYS));
+  const days = clinicDaysOf({ range, entries, marks, window: night, now });
+  return {
+    range,
+    night,
+    entries,
+    days,
+    per24Hours: per24HoursOf(days),
+    stats: summarize(entries, night),
+  };
+}

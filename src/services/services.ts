@@ -49,7 +49,9 @@ export type Services = DiaryStorage & {
   /** Null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 
-  writeTextFile(name: string, text: string): Promise<ExportedFile>;
+  /** Makes an empty file, which `appendText` fills. */
+  createFile(name: string): Promise<ExportedFile>;
+  appendText(file: ExportedFile, text: string): Promise<void>;
   /** The view must be laid out at exactly that many device pixels. */
   capturePng(name: string, view: View, pixels: Size): Promise<ExportedFile>;
   printPdf(name: string, html: string, pagePoints: Size): Promise<ExportedFile>;

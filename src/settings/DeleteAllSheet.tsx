@@ -6,7 +6,7 @@ import { useToast } from "../services/useToast";
 import { useDiaryEra } from "../store/OpenDiary";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 import { TextField } from "../ui/TextField";
 import { removeAllToasts } from "../ui/toast/toasts";
 import { Warning } from "../ui/Warning";
@@ -14,10 +14,10 @@ import { Warning } from "../ui/Warning";
 export function DeleteAllSheet() {
   const { t } = useTranslation();
   const { removeExportedFiles, removeDamagedDiaries, reportError } = useServices();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
   const { startNewEra } = useDiaryEra();
   const toast = useToast();
-  const { close } = useSheet();
+  const close = useCloseSheet();
   const [typed, setTyped] = useState("");
   const word = t("settings.deleteAllWord");
   const isConfirmed = bareLetters(typed) === bareLetters(word);
@@ -53,7 +53,7 @@ export function DeleteAllSheet() {
   return (
     <Sheet
       title={t("settings.deleteAll")}
-      hasChanges={typed !== ""}
+      hasChanges={() => typed !== ""}
       blockedBecause={isConfirmed ? null : t("settings.deleteAllPrompt", { word })}
       confirm={{
         label: t("actions.delete"),

@@ -6,14 +6,14 @@ import { MinuteField } from "../entry/PickerFields";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { ErrorText } from "../ui/ErrorText";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 import { Text } from "../ui/Text";
 import { Wrap } from "../ui/Wrap";
 
 export function NightSheet({ night }: { night: NightWindow }) {
   const { t } = useTranslation();
-  const write = useDiaryWrite();
-  const { close } = useSheet();
+  const { write } = useDiaryWrite();
+  const close = useCloseSheet();
   const [nightStartMin, setStart] = useState(night.nightStartMin);
   const [nightEndMin, setEnd] = useState(night.nightEndMin);
   const settings = { nightStartMin, nightEndMin };
@@ -26,7 +26,7 @@ export function NightSheet({ night }: { night: NightWindow }) {
       title={t("settings.night")}
       confirm={{ label: t("actions.save"), disabled: error !== null, onPress: save }}
       blockedBecause={error}
-      hasChanges={nightStartMin !== night.nightStartMin || nightEndMin !== night.nightEndMin}
+      hasChanges={() => nightStartMin !== night.nightStartMin || nightEndMin !== night.nightEndMin}
     >
       <Text color="textSoft" centered>
         {t("settings.nightHint")}

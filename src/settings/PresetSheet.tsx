@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
 import { PRESET_ML } from "../diary/limits";
+import { isBlank } from "../entry/amount";
 import { AmountDisplay } from "../entry/AmountDisplay";
 import { Keypad } from "../entry/Keypad";
 import { useAmount } from "../entry/useAmount";
 import { Sheet } from "../ui/sheet/Sheet";
-import { useSheet } from "../ui/sheet/sheets";
+import { useCloseSheet } from "../ui/sheet/sheets";
 
 type Props = {
   valueMl: number | null;
@@ -16,8 +18,8 @@ type Props = {
 export function PresetSheet({ valueMl, onSave }: Props) {
   const { t } = useTranslation();
   const amount = useAmount(valueMl, PRESET_ML);
-  const { close } = useSheet();
-  const blockedBecause = amount.isBlank ? t("amount.blank") : amount.error;
+  const close = useCloseSheet();
+  const blockedBecause = useStore(amount.store, isBlank) ? t("amount.blank") : amount.error;
 
   function save() {
     const typedMl = amount.readMl();

@@ -28,7 +28,7 @@ import { dismissPresetUndos } from "./usePresetEdits";
 export function SettingsScreen() {
   const { t, formatNight } = useLocale();
   const settings = useSettings();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
   const night = formatNight(settings, usePresent().clockStyle);
 
   return (

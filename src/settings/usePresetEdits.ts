@@ -17,7 +17,7 @@ export function dismissPresetUndos(): void {
 export function usePresetEdits(unit: VolumeUnit) {
   const { t, formatWithUnit } = useLocale();
   const diary = useDiary();
-  const write = useDiaryWrite();
+  const { write } = useDiaryWrite();
   const toast = useToast();
 
   const edit = (change: (presets: Preset[]) => Preset[], onSaved?: () => void) =>

@@ -1,21 +1,10 @@
 import { createContext, type ReactNode, useContext, useState } from "react";
-import { createStore, type StoreApi, useStore } from "zustand";
+import { useStore } from "zustand";
 
 import type { DiaryRepository } from "../db/repository";
-import type { Entry } from "../diary/entry";
 import { type Services, useServices } from "../services/services";
 
-type DiaryState = {
-  diary: DiaryRepository;
-  /** Each write makes a new revision, which tells readers to read again. */
-  revision: number;
-  /** The entry that was last logged or put back, for History to bring into view. */
-  lastAdded: Entry | null;
-  /** Delete all starts a new one, in which the dates that screens remember mean nothing. */
-  era: number;
-};
-
-type DiaryStore = StoreApi<DiaryState>;
+import { createDiaryStore, type DiaryStore } from "./diaryStore";
 
 const DiaryContext = createContext<DiaryStore | null>(null);
 
@@ -56,10 +45,7 @@ export function useDiaryEra() {
 
 function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown } {
   try {
-    const diary = services.openDiary();
-    return {
-      store: createStore<DiaryState>(() => ({ diary, revision: 0, lastAdded: null, era: 0 })),
-    };
+    return { store: createDiaryStore(services.openDiary()) };
   } catch (error) {
     return { error };
   }

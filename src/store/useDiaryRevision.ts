@@ -1,21 +1,27 @@
 import { useFocusEffect } from "expo-router";
 import { startTransition, useCallback, useMemo, useState } from "react";
 
+import type { DiaryRepository } from "../db/repository";
+import type { Entry } from "../diary/entry";
+
+import type { Revision } from "./diaryStore";
 import { useDiaryStore } from "./OpenDiary";
+
+export type DiaryRevision = DiaryRepository & { revision: Revision; lastAdded: Entry | null };
 
 /**
  * The diary to draw from: a new object after each write, so that it can be a dependency of
  * `useMemo`. A screen that is out of focus sleeps through writes and catches up when it is shown.
  */
-export function useDiaryRevision() {
+export function useDiaryRevision(): DiaryRevision {
   const store = useDiaryStore();
   const [{ diary, revision, lastAdded }, setSeen] = useState(store.getState);
 
   useFocusEffect(
     useCallback(() => {
-      setSeen(store.getState());
-      // As a transition, so that the toast which confirms a write is drawn first.
-      return store.subscribe((latest) => startTransition(() => setSeen(latest)));
+      // As a transition, so that the screen comes up at once and then catches up.
+      startTransition(() => setSeen(store.getState()));
+      return store.subscribe((latest) => setSeen(latest));
     }, [store]),
   );
 

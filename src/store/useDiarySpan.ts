@@ -13,5 +13,7 @@ export function useDiarySpan(): DayRange | null {
 
 /** How far forward arrows and date pickers go. */
 export function useLastReachableDay(): LocalDay {
-  return lastReachableDay(usePresent().today, useDiarySpan());
+  const diary = useDiaryRevision();
+  const lastEntryDay = useMemo(() => diary.lastDay(), [diary]);
+  return lastReachableDay(usePresent().today, lastEntryDay);
 }

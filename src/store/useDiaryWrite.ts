@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import type { DiaryRepository } from "../db/repository";
-import type { Entry } from "../diary/entry";
 import { useToast } from "../services/useToast";
 import { dismissToast } from "../ui/toast/toasts";
 
+import { announceAnyChange, announceEntryChange, type EntryChange } from "./diaryStore";
 import { useDiaryStore } from "./OpenDiary";
 import { useReportFailure } from "./repair/useReportFailure";
 
@@ -13,31 +13,46 @@ type Options = {
   onSaved?: () => void;
   /** What the user is told has failed. Null if the caller tells them itself. */
   failure?: "save" | "delete" | "restore" | null;
-  /** The entry that the change brings into the diary. */
-  adds?: Entry;
 };
 
-/** Writes to the diary and tells the readers, or shows an error toast. Gives whether it saved. */
+/** Two ways to write. Each tells the readers or shows an error toast, and gives whether it saved. */
 export function useDiaryWrite() {
   const { t } = useTranslation();
   const store = useDiaryStore();
   const reportFailure = useReportFailure();
   const toast = useToast();
 
-  return function write(change: (diary: DiaryRepository) => void, options: Options = {}): boolean {
-    const { onSaved, failure = "save", adds } = options;
-    const { diary, revision, lastAdded } = store.getState();
+  function attempt(
+    change: (diary: DiaryRepository) => void,
+    tellReaders: () => void,
+    options: Options,
+  ): boolean {
+    const { onSaved, failure = "save" } = options;
     try {
-      change(diary);
+      change(store.getState().diary);
     } catch (error) {
       reportFailure(error);
       if (failure) toast.showError({ key: "write", message: t(`errors.${failure}`) });
       return false;
     }
     dismissToast("write");
-    // A copy, so that an entry put back twice is news both times.
-    store.setState({ revision: revision + 1, lastAdded: adds ? { ...adds } : lastAdded });
+    tellReaders();
     onSaved?.();
     return true;
+  }
+
+  return {
+    write(change: (diary: DiaryRepository) => void, options: Options = {}): boolean {
+      return attempt(change, () => announceAnyChange(store), options);
+    },
+
+    /** Adds, edits or deletes one entry, so that readers need read only its dates again. */
+    writeEntry({ before, after }: EntryChange, options: Options = {}): boolean {
+      function change(diary: DiaryRepository) {
+        if (after) diary.saveEntry(after);
+        else if (before) diary.deleteEntry(before);
+      }
+      return attempt(change, () => announceEntryChange(store, { before, after }), options);
+    },
   };
 }

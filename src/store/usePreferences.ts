@@ -1,16 +1,17 @@
-import { useMemo } from "react";
+import { useStore } from "zustand";
 
 import { type Preset, type PresetKind, presetList } from "../diary/presets";
 import type { Settings } from "../diary/settings";
 
-import { useDiaryRevision } from "./useDiaryRevision";
+import { useDiaryStore } from "./OpenDiary";
 
 export function useSettings(): Settings {
-  const diary = useDiaryRevision();
-  return useMemo(() => diary.settings(), [diary]);
+  return useStore(useDiaryStore(), ({ settings }) => settings);
 }
 
 export function usePresets(kind: PresetKind): Preset[] {
-  const diary = useDiaryRevision();
-  return useMemo(() => presetList(diary.presets(), kind), [diary, kind]);
+  return presetList(
+    useStore(useDiaryStore(), ({ presets }) => presets),
+    kind,
+  );
 }

@@ -5,7 +5,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { useColors } from "./theme";
 import { type ColorName, radius, space } from "./tokens";
-import { Touchable } from "./Touchable";
+import { SpringyTouchable } from "./Touchable";
 
 const VARIANTS = {
   primary: { fill: "accent", ink: "onAccent" },
@@ -33,7 +33,7 @@ export function Button({ label, variant = "primary", icon, busy, style, ...rest 
   const { fill, ink } = VARIANTS[variant];
 
   return (
-    <Touchable
+    <SpringyTouchable
       label={label}
       aria-busy={busy}
       style={[styles.pill, { backgroundColor: colors[fill] }, style]}
@@ -44,7 +44,7 @@ export function Button({ label, variant = "primary", icon, busy, style, ...rest 
       <Text variant="strong" color={ink} centered>
         {label}
       </Text>
-    </Touchable>
+    </SpringyTouchable>
   );
 }
 

@@ -13,11 +13,7 @@ type Props = { glyph: LucideIcon; color?: ColorName; size?: number };
 /** Always decoration: the text or the control beside it carries the meaning. */
 export const Icon = memo(function Icon({ glyph: Glyph, color = "text", size = sizes.icon }: Props) {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
-    </View>
-  );
+  return <Glyph aria-hidden color={colors[color]} size={size} style={styles.icon} />;
 });
 
 export function IconTile({ glyph, hue }: { glyph: LucideIcon; hue: Hue }) {
@@ -30,6 +26,7 @@ export function IconTile({ glyph, hue }: { glyph: LucideIcon; hue: Hue }) {
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   tile: {
     width: sizes.iconTile,
     height: sizes.iconTile,

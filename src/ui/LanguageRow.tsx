@@ -6,7 +6,7 @@ import { LANGUAGES } from "../i18n/languages";
 import { ActionRow } from "./ActionRow";
 import { Choices } from "./Choices";
 import { Sheet } from "./sheet/Sheet";
-import { openSheet, useSheet } from "./sheet/sheets";
+import { openSheet, useCloseSheet } from "./sheet/sheets";
 
 const FOLLOW = "follow";
 
@@ -34,7 +34,7 @@ export function LanguageRow(props: Props) {
 }
 
 function LanguageSheet({ title, following, value, onChoose }: Props) {
-  const { close } = useSheet();
+  const close = useCloseSheet();
   const languages = LANGUAGE_CODES.map((code) => ({ value: code, text: LANGUAGES[code].name }));
 
   function choose(choice: string) {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./IconButton";
 import { Screen, ScreenBody } from "./Screen";
+import { ToastStack } from "./toast/ToastStack";
 
 /** A scrolling screen over the tabs, with a way back. */
 export function PushedScreen({ title, children }: { title: string; children: ReactNode }) {
@@ -14,8 +15,9 @@ export function PushedScreen({ title, children }: { title: string; children: Rea
   const back = <IconButton label={t("actions.back")} icon={ArrowLeft} onPress={leaveScreen} />;
 
   return (
-    <Screen title={title} leading={back} bottomInset={bottom}>
+    <Screen title={title} leading={back}>
       <ScreenBody bottomInset={bottom}>{children}</ScreenBody>
+      <ToastStack barHeight={bottom} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,19 +9,20 @@ import { Text } from "./Text";
 import { size, space } from "./tokens";
 import { Wrap } from "./Wrap";
 
-type Props = ComponentProps<typeof Page> & {
+type Props = {
+  children: ReactNode;
   title: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 };
 
 /** A page under a fixed title, clear of the status bar. */
-export function Screen({ title, leading, trailing, bottomInset, children }: Props) {
+export function Screen({ title, leading, trailing, children }: Props) {
   const isTextLarge = useIsTextLarge();
   const insets = useSafeAreaInsets();
 
   return (
-    <Page bottomInset={bottomInset}>
+    <Page>
       <Wrap spread style={[styles.header, { marginTop: insets.top }]}>
         <View style={styles.title}>
           {leading}

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,8 +13,10 @@ import { Touchable } from "./Touchable";
 /** With large text, names of more letters than this in all need a second row. */
 const LETTERS_IN_ONE_ROW = 24;
 
+type Tab = { name: string; label: string; icon: LucideIcon };
+
 type Props = {
-  tabs: { name: string; label: string; icon: LucideIcon }[];
+  tabs: Tab[];
   selected: string | undefined;
   onSelect: (name: string) => void;
 };
@@ -31,40 +34,53 @@ export function TabBar({ tabs, selected, onSelect }: Props) {
         role="tablist"
         style={[styles.bar, isInTwoRows && styles.twoRows, surface, { paddingBottom }]}
       >
-        {tabs.map(({ name, label, icon }) => {
-          const isSelected = name === selected;
-          const ink = isSelected ? "accent" : "textSoft";
-          return (
-            <Touchable
-              key={name}
-              // VoiceOver has no trait for a tab, and would read one as plain text.
-              role={Platform.OS === "ios" ? "button" : "tab"}
-              label={label}
-              aria-selected={isSelected}
-              onPress={() => onSelect(name)}
-              style={[
-                styles.tab,
-                isInTwoRows && styles.half,
-                isSelected && { backgroundColor: colors.accentTint },
-              ]}
-            >
-              {!isInTwoRows && <Icon glyph={icon} color={ink} />}
-              <Text
-                variant="small"
-                color={ink}
-                centered
-                maxFontSizeMultiplier={1.5}
-                style={styles.label}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            {...tab}
+            isSelected={tab.name === selected}
+            isHalfWide={isInTwoRows}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+type ButtonProps = Tab & { isSelected: boolean; isHalfWide: boolean; onSelect: Props["onSelect"] };
+
+const TabButton = memo(function TabButton({
+  name,
+  label,
+  icon,
+  isSelected,
+  isHalfWide,
+  onSelect,
+}: ButtonProps) {
+  const colors = useColors();
+  const ink = isSelected ? "accent" : "textSoft";
+
+  return (
+    <Touchable
+      // VoiceOver has no trait for a tab, and would read one as plain text.
+      role={Platform.OS === "ios" ? "button" : "tab"}
+      label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={[
+        styles.tab,
+        isHalfWide && styles.half,
+        isSelected && { backgroundColor: colors.accentTint },
+      ]}
+    >
+      {!isHalfWide && <Icon glyph={icon} color={ink} />}
+      <Text variant="small" color={ink} centered maxFontSizeMultiplier={1.5} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -16,7 +16,7 @@ import Animated, {
 import { size } from "./tokens";
 import { useSteadyPress } from "./useSteadyPress";
 
-const SpringyPressable = Animated.createAnimatedComponent(Pressable);
+const MovingPressable = Animated.createAnimatedComponent(Pressable);
 
 const DIPPED_SCALE = 0.96;
 const DIP = { duration: 80 };
@@ -34,44 +34,52 @@ type Props = Omit<PressableProps, "style" | "children" | `on${string}Press${stri
 };
 
 /**
- * The base of every control: named, large enough for a thumb, and springing back from a press. With
+ * The base of every control: named, large enough for a thumb, and dipping when pressed. With
  * nothing to do when pressed, it is disabled.
  */
-export function Touchable({
-  label,
-  role = "button",
-  onPress,
-  onLongPress,
-  isKey,
-  disabled = !onPress,
-  style,
-  ...rest
-}: Props) {
-  const steady = useSteadyPress({ onPress, onLongPress, isKey });
+export function Touchable(props: Props) {
+  const { style, ...control } = useControl(props);
+  return <Pressable style={({ pressed }) => [style, pressed && styles.pressed]} {...control} />;
+}
+
+/** One that springs back. That takes too long to mount by the dozen, so keys and rows go without. */
+export function SpringyTouchable(props: Props) {
+  const { style, onPressIn, onPressOut, ...control } = useControl(props);
   const scale = useSharedValue(1);
   const motion = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
-    <SpringyPressable
-      role={role}
-      aria-label={label}
-      disabled={disabled}
-      {...steady}
+    <MovingPressable
       onPressIn={(event) => {
-        steady.onPressIn(event);
+        onPressIn(event);
         scale.set(withTiming(DIPPED_SCALE, DIP));
       }}
       onPressOut={(event) => {
-        steady.onPressOut(event);
+        onPressOut(event);
         scale.set(withSpring(1, REBOUND));
       }}
-      style={[styles.target, style, disabled && styles.disabled, motion]}
-      {...rest}
+      style={[style, motion]}
+      {...control}
     />
   );
 }
 
+function useControl({ label, role, onPress, onLongPress, isKey, disabled, style, ...rest }: Props) {
+  const steady = useSteadyPress({ onPress, onLongPress, isKey });
+  const isDisabled = disabled ?? !onPress;
+
+  return {
+    role: role ?? "button",
+    "aria-label": label,
+    disabled: isDisabled,
+    style: [styles.target, style, isDisabled && styles.disabled],
+    ...steady,
+    ...rest,
+  };
+}
+
 const styles = StyleSheet.create({
   target: { minWidth: size.touch, minHeight: size.touch },
+  pressed: { opacity: 0.85, transform: [{ scale: DIPPED_SCALE }] },
   disabled: { opacity: 0.4 },
 });

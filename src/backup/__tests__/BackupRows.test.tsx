@@ -3,10 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { addEntries } from "../../../dev/samples/samples";
 import { aDrink, at, aVoid } from "../../../test/entries";
 import { aFile } from "../../../test/fakeServices";
+import { writeBackup } from "../../../test/files";
 import { memoryRepository } from "../../../test/memoryRepository";
 import { renderApp } from "../../../test/renderApp";
 import { control, rows, tap, toasts, waitAMoment } from "../../../test/user";
-import { writeBackup } from "../writeBackup";
 
 const onBothPhones = aVoid();
 

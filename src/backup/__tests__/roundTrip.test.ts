@@ -5,11 +5,11 @@ import * as fc from "fast-check";
 import { anyContents } from "../../../test/arbitraries";
 import { ALL_TIME, times } from "../../../test/entries";
 import { aFile } from "../../../test/fakeServices";
+import { writeBackup } from "../../../test/files";
 import { fixtureDiary } from "../../../test/fixtures/fixtureDiary";
 import { openSqlDiary } from "../../../test/sqlite";
 import { english } from "../../../test/texts";
 import { readBackup } from "../readBackup";
-import { writeBackup } from "../writeBackup";
 
 const version1 = readFileSync("test/fixtures/backup-version-1.json", "utf8");
 const version2 = readFileSync("test/fixtures/backup-version-2.json", "utf8");

@@ -26,10 +26,10 @@ test("a step stops at the limit", () => {
 
 test.each([
   ["today in an empty diary", null, 10],
-  ["today when the entries are older", { first: 1, last: 5 }, 10],
-  ["the latest entry's day when that is later", { first: 1, last: 11 }, 11],
-])("the last reachable day is %s", (_, span, expected) => {
-  expect(lastReachableDay(10, span)).toBe(expected);
+  ["today when the entries are older", 5, 10],
+  ["the latest entry's day when that is later", 11, 11],
+])("the last reachable day is %s", (_, lastEntryDay, expected) => {
+  expect(lastReachableDay(10, lastEntryDay)).toBe(expected);
 });
 
 test("one end of a range moves on its own", () => {

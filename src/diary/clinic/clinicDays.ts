@@ -1,4 +1,4 @@
-import { type Entry, isVoid, type MarkEntry, type VoidEntry } from "../entry";
+import { type EntryFacts, type FactsOf, isVoid, type MarkEntry, type VoidEntry } from "../entry";
 import { lastIndexUpTo } from "../lists";
 import {
   dayOf,
@@ -20,8 +20,8 @@ import { type MorningToMorning, splitIntoDays } from "./splitIntoDays";
 const FIRST_VOID_WITHIN_MS = 2 * HOUR_MS;
 
 /** A daytime or a night. */
-export type DayPart = {
-  entries: Entry[];
+export type DayPart<Item = EntryFacts> = {
+  entries: Item[];
   voids: number;
   /** It has ended by the clock, and lies wholly within the range. */
   isOver: boolean;
@@ -31,11 +31,11 @@ export type DayPart = {
 };
 
 /** A day as a clinic counts it: from morning to morning, named for the date on which it starts. */
-export type ClinicDay = {
+export type ClinicDay<Item = EntryFacts> = {
   date: LocalDay;
   night: Night;
-  daytime: DayPart;
-  overnight: DayPart;
+  daytime: DayPart<Item>;
+  overnight: DayPart<Item>;
   voided: VolumeTotal;
   voidedOvernight: VolumeTotal;
   intake: VolumeTotal;
@@ -43,9 +43,9 @@ export type ClinicDay = {
   padChanges: number;
 };
 
-type Source = {
+type Source<Item> = {
   range: DayRange;
-  entries: readonly Entry[];
+  entries: readonly Item[];
   /** Those just outside the range too, since they say where its first and last nights lie. */
   marks: readonly MarkEntry[];
   window: NightWindow;
@@ -53,7 +53,8 @@ type Source = {
 };
 
 /** The days that have entries, earliest first. */
-export function clinicDaysOf({ range, entries, marks, window, now }: Source): ClinicDay[] {
+export function clinicDaysOf<Item extends EntryFacts>(source: Source<Item>): ClinicDay<Item>[] {
+  const { range, entries, marks, window, now } = source;
   const times = entries.map(localTimeOf).sort((a, b) => a - b);
   const isOver = ({ start, end }: Spell) =>
     start >= localTimeAt(range.first) && end <= Math.min(now, localTimeAt(range.last + 1));
@@ -96,20 +97,23 @@ function signsOfLogging({ start, night }: MorningToMorning, times: LocalTime[]) 
   };
 }
 
-function dayPart(entries: Entry[], isOver: boolean, hasEverySign: boolean): DayPart {
+function dayPart<Item extends EntryFacts>(entries: Item[], isOver: boolean, hasEverySign: boolean) {
   const isFull = isOver && hasEverySign;
   return { entries, voids: entries.filter(isVoid).length, isOver, isFull, isCounted: isFull };
 }
 
 /** The night's voids and the morning's first. None, unless both marks and that void are there. */
-function voidsOfTheNight({ night, overnight }: MorningToMorning, firstVoid?: VoidEntry): Entry[] {
+function voidsOfTheNight(
+  { night, overnight }: MorningToMorning,
+  firstVoid?: FactsOf<VoidEntry>,
+): EntryFacts[] {
   if (!firstVoid || !night.hasBedMark || !night.hasUpMark) return [];
   const isInTime = localTimeOf(firstVoid) - night.end <= FIRST_VOID_WITHIN_MS;
   return isInTime ? [...overnight.filter(isVoid), firstVoid] : [];
 }
 
 /** For a diary kept on separate days by someone who sleeps through: no night of theirs has a dawn. */
-function countNightAsItStands(day: ClinicDay): ClinicDay {
+function countNightAsItStands<Item>(day: ClinicDay<Item>): ClinicDay<Item> {
   const isCounted = day.daytime.isFull && day.overnight.isOver;
   return { ...day, overnight: { ...day.overnight, isCounted } };
 }

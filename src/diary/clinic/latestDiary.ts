@@ -1,5 +1,5 @@
 import { entryDay } from "../days";
-import type { Entry } from "../entry";
+import type { EntryFacts } from "../entry";
 import type { DayRange } from "../ranges";
 
 import type { ClinicDay } from "./clinicDays";
@@ -9,7 +9,7 @@ const LONGEST_GAP_DAYS = 6;
 /** The last run of daytimes logged in full, with the adjoining dates that have entries. */
 export function latestDiary(
   days: readonly ClinicDay[],
-  entries: readonly Entry[],
+  entries: readonly EntryFacts[],
 ): DayRange | null {
   const fullDates = days.filter(({ daytime }) => daytime.isFull).map(({ date }) => date);
   let last = fullDates.at(-1);

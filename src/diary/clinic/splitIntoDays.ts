@@ -1,5 +1,5 @@
 import { entryDay } from "../days";
-import { type Entry, isVoid, type MarkEntry } from "../entry";
+import { type EntryFacts, isVoid, type MarkEntry } from "../entry";
 import { lastIndexUpTo } from "../lists";
 import { type LocalDay, type LocalTime, localTimeOf, MINUTE_MS } from "../localTime";
 import type { NightWindow } from "../night";
@@ -10,21 +10,21 @@ import { type Night, NIGHT_REACH_DAYS, nightsOf } from "./nights";
 const SAME_TRIP_MS = 15 * MINUTE_MS;
 
 /** A daytime, which starts as the last night ends, and the night after it. */
-export type MorningToMorning = {
+export type MorningToMorning<Item = EntryFacts> = {
   start: LocalTime;
   night: Night;
-  daytime: Entry[];
-  overnight: Entry[];
+  daytime: Item[];
+  overnight: Item[];
 };
 
 /** Puts each entry into exactly one day. The days around them are there too, with no entries. */
-export function splitIntoDays(
-  entries: readonly Entry[],
+export function splitIntoDays<Item extends EntryFacts>(
+  entries: readonly Item[],
   marks: readonly MarkEntry[],
   window: NightWindow,
-): MorningToMorning[] {
+): MorningToMorning<Item>[] {
   const nights = nightsOf(datesAround([...entries, ...marks]), marks, window);
-  const days = nights.map((night, index): MorningToMorning => {
+  const days = nights.map((night, index): MorningToMorning<Item> => {
     return { start: nights[index - 1]?.end ?? -Infinity, night, daytime: [], overnight: [] };
   });
   const starts = days.map(({ start }) => start);
@@ -40,17 +40,17 @@ export function splitIntoDays(
   return days;
 }
 
-function isBeforeBed(entry: Entry, night: Night): boolean {
+function isBeforeBed(entry: EntryFacts, night: Night): boolean {
   const sinceBedMs = localTimeOf(entry) - night.start;
   return sinceBedMs < 0 || (isVoid(entry) && night.hasBedMark && sinceBedMs <= SAME_TRIP_MS);
 }
 
-function isOnGettingUp(entry: Entry, night: Night): boolean {
+function isOnGettingUp(entry: EntryFacts, night: Night): boolean {
   return isVoid(entry) && night.hasUpMark && night.end - localTimeOf(entry) <= SAME_TRIP_MS;
 }
 
 /** Only the dates near an entry, so that years without any cost nothing. */
-function datesAround(entries: readonly Entry[]): LocalDay[] {
+function datesAround(entries: readonly EntryFacts[]): LocalDay[] {
   const dates = new Set<LocalDay>();
   for (const date of new Set(entries.map(entryDay))) {
     for (let step = -NIGHT_REACH_DAYS; step <= NIGHT_REACH_DAYS; step++) dates.add(date + step);

@@ -101,7 +101,8 @@ test("while a share sheet has not answered, no second one is opened", async () =
 });
 
 test.each([
-  ["writeTextFile", "Share CSV", "Couldn't create CSV"],
+  ["createFile", "Share CSV", "Couldn't create CSV"],
+  ["appendText", "Share CSV", "Couldn't create CSV"],
   ["printPdf", "Share PDF", "Couldn't create PDF"],
   ["share", "Share CSV", "Couldn't open the share sheet"],
 ])(

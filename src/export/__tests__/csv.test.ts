@@ -2,8 +2,9 @@ import * as fc from "fast-check";
 import Papa from "papaparse";
 
 import { anyNote } from "../../../test/arbitraries";
-import { aDrink, aLeak, aMark, at, aVoid, times } from "../../../test/entries";
-import { toCsv } from "../csv";
+import { aDrink, aLeak, aMark, at, aVoid, NOW, times } from "../../../test/entries";
+import { toCsv } from "../../../test/files";
+import { HOUR_MS } from "../../diary/localTime";
 
 const HEADER = "\uFEFFkind,local_datetime,type,volume_ml,urgency,leak,pad_changed,note\r\n";
 
@@ -49,10 +50,17 @@ test.each(["=1+1", "+1", "-1", "@SUM(A1)", "\tx", "\rx", "=1+\n1"])(
   },
 );
 
-test("a long diary has each of its rows once, in order", () => {
-  const notes = times(1001, String);
+test("a long diary kept in far-apart zones has each of its rows once, in order", () => {
+  const notes = times(2500, String);
+  const entries = notes.map((note, index) =>
+    aVoid({
+      note,
+      occurredAt: NOW.occurredAt + index * HOUR_MS,
+      tzOffsetMin: [840, 0, -720][index % 3],
+    }),
+  );
 
-  const { data } = Papa.parse(toCsv(notes.map((note) => aVoid({ note }))));
+  const { data } = Papa.parse(toCsv(entries));
 
   expect(data.slice(1, -1).map((row) => row[7])).toEqual(notes);
 });

@@ -1,3 +1,4 @@
+import type { Entry } from "../../diary/entry";
 import { LANGUAGES } from "../../i18n/languages";
 import type { Locale } from "../../i18n/locale";
 import type { RangeReport } from "../../report/readRange";
@@ -16,7 +17,7 @@ export const MAX_PDF_ENTRIES = 5000;
 /** The printable diary: the summary on page one, then each day. It refers to no other file. */
 export function diaryHtml(
   locale: Locale,
-  report: RangeReport,
+  report: RangeReport<Entry>,
   options: PageOptions,
   paper: Size,
 ): string {

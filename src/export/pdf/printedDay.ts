@@ -29,7 +29,11 @@ export type PrintedRow = { cells: (string | null)[]; note: string | null; isOver
 export type PrintedDay = { title: string; rows: PrintedRow[]; totals: string[] };
 
 /** The words of one day's table, from morning to morning, with its totals at the foot. */
-export function printedDay(locale: Locale, day: ClinicDay, clockStyle: ClockStyle): PrintedDay {
+export function printedDay(
+  locale: Locale,
+  day: ClinicDay<Entry>,
+  clockStyle: ClockStyle,
+): PrintedDay {
   const { formatDay } = locale;
   const overnight = new Set(day.overnight.entries);
   const rows = [...day.daytime.entries, ...overnight].sort(byInstant).flatMap((entry) => {

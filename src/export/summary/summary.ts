@@ -2,7 +2,7 @@ import type { ClinicDay } from "../../diary/clinic/clinicDays";
 import type { Per24Hours } from "../../diary/clinic/per24Hours";
 import { trendOf } from "../../diary/clinic/trend";
 import { entryDay } from "../../diary/days";
-import { type Entry, isMark } from "../../diary/entry";
+import { type EntryFacts, isMark } from "../../diary/entry";
 import { localTimeOf } from "../../diary/localTime";
 import type { Stats } from "../../diary/stats";
 import { type ClockStyle, isInOneYear } from "../../i18n/dates";
@@ -63,7 +63,7 @@ function firstAndLast(
   const { t, formatTime, formatDay } = locale;
   const first = entries.find((entry) => !isMark(entry));
   const last = entries.findLast((entry) => !isMark(entry));
-  const when = (entry: Entry) =>
+  const when = (entry: EntryFacts) =>
     t("dates.dayAndTime", {
       day: formatDay(entryDay(entry), isInOneYear(range) ? "short" : "shortYear"),
       time: formatTime(localTimeOf(entry), clockStyle),

@@ -164,7 +164,7 @@ test("an entry from an earlier date shows the date", async () => {
 
 test("a tap reads no more once the other tabs have been opened", async () => {
   const { diary } = await renderApp();
-  const reads = ["entriesIn", "span", "dayReached", "presets", "settings"].map((name) =>
+  const reads = ["factsIn", "entriesIn", "span", "dayReached", "presets", "settings"].map((name) =>
     jest.spyOn(diary, name),
   );
   async function readsOfOneTap() {

@@ -49,7 +49,7 @@ test("a diary from a newer version asks for an update", async () => {
 test("a sheet that fails to render gives a recovery screen whose Retry returns to the diary", async () => {
   const { diary } = await renderApp({ entries: [aVoid()] });
   const reactsReport = jest.spyOn(console, "error").mockImplementation(() => {});
-  jest.spyOn(diary, "presets").mockImplementation(() => {
+  jest.spyOn(diary, "latestDrinks").mockImplementation(() => {
     throw new Error("disk I/O error");
   });
 

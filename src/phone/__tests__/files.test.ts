@@ -25,29 +25,46 @@ function leftByLibrary(folder, name, content) {
   return file;
 }
 
+async function writeTextFile(name, ...parts) {
+  const file = await phone.createFile(name);
+  for (const part of parts) await phone.appendText(file, part);
+  return file;
+}
+
 describe("a text file", () => {
+  test("holds its parts in order", async () => {
+    const { uri } = await writeTextFile("diary.csv", "a", "é", "b");
+
+    expect(await new File(uri).text()).toBe("aéb");
+  });
+
+  test("that the disk takes only some of ends in an error", async () => {
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {});
+
+    await expect(writeTextFile("diary.csv", "a")).rejects.toThrow("not written in full");
+  });
   test("is in the cache, under its readable name", async () => {
-    const { uri } = await phone.writeTextFile("diary.csv", "a");
+    const { uri } = await writeTextFile("diary.csv", "a");
 
     expect(uri).toMatch(new RegExp(`^${Paths.cache.uri}exports/[^/]+/diary.csv$`));
   });
 
   test("is UTF-8, with its byte-order mark", async () => {
-    const { uri } = await phone.writeTextFile("diary.csv", "\uFEFFé");
+    const { uri } = await writeTextFile("diary.csv", "\uFEFFé");
 
     expect([...(await new File(uri).bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9]);
   });
 
   test("is not overwritten by the next of the same name", async () => {
-    const first = await phone.writeTextFile("diary.csv", "first");
+    const first = await writeTextFile("diary.csv", "first");
 
-    await phone.writeTextFile("diary.csv", "second");
+    await writeTextFile("diary.csv", "second");
 
     expect(await new File(first.uri).text()).toBe("first");
   });
 
   test("is shared by address and type, and stays for the receiver to read", async () => {
-    const file = await phone.writeTextFile("diary.csv", "a");
+    const file = await writeTextFile("diary.csv", "a");
 
     await phone.share(file, "text/csv");
 
@@ -58,9 +75,9 @@ describe("a text file", () => {
 
 describe("a sweep", () => {
   test("removes the exports from before the instant, and no others", async () => {
-    const old = await phone.writeTextFile("old.csv", "a");
+    const old = await writeTextFile("old.csv", "a");
     jest.setSystemTime(2000);
-    const recent = await phone.writeTextFile("recent.csv", "a");
+    const recent = await writeTextFile("recent.csv", "a");
 
     phone.removeExportedFiles(2000);
 
@@ -218,7 +235,7 @@ if (Platform.OS === "android") {
       if (folder.exists) folder.delete();
       folder.create();
       pickFolder.mockResolvedValue(folder);
-      backup = await phone.writeTextFile("backup.json", "{}");
+      backup = await writeTextFile("backup.json", "{}");
     });
 
     test("writes a copy under the file's name", async () => {

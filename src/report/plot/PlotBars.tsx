@@ -22,6 +22,8 @@ export function PlotBars({ bars, width, height }: Props) {
     const nextLeft = frontToBack[index + 1]?.left ?? 1;
     return {
       value: bar.height,
+      // Or else it mounts an empty text under every bar.
+      labelComponent: () => null,
       barWidth: bar.width * width,
       spacing: (nextLeft - bar.left - bar.width) * width,
       frontColor: colors[fill],

@@ -3,7 +3,8 @@ import { useLocale } from "../../i18n/LocaleProvider";
 import { useServices } from "../../services/services";
 import { Button } from "../../ui/Button";
 import { Sheet } from "../../ui/sheet/Sheet";
-import { openSheet, useSheet } from "../../ui/sheet/sheets";
+import { openSheet, useCloseSheet } from "../../ui/sheet/sheets";
+import { announceAnyChange } from "../diaryStore";
 import { useDiaryStore } from "../OpenDiary";
 
 import { RepairStatus, repairTitle } from "./RepairStatus";
@@ -23,8 +24,8 @@ export function useReportFailure() {
 function RepairSheet() {
   const locale = useLocale();
   const store = useDiaryStore();
-  const { close } = useSheet();
-  const readAgain = () => store.setState(({ revision }) => ({ revision: revision + 1 }));
+  const close = useCloseSheet();
+  const readAgain = () => announceAnyChange(store);
   const { state, button } = useRepair({ onRepaired: readAgain, onContinue: close });
 
   return (

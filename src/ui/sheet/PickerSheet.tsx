@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Sheet } from "./Sheet";
-import { useSheet } from "./sheets";
+import { useCloseSheet } from "./sheets";
 
 type Props = {
   title: string;
@@ -15,7 +15,7 @@ type Props = {
 export function PickerSheet({ title, initial, onDone, children }: Props) {
   const { t } = useTranslation();
   const [value, setValue] = useState(initial);
-  const { close } = useSheet();
+  const close = useCloseSheet();
 
   function finish() {
     close();
@@ -25,7 +25,7 @@ export function PickerSheet({ title, initial, onDone, children }: Props) {
   return (
     <Sheet
       title={title}
-      hasChanges={value !== initial}
+      hasChanges={() => value !== initial}
       confirm={{ label: t("actions.done"), onPress: finish }}
     >
       {children(value, setValue)}

@@ -13,7 +13,7 @@ import { useSteadyPress } from "../useSteadyPress";
 
 import { SheetBody } from "./SheetBody";
 import { SheetHeader } from "./SheetHeader";
-import { useSheet } from "./sheets";
+import { useCloseSheet, useSheet } from "./sheets";
 import { SheetTitle } from "./SheetTitle";
 import { useAndroidBack } from "./useAndroidBack";
 import { useSheetMotion } from "./useSheetMotion";
@@ -25,8 +25,8 @@ type Props = {
   confirm?: ButtonProps;
   /** Why that button is disabled. It is repeated at the foot when text is large. */
   blockedBecause?: string | null;
-  /** The user has filled something in, which a stray touch on the backdrop must not discard. */
-  hasChanges?: boolean;
+  /** Whether the user has filled in something that a stray touch on the backdrop must not discard. */
+  hasChanges?: () => boolean;
   /** Takes the whole height, so that nothing moves under a finger when the content changes. */
   tall?: boolean;
   /** Scrolls to the end, where a warning has appeared. */
@@ -42,14 +42,19 @@ export function Sheet(props: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
-  const { isOpen, isOnTop, close } = useSheet();
+  const { isOpen, isOnTop } = useSheet();
+  const close = useCloseSheet();
   const cancel = isBusy ? undefined : close;
   const { drag, onLayout, panelStyle, scrimStyle } = useSheetMotion(isOpen, cancel);
 
   const heading = <SheetTitle title={title} subtitle={subtitle} />;
   const errors = <SheetErrors isShown={isOnTop} />;
 
-  const backdrop = useSteadyPress({ onPress: hasChanges ? undefined : cancel });
+  const backdrop = useSteadyPress({
+    onPress() {
+      if (!hasChanges?.()) cancel?.();
+    },
+  });
   useAndroidBack(isOnTop, () => cancel?.());
 
   return (

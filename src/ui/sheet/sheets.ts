@@ -31,8 +31,13 @@ export function useSheet() {
   return {
     isOpen: useSheets(({ layers }) => layers.some((layer) => layer.id === id && layer.isOpen)),
     isOnTop: useTopSheetId() === id,
-    close: () => closeSheet(id),
   };
+}
+
+/** Apart from `useSheet`, so that a sheet's content does not render again as it closes. */
+export function useCloseSheet(): () => void {
+  const id = useContext(SheetId);
+  return () => closeSheet(id);
 }
 
 export function removeAllSheets(): void {

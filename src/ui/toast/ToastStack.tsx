@@ -1,16 +1,25 @@
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
 
 import { useIsTextLarge } from "../LargeText";
+import { useTopSheetId } from "../sheet/sheets";
 import { space } from "../tokens";
 
 import { placeInSlots } from "./slots";
 import { ToastBar } from "./ToastBar";
 import { asGone, type Toast, useToasts } from "./toasts";
 
-/** Floats at the foot of a page. So few show that they never reach Void, and the rest wait. */
-export function ToastStack({ bottom }: { bottom: number }) {
+/** Floats over the foot of a screen while that is in front, clear of the bar that is there. */
+export function ToastStack({ barHeight }: { barHeight: number }) {
+  const isFocused = useIsFocused();
+  const isUnderSheet = useTopSheetId() !== undefined;
+  return isFocused && !isUnderSheet && <Slots bottom={barHeight + space.sm} />;
+}
+
+/** So few show that they never reach Void, and the rest wait. */
+function Slots({ bottom }: { bottom: number }) {
   const toasts = useToasts((state) => state.toasts);
   const room = useIsTextLarge() ? 1 : 2;
   const newest = [...toasts].sort((a, b) => b.serial - a.serial).slice(0, room);

@@ -2,13 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { aDrink, ALL_TIME, aVoid } from "../../../../test/entries";
 import { aFile } from "../../../../test/fakeServices";
+import { writeBackup } from "../../../../test/files";
 import { memoryRepository } from "../../../../test/memoryRepository";
 import { renderApp } from "../../../../test/renderApp";
 import { fileOf, folderWith, openDatabase, zeroPage } from "../../../../test/sqlite";
 import { english } from "../../../../test/texts";
 import { control, rows, tap, type, wait } from "../../../../test/user";
 import { readBackup } from "../../../backup/readBackup";
-import { writeBackup } from "../../../backup/writeBackup";
 import { diaryStorage } from "../../../db/diaryStorage";
 
 const HEADER = 1;
