@@ -30,8 +30,9 @@ export async function openPreviewStorage(): Promise<DiaryStorage> {
   const storage = diaryStorage(folder);
 
   const sample = new URLSearchParams(location.search).get("sample");
-  if (sample)
-    {addEntries(storage.openDiary(), sampleNamed(sample, presentMoment(previewServices.clock)));}
+  if (sample) {
+    addEntries(storage.openDiary(), sampleNamed(sample, presentMoment(previewServices.clock)));
+  }
   return storage;
 }
 

@@ -48,6 +48,7 @@ export const previewServices: Omit<Services, keyof DiaryStorage> = {
 
   createFile: async (name) => inMemory(name, ""),
   appendText: async ({ uri }, text) => void textFiles.get(uri)?.push(text),
+  removeFile: ({ uri }) => void textFiles.delete(uri),
 
   async capturePng(name, view, pixels) {
     // The browser capture copies the whole document first, and takes seconds over the icons.

@@ -39,7 +39,7 @@ test.describe("far back in a long diary", () => {
       y,
     );
 
-    expect(heading).toContain((await rowAt(app, y + 45)).split(" at ")[0]);
+    expect(heading).toContain((await rowAt(app, y + 45)).split(" at ")[0]?.toUpperCase());
   });
 
   test("Back to latest returns to today", async ({ app }) => {

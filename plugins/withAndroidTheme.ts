@@ -23,8 +23,9 @@ const STYLES = [
 
 const withStyles: ConfigPlugin = (config) =>
   withAndroidStyles(config, (modded) => {
-    for (const style of STYLES)
-      {modded.modResults = assignStylesValue(modded.modResults, { add: true, ...style });}
+    for (const style of STYLES) {
+      modded.modResults = assignStylesValue(modded.modResults, { add: true, ...style });
+    }
     return modded;
   });
 

@@ -47,6 +47,7 @@ export function fakeServices(diary: DiaryRepository) {
     appendText: jest.fn(
       async ({ uri }: ExportedFile, text: string) => void cache.set(uri, cache.get(uri) + text),
     ),
+    removeFile: jest.fn(({ uri }: ExportedFile) => void cache.delete(uri)),
     capturePng: jest.fn((name: string, _view: unknown, _pixels: Size) => store(name, "")),
     printPdf: jest.fn((name: string, html: string, _page: Size) => store(name, html)),
     removeExportedFiles: jest.fn(),

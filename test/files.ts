@@ -1,9 +1,9 @@
 import { addEntries } from "../dev/samples/samples";
-import { backupParts } from "../src/backup/writeBackup";
-import type { FilePart } from "../src/db/inBatches";
+import { backupParts } from "../src/backup/backupParts";
 import type { DiaryRepository } from "../src/db/repository";
 import type { Entry } from "../src/diary/entry";
 import { csvParts } from "../src/export/csv";
+import type { FilePart } from "../src/store/useDiaryFile";
 
 import { ALL_TIME } from "./entries";
 import { memoryRepository } from "./memoryRepository";

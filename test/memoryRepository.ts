@@ -64,7 +64,7 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
           .at(-1) ?? null
       );
     },
-    countEntries: () => entries.size,
+    countEntries: (range) => (range ? entriesIn(range).length : entries.size),
     updateTimes(kind) {
       const ofKind = entriesOfKind(inOrder(), kind);
       return new Map(ofKind.map(({ id, updatedAt }) => [id, updatedAt]));

@@ -9,7 +9,7 @@ const ENTRY_TYPES = path.resolve("src/diary/entry.ts");
 /** The places where a kind or a field that is left out would be lost without a word. */
 const MUST_HANDLE = [
   "src/backup/schema.ts",
-  "src/backup/writeBackup.ts",
+  "src/backup/backupParts.ts",
   "src/db/entryTables.ts",
   "src/diary/recordSchemas.ts",
   "src/export/csv.ts",

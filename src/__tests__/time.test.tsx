@@ -25,7 +25,7 @@ describe("a void logged in Tokyo on 2 June 01:00, read in Los Angeles on 1 June"
     await land("/", [aVoid(now)]);
 
     expect(rows()).toEqual([
-      "Today at 20:00, Void, not measured, Add amount",
+      "Today at 20:00, Void, Add amount, not measured",
       "2 Jun at 01:00, Void, not measured",
     ]);
   });

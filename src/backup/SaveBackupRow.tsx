@@ -1,43 +1,33 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import { useTranslation } from "react-i18next";
 
-import { isDamage } from "../db/damage";
 import { usePresent } from "../services/Present";
 import { type ExportedFile, useServices } from "../services/services";
-import { type Destination, useShare } from "../services/useShare";
 import { useToast } from "../services/useToast";
-import { useDiary } from "../store/OpenDiary";
-import { useReportFailure } from "../store/repair/useReportFailure";
 import { useDiaryFile } from "../store/useDiaryFile";
+import { type Destination, useShare } from "../store/useShare";
 import { ActionRow } from "../ui/ActionRow";
 import { Progress } from "../ui/Progress";
 import { openSheet } from "../ui/sheet/sheets";
 
+import { backupFileName, backupParts, BackupTooLargeError } from "./backupParts";
 import { DestinationSheet } from "./DestinationSheet";
 import { MAX_FILE_MB } from "./format";
-import { backupFileName, backupParts, BackupTooLargeError } from "./writeBackup";
 
 export function SaveBackupRow() {
   const { t } = useTranslation();
   const { saveToFolder } = useServices();
   const { writeFile, progress } = useDiaryFile();
-  const diary = useDiary();
   const { today } = usePresent();
-  const reportFailure = useReportFailure();
   const toast = useToast();
   const { share, preparing } = useShare();
 
-  async function createFile(): Promise<ExportedFile | null> {
+  async function createFile(signal: AbortSignal): Promise<ExportedFile | null> {
     try {
-      return await writeFile(backupFileName(today), diary.countEntries(), backupParts);
+      return await writeFile({ name: backupFileName(today), partsOf: backupParts, signal });
     } catch (error) {
-      if (error instanceof BackupTooLargeError) {
-        toast.showError({ key: "backup", message: t("backup.tooLarge", { max: MAX_FILE_MB }) });
-      } else if (isDamage(error)) {
-        reportFailure(error);
-      } else {
-        throw error;
-      }
+      if (!(error instanceof BackupTooLargeError)) throw error;
+      toast.showError({ key: "backup", message: t("backup.tooLarge", { max: MAX_FILE_MB }) });
       return null;
     }
   }

@@ -34,11 +34,15 @@ function meansOf({ range, per24Hours }: RangeReport): Per24Hours | null {
 }
 
 function LeadingCard({ report, unit }: Props) {
+  const { t } = useTranslation();
   const means = meansOf(report);
-  return means ? (
-    <Per24HoursCard means={means} unit={unit} />
+  if (means) return <Per24HoursCard means={means} unit={unit} />;
+
+  const card = <FrequencyCard report={report} unit={unit} />;
+  return countDays(report.range) > 1 ? (
+    <Section title={t("stats.allEntries")}>{card}</Section>
   ) : (
-    <FrequencyCard report={report} unit={unit} />
+    card
   );
 }
 

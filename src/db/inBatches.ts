@@ -1,5 +1,5 @@
 import type { Entry, EntryKind } from "../diary/entry";
-import { DAY_MS, dayOf, endOf } from "../diary/localTime";
+import { dayOf, endOf } from "../diary/localTime";
 
 import type { DiaryRepository } from "./repository";
 
@@ -19,12 +19,9 @@ export function* inBatches(
   for (let start = from; start <= to;) {
     // Local dates are near enough to instants to size a batch by.
     const lastDay = diary.dayReached(dayOf(start), "later", BATCH_ENTRIES, kinds);
-    const end = lastDay === null ? to : Math.min(Math.max(endOf(lastDay), start + DAY_MS - 1), to);
+    const end = lastDay === null ? to : Math.min(endOf(lastDay), to);
     const batch = diary.entriesBetween(start, end, kinds);
     if (batch.length > 0) yield batch;
     start = end + 1;
   }
 }
-
-/** A piece of a text file, and how many entries it holds. */
-export type FilePart = { text: string; entries: number };

@@ -11,8 +11,9 @@ export class NewerDatabaseError extends Error {}
 export function migrate(db: SqlConnection): void {
   const [header] = db.all<{ user_version: number }>("PRAGMA user_version");
   const current = header?.user_version ?? 0;
-  if (current > HIGHEST_CREDIBLE_VERSION)
+  if (current > HIGHEST_CREDIBLE_VERSION) {
     throw new DamagedDiaryError(`Database version ${current}`);
+  }
   if (current > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${current}`);
 
   const pending = MIGRATIONS.filter(({ version }) => version > current);

@@ -43,7 +43,7 @@ export interface DiaryRepository {
     count: number,
     kinds?: EntryKind[],
   ): LocalDay | null;
-  countEntries(): number;
+  countEntries(range?: DayRange): number;
   /** The `updatedAt` of every entry of a kind, by id. */
   updateTimes(kind: EntryKind): Map<string, number>;
   /** Void presets, then intake presets, each in order. */

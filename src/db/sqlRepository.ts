@@ -21,6 +21,8 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
   // A damaged file fails on its first real read, which should be here and not in a screen.
   selectSettings(db);
 
+  const lastDay = () => walk(db, Number.MAX_SAFE_INTEGER, "earlier", 1);
+
   return {
     entriesIn: (range) => selectEntries(db, IN_RANGE, boundsOf(range)),
 
@@ -39,20 +41,22 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
 
     span() {
       const first = walk(db, Number.MIN_SAFE_INTEGER, "later", 1);
-      const last = walk(db, Number.MAX_SAFE_INTEGER, "earlier", 1);
+      const last = lastDay();
       return first === null || last === null ? null : { first, last };
     },
 
-    lastDay: () => walk(db, Number.MAX_SAFE_INTEGER, "earlier", 1),
+    lastDay,
 
     dayReached(from, direction, count, kinds) {
       const start = direction === "later" ? localTimeAt(from) : endOf(from);
       return walk(db, start, direction, count, kinds);
     },
 
-    countEntries() {
-      const counts = ENTRY_KINDS.map((kind) => `(SELECT count(*) FROM ${tableOf(kind)})`);
-      const [row] = db.all<{ total: number }>(`SELECT ${counts.join(" + ")} AS total`);
+    countEntries(range) {
+      const where = range ? `WHERE ${LOCAL_TIME} BETWEEN ?1 AND ?2` : "";
+      const counts = ENTRY_KINDS.map((kind) => `(SELECT count(*) FROM ${tableOf(kind)} ${where})`);
+      const sql = `SELECT ${counts.join(" + ")} AS total`;
+      const [row] = db.all<{ total: number }>(sql, range ? boundsOf(range) : []);
       return row?.total ?? 0;
     },
 

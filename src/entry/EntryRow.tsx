@@ -52,12 +52,13 @@ export const EntryRow = memo(function EntryRow({
     entry,
     unit,
     present,
+    offersAmount,
   );
   const hue = KIND_HUES[loggableOf(entry)];
 
   return (
     <Touchable
-      label={offersAmount ? `${sentence}, ${t("log.addAmount")}` : sentence}
+      label={sentence}
       onPress={() => onPress(entry)}
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_MS}

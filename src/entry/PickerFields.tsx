@@ -5,11 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { LocalDay } from "../diary/localTime";
-import { lastReachableDay } from "../diary/ranges";
 import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
-import { useDiary } from "../store/OpenDiary";
+import { useDayPicker } from "../store/useDayPicker";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { useCardSurface } from "../ui/theme";
@@ -21,20 +20,14 @@ type Props<Value> = { label: string; value: Value; onChange: (value: Value) => v
 export function DayField({ label, value, onChange }: Props<LocalDay>) {
   const { formatRelativeDay } = useLocale();
   const { today } = usePresent();
-  const diary = useDiary();
-  const { pickDay } = usePicker();
-
-  function pick() {
-    const lastDay = lastReachableDay(today, diary.lastDay());
-    pickDay({ title: label, day: value, lastDay, onPick: onChange });
-  }
+  const pickDay = useDayPicker();
 
   return (
     <Field
       label={label}
       icon={Calendar}
       text={formatRelativeDay(value, today, "short")}
-      onPress={pick}
+      onPress={() => pickDay({ title: label, day: value, onPick: onChange })}
     />
   );
 }

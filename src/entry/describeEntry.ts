@@ -7,7 +7,13 @@ import type { Present } from "../services/Present";
 import { loggableOf } from "./loggables";
 
 /** The words of an entry's row, and the one sentence that a screen reader makes of them. */
-export function describeEntry(locale: Locale, entry: Entry, unit: VolumeUnit, present: Present) {
+export function describeEntry(
+  locale: Locale,
+  entry: Entry,
+  unit: VolumeUnit,
+  present: Present,
+  offersAmount = false,
+) {
   const { t, formatTime, formatWithUnit } = locale;
   const localTime = localTimeOf(entry);
   const time = formatTime(localTime, present.clockStyle);
@@ -22,6 +28,7 @@ export function describeEntry(locale: Locale, entry: Entry, unit: VolumeUnit, pr
     dayAndTime(locale, localTime, present),
     title,
     isUnmeasured ? null : volume,
+    offersAmount ? t("log.addAmount") : null,
     ...badges,
     note,
     isUnmeasured ? t("entry.notMeasured") : null,

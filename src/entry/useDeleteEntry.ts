@@ -21,7 +21,7 @@ export function useDeleteEntry() {
   return function deleteEntry(entry: Entry): boolean {
     const undo = { label: t("actions.undo"), run: () => putBack(entry) };
     return writeEntry(
-      { before: entry },
+      { before: entry, after: null },
       {
         failure: "delete",
         onSaved: () => toast.show(entry, t(`entry.deleted.${loggableOf(entry)}`), [undo]),

@@ -8,10 +8,10 @@ import { useLocale } from "../i18n/LocaleProvider";
 import { type RangeReport, readRangeWithNotes } from "../report/readRange";
 import { presentMoment, usePresent } from "../services/Present";
 import { type ExportedFile, useServices } from "../services/services";
-import { useShare } from "../services/useShare";
 import { useDiary } from "../store/OpenDiary";
 import { useDiaryFile } from "../store/useDiaryFile";
 import { useSettings } from "../store/usePreferences";
+import { useShare } from "../store/useShare";
 import { Button } from "../ui/Button";
 import { Progress } from "../ui/Progress";
 import { size } from "../ui/tokens";
@@ -41,9 +41,12 @@ export function ShareButtons({ report, pageLocale, image }: Props) {
   }
 
   function shareCsv() {
-    void share("csv", () =>
-      writeFile(exportFileName(range, "csv"), entries.length, () => csvParts(diary, range)),
-    );
+    const job = {
+      name: exportFileName(range, "csv"),
+      range,
+      partsOf: () => csvParts(diary, range),
+    };
+    void share("csv", (signal) => writeFile({ ...job, signal }));
   }
 
   function sharePdf() {

@@ -1,11 +1,12 @@
 import Papa from "papaparse";
 
-import { type FilePart, inBatches } from "../db/inBatches";
+import { inBatches } from "../db/inBatches";
 import type { DiaryRepository } from "../db/repository";
 import { entryDay } from "../diary/days";
 import { type Entry, ENTRY_KINDS, type PerField } from "../diary/entry";
 import { endOf, localTimeAt, localTimeOf, toIsoDateTime } from "../diary/localTime";
 import { type DayRange, includesDay } from "../diary/ranges";
+import type { FilePart } from "../store/useDiaryFile";
 
 const COLUMNS = [
   "kind",
@@ -67,8 +68,8 @@ export function* csvParts(diary: DiaryRepository, range: DayRange): Generator<Fi
   yield { text: BYTE_ORDER_MARK + COLUMNS.join() + NEWLINE, entries: 0 };
   for (const batch of inBatches(diary, ENTRY_KINDS, instants)) {
     const rows = batch.filter(isInRange).map(toRow);
-    if (rows.length > 0)
-      yield { text: Papa.unparse(rows, OPTIONS) + NEWLINE, entries: rows.length };
+    if (rows.length === 0) continue;
+    yield { text: Papa.unparse(rows, OPTIONS) + NEWLINE, entries: rows.length };
   }
 }
 

@@ -16,6 +16,9 @@ import type { History } from "./useHistory";
 /** About a screen and a half. */
 const LONG_SCROLL = 1000;
 
+/** FlashList can stop short on a longer way up, so the list then starts afresh. */
+const MAX_ROWS_SCROLLED = 60;
+
 type Props = { history: History; onScrolledFar: (isFar: boolean) => void };
 
 export function HistoryList({ history, onScrolledFar }: Props) {
@@ -35,7 +38,8 @@ export function HistoryList({ history, onScrolledFar }: Props) {
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     // The first of those may lie under the day's heading, and the last under a toast.
     const isInView = index > startIndex + 1 && index < endIndex - 1;
-    if (!isInView) void list.current.scrollToIndex({ index, viewPosition: 0.4 });
+    if (startIndex - index > MAX_ROWS_SCROLLED) history.jumpToEntry(entry);
+    else if (!isInView) void list.current.scrollToIndex({ index, viewPosition: 0.4 });
   });
 
   useEffect(() => {

@@ -7,11 +7,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { lastReachableDay } from "../diary/ranges";
 import { ExportButton } from "../report/ExportButton";
-import { usePresent } from "../services/Present";
-import { usePicker } from "../services/usePicker";
-import { useDiary } from "../store/OpenDiary";
+import { useDayPicker } from "../store/useDayPicker";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
@@ -27,9 +24,7 @@ import { type History, useHistory } from "./useHistory";
 export function HistoryScreen() {
   const { t } = useTranslation();
   const history = useHistory();
-  const diary = useDiary();
-  const { today } = usePresent();
-  const { pickDay } = usePicker();
+  const pickDay = useDayPicker();
   const { topDay, hasLater, jumpTo } = history;
   const addForgotten = useAddForgotten(hasLater ? topDay : undefined);
 
@@ -40,14 +35,7 @@ export function HistoryScreen() {
           label={t("history.jump")}
           icon={CalendarSearch}
           color="accent"
-          onPress={() =>
-            pickDay({
-              title: t("history.jump"),
-              day: topDay,
-              lastDay: lastReachableDay(today, diary.lastDay()),
-              onPick: jumpTo,
-            })
-          }
+          onPress={() => pickDay({ title: t("history.jump"), day: topDay, onPick: jumpTo })}
         />
       )}
       <ExportButton />

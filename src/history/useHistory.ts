@@ -27,15 +27,20 @@ export function useHistory() {
   if (diary.lastAdded && diary.lastAdded !== lastAdded) {
     const day = entryDay(diary.lastAdded);
     const isLoaded = list.items.some((item) => isHeading(item) && item.day === day);
-    if (!isLoaded) jump(pageAt(diary, day));
+    if (isLoaded) setToReveal(diary.lastAdded);
+    else jumpToEntry(diary.lastAdded);
     setLastAdded(diary.lastAdded);
-    setToReveal(diary.lastAdded);
   }
 
   function jump(page: Loaded) {
     setToReveal(null);
     setLoaded(page);
     setJumps(jumps + 1);
+  }
+
+  function jumpToEntry(entry: Entry) {
+    jump(pageAt(diary, entryDay(entry)));
+    setToReveal(entry);
   }
 
   function jumpTo(day: LocalDay) {
@@ -53,6 +58,7 @@ export function useHistory() {
     jumps,
     toReveal,
     jumpTo,
+    jumpToEntry,
     jumpToLatest: () => jump(latestPage),
     loadEarlier: () => setLoaded(withEarlierPage(diary, loaded)),
     loadLater: () => setLoaded(withLaterPage(diary, loaded)),

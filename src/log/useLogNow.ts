@@ -31,6 +31,6 @@ export function useLogNow(what: "void" | MarkType) {
     toast.show(entry, t(`log.logged.${what}`), isVoid(entry) ? [undo, addDetails] : [undo]);
   }
 
-  // As a transition, so that the toast is drawn before the lists read again.
+  // The lists' state waits for a transition and the toasts' store does not, so the toast is drawn first.
   return () => startTransition(logNow);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 import type { ExportedFile } from "../services/services";
 
@@ -30,13 +30,18 @@ export function createFile(name: string): Promise<ExportedFile> {
 }
 
 export async function appendText({ uri }: ExportedFile, text: string): Promise<void> {
+  // On a full disk a handle throws, where `File.write` can crash iOS and fall short on Android.
+  const handle = new File(uri).open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
+
+export function removeFile({ uri }: ExportedFile): void {
   const file = new File(uri);
-  // As bytes, so that a byte-order mark reaches the file exactly.
-  const bytes = new TextEncoder().encode(text);
-  const expectedSize = file.size + bytes.length;
-  await file.write(bytes, { append: true });
-  // On a nearly full disk, Android writes what fits and reports nothing.
-  if (file.size !== expectedSize) throw new Error("The file was not written in full");
+  if (file.exists) file.delete();
 }
 
 export function removeExportedFiles(before: number): void {

@@ -10,7 +10,7 @@ import type { Services } from "../services/services";
 import { capturePng } from "./capturePng";
 import { clock } from "./clock";
 import { databaseFolder } from "./database";
-import { appendText, createFile, removeExportedFiles } from "./exportedFiles";
+import { appendText, createFile, removeExportedFiles, removeFile } from "./exportedFiles";
 import { hapticTap } from "./hapticTap";
 import { pickDateTime } from "./pickDateTime";
 import { pickFile } from "./pickFile";
@@ -38,6 +38,7 @@ export const phoneServices: Services = {
   pickFile,
   createFile,
   appendText,
+  removeFile,
   capturePng,
   printPdf,
   removeExportedFiles,

@@ -26,8 +26,9 @@ async function pickFolder(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (error instanceof Error && "code" in error && error.code === "ERR_PICKER_CANCELLED")
-      {return null;}
+    if (error instanceof Error && "code" in error && error.code === "ERR_PICKER_CANCELLED") {
+      return null;
+    }
     throw error;
   }
 }

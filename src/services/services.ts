@@ -52,6 +52,7 @@ export type Services = DiaryStorage & {
   /** Makes an empty file, which `appendText` fills. */
   createFile(name: string): Promise<ExportedFile>;
   appendText(file: ExportedFile, text: string): Promise<void>;
+  removeFile(file: ExportedFile): void;
   /** The view must be laid out at exactly that many device pixels. */
   capturePng(name: string, view: View, pixels: Size): Promise<ExportedFile>;
   printPdf(name: string, html: string, pagePoints: Size): Promise<ExportedFile>;

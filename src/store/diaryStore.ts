@@ -29,8 +29,8 @@ type DiaryState = {
 
 export type DiaryStore = StoreApi<DiaryState>;
 
-/** A write to a single entry: as it was, and as it is now. */
-export type EntryChange = { before?: Entry; after?: Entry };
+/** A write to a single entry: as it was, and as it is now. A deleted one is null. */
+export type EntryChange = { before?: Entry; after: Entry } | { before: Entry; after: null };
 
 export function createDiaryStore(diary: DiaryRepository): DiaryStore {
   const revision = { dates: null, previous: null };
@@ -45,7 +45,7 @@ export function createDiaryStore(diary: DiaryRepository): DiaryStore {
 }
 
 export function announceEntryChange(store: DiaryStore, { before, after }: EntryChange): void {
-  const dates = [before, after].filter((entry) => entry !== undefined).map(entryDay);
+  const dates = [before, after].flatMap((entry) => (entry ? entryDay(entry) : []));
   store.setState(({ revision, lastAdded }) => ({
     revision: { dates, previous: revision },
     // A copy, so that an entry put back twice is news both times.

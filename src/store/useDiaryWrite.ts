@@ -47,12 +47,10 @@ export function useDiaryWrite() {
     },
 
     /** Adds, edits or deletes one entry, so that readers need read only its dates again. */
-    writeEntry({ before, after }: EntryChange, options: Options = {}): boolean {
-      function change(diary: DiaryRepository) {
-        if (after) diary.saveEntry(after);
-        else if (before) diary.deleteEntry(before);
-      }
-      return attempt(change, () => announceEntryChange(store, { before, after }), options);
+    writeEntry(change: EntryChange, options: Options = {}): boolean {
+      const apply = (diary: DiaryRepository) =>
+        change.after ? diary.saveEntry(change.after) : diary.deleteEntry(change.before);
+      return attempt(apply, () => announceEntryChange(store, change), options);
     },
   };
 }

@@ -240,3 +240,11 @@ test("from an empty week before the diary, one tap shows the whole diary", async
 
   expect(screen.getByText("23 voids over 4 days covered")).toBeOnTheScreen();
 });
+
+test("a week with no full day heads its figures All entries", async () => {
+  await renderChart([aVoid()]);
+
+  await tap("Week");
+
+  expect(screen.getByRole("heading", { name: /^All entries/i })).toBeOnTheScreen();
+});

@@ -46,6 +46,7 @@ const everyRead = (diary) => [
   diary.dayReached(day("2027-01-06"), "earlier", 1, ["void", "leak"]),
   diary.latestDrinks(2, NOW.occurredAt - DAY_MS),
   diary.countEntries(),
+  diary.countEntries(days("2027-01-02", "2027-01-06")),
   diary.updateTimes("leak"),
   diary.presets(),
   diary.settings(),

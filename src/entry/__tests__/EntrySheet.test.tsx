@@ -100,7 +100,7 @@ describe("a void's sheet", () => {
 
     await tap("Void", "Add details", "Add 200 mL", "Cancel");
 
-    expect(rows()).toEqual(["Today at 14:00, Void, not measured, Add amount"]);
+    expect(rows()).toEqual(["Today at 14:00, Void, Add amount, not measured"]);
   });
 
   test("makes an edit the later one even if the clock has been set back", async () => {

@@ -58,7 +58,7 @@ describe("what the user was doing", () => {
     await tap("Void", "Add details", "Full", "On the way to the toilet", "Save");
 
     expect(rows()).toEqual([
-      "Today at 14:00, Void, Leak: full, On the way, not measured, Add amount",
+      "Today at 14:00, Void, Add amount, Leak: full, On the way, not measured",
     ]);
   });
 

@@ -2,45 +2,85 @@ import { act, screen } from "@testing-library/react-native";
 
 import { aVoid, NOW, times } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
-import { tap, waitAMoment } from "../../../test/user";
+import { control, tap, waitAMoment } from "../../../test/user";
 import { HOUR_MS } from "../../diary/localTime";
 
 const entries = times(2000, (index) =>
   aVoid({ occurredAt: NOW.occurredAt - (index + 1) * HOUR_MS }),
 );
 
-/** Starts a backup, and holds it up once its first batch of entries is written. */
-async function backUpHalfway() {
-  const { services, shared } = await renderApp({ route: "/settings", entries });
+/** Starts a file with those taps, and holds it up before its latest entry. */
+async function writeHalfway(options, ...taps) {
+  const { services, shared } = await renderApp(options);
   const append = services.appendText.getMockImplementation();
   let carryOn;
   const heldUp = new Promise((resolve) => (carryOn = resolve));
   services.appendText.mockImplementation(async (file, text) => {
-    if (text.startsWith(",{")) await heldUp;
+    if (text.includes(`"${entries[0].id}"`) || text.includes("2027-01-07")) await heldUp;
     return append(file, text);
   });
 
-  await tap(/^Save backup/);
+  await tap(...taps);
   await waitAMoment();
 
   async function finish() {
     await act(async () => carryOn());
     await waitAMoment();
-    return JSON.parse(shared[0].text);
   }
-  return finish;
+  return { finish, shared };
 }
 
 test("a long backup shows how far it has come", async () => {
-  await backUpHalfway();
+  await writeHalfway({ route: "/settings", entries }, /^Save backup/);
 
   expect(screen.getByRole("progressbar").props["aria-valuenow"]).toBeCloseTo(50, -1);
 });
 
-test("a void logged while a backup is being written is in it", async () => {
-  const finish = await backUpHalfway();
+test("a change made while a backup is being written is in it", async () => {
+  const { finish, shared } = await writeHalfway({ route: "/settings", entries }, /^Save backup/);
 
-  await tap("Log", "Void", "Settings");
+  await tap(/fl oz|ounces/);
+  await finish();
 
-  expect((await finish()).voids).toHaveLength(2001);
+  expect(JSON.parse(shared[0].text).settings.volumeUnit).not.toBe("ml");
+});
+
+test.each(["Last 7 days", "Back"])("a CSV that is left by %s is not shared", async (name) => {
+  const { finish, shared } = await writeHalfway(
+    { route: "/history", entries: [entries[0]] },
+    "Export",
+    "Share CSV",
+  );
+
+  await tap(name);
+  await finish();
+
+  expect(shared).toEqual([]);
+});
+
+describe.each([
+  ["a backup", "/settings", /^Save backup/],
+  ["a CSV", "/export", "Share CSV"],
+])("%s", (_, route, button) => {
+  test("that fills the disk leaves no part of itself", async () => {
+    const { services } = await renderApp({ route, entries: [aVoid()] });
+    services.appendText.mockRejectedValue(new Error("No space"));
+
+    await tap(button);
+    await waitAMoment();
+
+    const [file] = services.appendText.mock.lastCall;
+    expect(services.removeFile).toHaveBeenCalledWith(file);
+  });
+
+  test("that lacks an entry which the diary counts offers Repair instead", async () => {
+    const { diary, shared } = await renderApp({ route, entries: [aVoid()] });
+    jest.spyOn(diary, "entriesBetween").mockReturnValue([]);
+
+    await tap(button);
+    await waitAMoment();
+
+    expect(shared).toEqual([]);
+    expect(control("Repair diary")).toBeOnTheScreen();
+  });
 });

@@ -2,11 +2,13 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isDamage } from "../db/damage";
+import { type ExportedFile, useServices } from "../services/services";
+import { useToast } from "../services/useToast";
 import { nextPaint } from "../ui/nextPaint";
 import { dismissToast } from "../ui/toast/toasts";
 
-import { type ExportedFile, useServices } from "./services";
-import { useToast } from "./useToast";
+import { useReportFailure } from "./repair/useReportFailure";
 
 const MIME_TYPES = {
   png: "image/png",
@@ -29,15 +31,17 @@ export function useShare() {
   const services = useServices();
   const toast = useToast();
   const [preparing, setPreparing] = useState<Format | null>(null);
-  const isSharing = useRef(false);
+  const reportFailure = useReportFailure();
+  const running = useRef<AbortController | null>(null);
   const shareSheet: Destination = { send: services.share, failure: t("export.shareFailed") };
 
-  // iOS never answers if it declines to show the sheet, so leaving the screen lifts the guard.
-  // A failure's Retry goes too, since it would share what is no longer shown.
+  // Leaving the screen ends the job and its Retry, which would share what is no longer shown.
+  // It lifts the guard too, since iOS never answers if it declines to show the sheet.
   useFocusEffect(
     useCallback(
       () => () => {
-        isSharing.current = false;
+        running.current?.abort();
+        running.current = null;
         dismissToast("share");
       },
       [],
@@ -47,30 +51,33 @@ export function useShare() {
   /** `create` gives null if there is no file and it has told the user why. */
   async function share(
     format: Format,
-    create: () => Promise<ExportedFile | null>,
+    create: (signal: AbortSignal) => Promise<ExportedFile | null>,
     destination = shareSheet,
   ): Promise<void> {
-    if (isSharing.current) return;
-    isSharing.current = true;
+    if (running.current) return;
+    running.current = new AbortController();
+    const { signal } = running.current;
     dismissToast("share");
     setPreparing(format);
 
     let file: ExportedFile | null = null;
     try {
       await nextPaint();
-      file = await create();
+      file = await create(signal);
       setPreparing(null);
-      if (file) await destination.send(file, MIME_TYPES[format]);
+      if (file && !signal.aborted) await destination.send(file, MIME_TYPES[format]);
     } catch (error) {
-      services.reportError(error);
+      reportFailure(error);
       setPreparing(null);
-      toast.showError({
-        key: "share",
-        message: file ? destination.failure : t(`export.failed.${format}`),
-        retry: () => void share(format, create, destination),
-      });
+      if (!signal.aborted && !isDamage(error)) {
+        toast.showError({
+          key: "share",
+          message: file ? destination.failure : t(`export.failed.${format}`),
+          retry: () => void share(format, create, destination),
+        });
+      }
     }
-    isSharing.current = false;
+    if (!signal.aborted) running.current = null;
   }
 
   return { share, preparing };

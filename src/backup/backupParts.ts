@@ -1,11 +1,12 @@
 import * as v from "valibot";
 
 import { DamagedDiaryError } from "../db/damage";
-import { type FilePart, inBatches } from "../db/inBatches";
+import { inBatches } from "../db/inBatches";
 import type { DiaryRepository } from "../db/repository";
 import { ENTRY_KINDS, type PerField } from "../diary/entry";
 import { type LocalDay, toIsoDate } from "../diary/localTime";
 import { recordSchemas } from "../diary/recordSchemas";
+import type { FilePart } from "../store/useDiaryFile";
 
 import { BACKUP_FORMAT, BACKUP_VERSION, listName, MAX_FILE_BYTES } from "./format";
 
@@ -37,15 +38,11 @@ export class BackupTooLargeError extends Error {}
 /** The whole diary as compact JSON, in parts. Throws rather than end a file that Rill would refuse. */
 export function* backupParts(diary: DiaryRepository): Generator<FilePart> {
   let bytes = 0;
-  let entries = 0;
   for (const part of jsonParts(diary)) {
     bytes += new TextEncoder().encode(part.text).length;
-    entries += part.entries;
     if (bytes > MAX_FILE_BYTES) throw new BackupTooLargeError();
     yield part;
   }
-  // A damaged index can hide entries with no error from SQLite.
-  if (entries !== diary.countEntries()) throw new DamagedDiaryError("The indexes disagree");
 }
 
 function* jsonParts(diary: DiaryRepository): Generator<FilePart> {
@@ -64,8 +61,9 @@ function* jsonParts(diary: DiaryRepository): Generator<FilePart> {
     let separator = "";
     for (const batch of inBatches(diary, [kind])) {
       const records = checked(v.array(schemas.entries[kind]), batch);
-      const list = JSON.stringify(records, Object.keys(WRITTEN[kind]));
-      yield { text: separator + list.slice(1, -1), entries: batch.length };
+      const fields = Object.keys(WRITTEN[kind]);
+      const withoutBrackets = JSON.stringify(records, fields).slice(1, -1);
+      yield { text: separator + withoutBrackets, entries: batch.length };
       separator = ",";
     }
     yield { text: "]", entries: 0 };
