@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Per24Hours } from "../diary/clinic/per24Hours";
@@ -9,7 +9,6 @@ import { per24HourBasis, per24HourFigures } from "../report/dayFigures";
 import { figuresOf, notesOf } from "../report/figures";
 import type { RangeReport } from "../report/readRange";
 import { Section } from "../ui/Section";
-import { useOnceDrawn } from "../ui/useOnceDrawn";
 
 import { DayByDay } from "./DayByDay";
 import { FigureCard } from "./FigureCard";
@@ -22,7 +21,7 @@ export function FigureCards({ title, report, unit }: Props & { title: string }) 
   return (
     <>
       <LeadingCard report={report} unit={unit} />
-      <LaterCards report={useOnceDrawn(report)} unit={unit} />
+      <LaterCards report={useDeferredValue(report, null)} unit={unit} />
       <HourByHour title={title} report={report} unit={unit} />
     </>
   );

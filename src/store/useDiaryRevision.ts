@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { startTransition, useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import type { DiaryRepository } from "../db/repository";
 import type { Entry } from "../diary/entry";
@@ -19,8 +19,7 @@ export function useDiaryRevision(): DiaryRevision {
 
   useFocusEffect(
     useCallback(() => {
-      // As a transition, so that the screen comes up at once and then catches up.
-      startTransition(() => setSeen(store.getState()));
+      setSeen(store.getState());
       return store.subscribe((latest) => setSeen(latest));
     }, [store]),
   );
