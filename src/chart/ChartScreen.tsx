@@ -20,7 +20,7 @@ export function ChartScreen() {
 function Chart() {
   const { t } = useTranslation();
   const chartRange = useChartRange();
-  const { period, day, range, lastDay, goTo } = chartRange;
+  const { period, range, lastDay, goTo } = chartRange;
   const rangeToExport =
     period === "day" ? undefined : { ...range, last: Math.min(range.last, lastDay) };
   const unit = useSettings().volumeUnit;

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 import type { LocalDay } from "../diary/localTime";
 import { type Period, periodRange, stepPeriod } from "../diary/ranges";
@@ -15,10 +15,7 @@ export function useChartRange() {
   const day = Math.min(selectedDay ?? today, lastDay);
   const range = periodRange(period, day);
 
-  const goTo = useCallback(
-    (target: LocalDay) => setSelectedDay(target === today ? null : target),
-    [today],
-  );
+  const goTo = (target: LocalDay) => setSelectedDay(target === today ? null : target);
 
   return {
     period,
