@@ -38,4 +38,4 @@ env:
 - tapOn: ${BACKUP_FILE}
 - tapOn: "Restore"
 - tapOn: "History"
-- assertVisible: ".*Void,.* not measured"
+- assertVisible: ".*Void, not measured"

@@ -6,4 +6,4 @@ appId: app.rill.diary
     waitToSettleTimeoutMs: 0
 - stopApp
 - launchApp
-- assertVisible: ".*Void,.* not measured"
+- assertVisible: ".*Void, Add amount, not measured"
