@@ -58,11 +58,11 @@ function* jsonParts(diary: DiaryRepository): Generator<FilePart> {
   yield { text: opening.slice(0, -1), entries: 0 };
   for (const kind of ENTRY_KINDS) {
     yield { text: `,"${listName(kind)}":[`, entries: 0 };
+    const schema = v.array(schemas.entries[kind]);
+    const fields = Object.keys(WRITTEN[kind]);
     let separator = "";
     for (const batch of inBatches(diary, [kind])) {
-      const records = checked(v.array(schemas.entries[kind]), batch);
-      const fields = Object.keys(WRITTEN[kind]);
-      const withoutBrackets = JSON.stringify(records, fields).slice(1, -1);
+      const withoutBrackets = JSON.stringify(checked(schema, batch), fields).slice(1, -1);
       yield { text: separator + withoutBrackets, entries: batch.length };
       separator = ",";
     }

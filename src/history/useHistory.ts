@@ -9,7 +9,7 @@ import { datesChanged } from "../store/diaryStore";
 import { type DiaryRevision, useDiaryRevision } from "../store/useDiaryRevision";
 
 import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
-import { isHeading, readHistory } from "./readHistory";
+import { readHistory } from "./readHistory";
 
 /** History's list and the ways to move through it. */
 export function useHistory() {
@@ -26,7 +26,7 @@ export function useHistory() {
 
   if (diary.lastAdded && diary.lastAdded !== lastAdded) {
     const day = entryDay(diary.lastAdded);
-    const isLoaded = list.items.some((item) => isHeading(item) && item.day === day);
+    const isLoaded = list.sections.some(([heading]) => heading.day === day);
     if (isLoaded) setToReveal(diary.lastAdded);
     else jumpToEntry(diary.lastAdded);
     setLastAdded(diary.lastAdded);
