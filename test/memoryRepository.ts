@@ -5,9 +5,11 @@ import {
   entriesOfKind,
   type Entry,
   ENTRY_KINDS,
+  type EntryFacts,
   entryKey,
   isDrink,
   isMark,
+  NOT_FACTS,
 } from "../src/diary/entry";
 import { defaultPresets, PRESET_KINDS, presetList } from "../src/diary/presets";
 import type { DayRange } from "../src/diary/ranges";
@@ -40,8 +42,7 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
     failNextWrite: () => void (shouldFail = true),
 
     entriesIn,
-    factsIn: (range) =>
-      entriesIn(range).map(({ id, note, createdAt, updatedAt, ...facts }) => facts),
+    factsIn: (range) => entriesIn(range).map(factsOf),
     entriesBetween: (from, to, kinds) =>
       inOrder().filter(
         ({ kind, occurredAt }) => kinds.includes(kind) && occurredAt >= from && occurredAt <= to,
@@ -95,4 +96,10 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
         presets = defaultPresets;
       }),
   };
+}
+
+function factsOf(entry: Entry): EntryFacts {
+  const facts = { ...entry };
+  for (const name of NOT_FACTS) Reflect.deleteProperty(facts, name);
+  return facts;
 }

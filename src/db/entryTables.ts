@@ -7,6 +7,7 @@ import {
   NOT_FACTS,
   type PerField,
 } from "../diary/entry";
+import { joined } from "../diary/lists";
 
 import type { SqlConnection, SqlValue } from "./connection";
 
@@ -48,35 +49,43 @@ export function selectEntries(
   params: SqlValue[],
   kinds = ENTRY_KINDS,
 ): Entry[] {
-  return kinds.flatMap((kind) => selectRows<Entry>(db, kind, "*", clauses, params)).sort(byInstant);
-}
-
-export function selectFacts(db: SqlConnection, clauses: string, params: SqlValue[]): EntryFacts[] {
-  return ENTRY_KINDS.flatMap((kind) => {
-    const facts = Object.keys(COLUMNS[kind]).filter(
-      (name) => !NOT_FACTS.some((other) => other === name),
-    );
-    return selectRows<EntryFacts>(db, kind, facts.join(), clauses, params);
-  }).sort((a, b) => a.occurredAt - b.occurredAt);
-}
-
-function selectRows<Row>(
-  db: SqlConnection,
-  kind: EntryKind,
-  columns: string,
-  clauses: string,
-  params: SqlValue[],
-): Row[] {
-  const rows = db.all<Record<string, SqlValue>>(
-    `SELECT ${columns} FROM ${tableOf(kind)} ${clauses}`,
-    params,
+  const byKind = kinds.map((kind) =>
+    asKind<Entry>(kind, db.all(`SELECT * FROM ${tableOf(kind)} ${clauses}`, params)),
   );
+  return joined(byKind).sort(byInstant);
+}
+
+/** A month has thousands of cells, and one JSON list a column crosses from SQLite far sooner. */
+export function selectFacts(db: SqlConnection, clauses: string, params: SqlValue[]): EntryFacts[] {
+  const byKind = ENTRY_KINDS.map((kind) => {
+    const lists = Object.keys(COLUMNS[kind])
+      .filter((name) => !NOT_FACTS.some((other) => other === name))
+      .map((name) => `json_group_array(${name}) AS ${name}`);
+    const sql = `SELECT ${lists.join()} FROM ${tableOf(kind)} ${clauses}`;
+    const [columns = {}] = db.all<Record<string, string>>(sql, params);
+    return asKind<EntryFacts>(kind, rowsOf(columns));
+  });
+  return joined(byKind).sort((a, b) => a.occurredAt - b.occurredAt);
+}
+
+type Row = Record<string, SqlValue>;
+
+function rowsOf(jsonColumns: Record<string, string>): Row[] {
+  const rows: Row[] = [];
+  for (const [name, json] of Object.entries(jsonColumns)) {
+    const values: SqlValue[] = JSON.parse(json);
+    values.forEach((value, index) => ((rows[index] ??= {})[name] = value));
+  }
+  return rows;
+}
+
+function asKind<Item>(kind: EntryKind, rows: Row[]): Item[] {
   for (const row of rows) row.kind = kind;
   for (const [name, type] of Object.entries(COLUMNS[kind])) {
     // SQLite has no booleans, and gave 0 or 1.
     if (type === "flag") rows.forEach((row) => (row[name] = Boolean(row[name])));
   }
-  return rows as Row[];
+  return rows as Item[];
 }
 
 /** Inserts entries of one kind. One whose id is taken replaces the stored row if `replaceIf`. */

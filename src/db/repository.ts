@@ -18,7 +18,7 @@ export type DiaryContents = {
 export interface DiaryRepository {
   /** The entries whose local date is in the range, earliest instant first. */
   entriesIn(range: DayRange): Entry[];
-  /** Their facts alone, which take about half the time to read. */
+  /** Their facts alone, which are much quicker to read. */
   factsIn(range: DayRange): EntryFacts[];
   /** The marks among them. */
   marksIn(range: DayRange): MarkEntry[];

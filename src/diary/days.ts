@@ -12,6 +12,11 @@ export function entryDay(entry: Moment): LocalDay {
   return dayOf(localTimeOf(entry));
 }
 
+/** Each local date that has an entry, once. */
+export function datesOf(entries: readonly Moment[]): LocalDay[] {
+  return [...new Set(entries.map(entryDay))];
+}
+
 /** The local dates that have entries, earliest first. Each keeps its entries in the given order. */
 export function groupByDay(
   entries: readonly Entry[],
@@ -28,7 +33,7 @@ export function groupByDay(
 
 /** From the earliest entry's local date to the latest one's. */
 export function spanOf(entries: readonly Moment[]): DayRange | null {
-  return spanOfDays(entries.map(entryDay));
+  return spanOfDays(datesOf(entries));
 }
 
 export function spanOfDays(days: readonly LocalDay[]): DayRange | null {

@@ -62,12 +62,12 @@ export type PerField<Value> = { [Kind in EntryKind]: Record<keyof FieldsOf<Kind>
 export type EntryWithVolume = Extract<Entry, { volumeMl: unknown }>;
 export type EntryWithSymptoms = Extract<Entry, { urgency: unknown }>;
 
-/** What figures are made from: all of an entry but its note and its bookkeeping. */
+/** What figures are made from: all of an entry but its type, its note and its bookkeeping. */
 export type FactsOf<One extends Entry> = One extends unknown
   ? Omit<One, (typeof NOT_FACTS)[number]>
   : never;
 export type EntryFacts = FactsOf<Entry>;
-export const NOT_FACTS = ["id", "note", "createdAt", "updatedAt"] as const;
+export const NOT_FACTS = ["id", "type", "note", "createdAt", "updatedAt"] as const;
 
 type OwnFields = { [Kind in EntryKind]: Omit<EntryOf<Kind>, keyof EntryBase> };
 

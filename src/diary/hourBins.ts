@@ -1,8 +1,7 @@
 import type { EntryFacts } from "./entry";
-import { gather, lastIndexUpTo } from "./lists";
+import { lastIndexUpTo } from "./lists";
 import { DAY_MINUTES, localTimeOf, minuteOf } from "./localTime";
 import { type NightWindow, overlapsNight } from "./night";
-import { totalsOf } from "./totals";
 
 /** `voids` and `intakeMl` are per day covered, so over one day they are plain totals. */
 export type HourBin = { startMin: number; voids: number; intakeMl: number; isNight: boolean };
@@ -34,15 +33,17 @@ function binAt(
   night: NightWindow,
   daysCovered: number,
 ): HourBin[] {
-  const byBin = gather(entries, (entry) => lastIndexUpTo(starts, minuteOf(localTimeOf(entry))));
+  const sums = starts.map((startMin) => ({ startMin, voids: 0, intakeMl: 0 }));
+  for (const entry of entries) {
+    const bin = sums[lastIndexUpTo(starts, minuteOf(localTimeOf(entry)))];
+    if (bin && entry.kind === "void") bin.voids++;
+    if (bin && entry.kind === "intake") bin.intakeMl += entry.volumeMl ?? 0;
+  }
 
-  return starts.map((startMin, bin) => {
-    const { voids, totalIntakeMl } = totalsOf(byBin.get(bin) ?? [], night);
-    return {
-      startMin,
-      voids: voids / daysCovered,
-      intakeMl: totalIntakeMl / daysCovered,
-      isNight: overlapsNight(startMin, starts[bin + 1] ?? DAY_MINUTES, night),
-    };
-  });
+  return sums.map(({ startMin, voids, intakeMl }, index) => ({
+    startMin,
+    voids: voids / daysCovered,
+    intakeMl: intakeMl / daysCovered,
+    isNight: overlapsNight(startMin, starts[index + 1] ?? DAY_MINUTES, night),
+  }));
 }

@@ -6,6 +6,11 @@ export function mean(values: readonly number[]): number {
   return sum(values) / values.length;
 }
 
+/** As `flat`, in a fraction of its time. */
+export function joined<Item>(lists: Item[][]): Item[] {
+  return new Array<Item>().concat(...lists);
+}
+
 /** The items by key, each group in the given order. Hermes has no `Map.groupBy`. */
 export function gather<Item, Key>(
   items: readonly Item[],
@@ -26,7 +31,7 @@ export function lastIndexUpTo(ascending: readonly number[], limit: number): numb
   let low = 0;
   let high = ascending.length;
   while (low < high) {
-    const middle = Math.floor((low + high) / 2);
+    const middle = (low + high) >> 1;
     if ((ascending[middle] ?? Infinity) <= limit) low = middle + 1;
     else high = middle;
   }

@@ -23,7 +23,9 @@ export function nightBands({ nightStartMin, nightEndMin }: NightWindow): NightBa
 
 export function isAtNight(moment: Moment, { nightStartMin, nightEndMin }: NightWindow): boolean {
   const minute = minuteOf(localTimeOf(moment));
-  return minutesFrom(nightStartMin, minute) < minutesFrom(nightStartMin, nightEndMin);
+  return nightStartMin < nightEndMin
+    ? minute >= nightStartMin && minute < nightEndMin
+    : minute >= nightStartMin || minute < nightEndMin;
 }
 
 /** How long the clock takes from one minute of the day to another, past midnight if need be. */

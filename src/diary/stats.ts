@@ -1,5 +1,5 @@
-import { entryDay, spanOfDays } from "./days";
-import { type EntryFacts, isMark } from "./entry";
+import { datesOf, spanOfDays } from "./days";
+import type { EntryFacts } from "./entry";
 import { binByHour, type HourBin } from "./hourBins";
 import type { NightWindow } from "./night";
 import { countDays } from "./ranges";
@@ -17,10 +17,9 @@ export type Stats = Totals & {
 };
 
 /** The figures by calendar day and by the clock's night. Marks change none of them. */
-export function summarize(entriesAndMarks: readonly EntryFacts[], night: NightWindow): Stats {
-  const entries = entriesAndMarks.filter((entry) => !isMark(entry));
+export function summarize(entries: readonly EntryFacts[], night: NightWindow): Stats {
   const totals = totalsOf(entries, night);
-  const dates = [...new Set(entries.map(entryDay))];
+  const dates = datesOf(entries.filter(({ kind }) => kind !== "mark"));
   const span = spanOfDays(dates);
   const daysCovered = span ? countDays(span) : 1;
   const { measuredVoids, totalMeasuredVoidMl } = totals;

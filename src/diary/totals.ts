@@ -4,8 +4,6 @@ import {
   type FactsOf,
   hasSymptoms,
   type IntakeEntry,
-  isDrink,
-  isVoid,
   type VoidEntry,
 } from "./entry";
 import { isAtNight, type NightWindow } from "./night";
@@ -36,8 +34,8 @@ function noTotals() {
 export function totalsOf(entries: readonly EntryFacts[], night: NightWindow): Totals {
   const totals = noTotals();
   for (const entry of entries) {
-    if (isVoid(entry)) addVoid(totals, entry, night);
-    if (isDrink(entry)) addDrink(totals, entry);
+    if (entry.kind === "void") addVoid(totals, entry, night);
+    if (entry.kind === "intake") addDrink(totals, entry);
     if (hasSymptoms(entry)) addSymptoms(totals, entry);
   }
   return totals;

@@ -1,5 +1,5 @@
-import { entryDay } from "../days";
-import { type EntryFacts, isVoid, type MarkEntry } from "../entry";
+import { datesOf } from "../days";
+import type { EntryFacts, MarkEntry } from "../entry";
 import { lastIndexUpTo } from "../lists";
 import { type LocalDay, type LocalTime, localTimeOf, MINUTE_MS } from "../localTime";
 import type { NightWindow } from "../night";
@@ -30,29 +30,30 @@ export function splitIntoDays<Item extends EntryFacts>(
   const starts = days.map(({ start }) => start);
 
   for (const entry of entries) {
-    const index = lastIndexUpTo(starts, localTimeOf(entry));
+    const time = localTimeOf(entry);
+    const index = lastIndexUpTo(starts, time);
     const day = days[index];
     if (!day) continue;
-    if (isBeforeBed(entry, day.night)) day.daytime.push(entry);
-    else if (isOnGettingUp(entry, day.night)) days[index + 1]?.daytime.push(entry);
+    if (isBeforeBed(entry, time, day.night)) day.daytime.push(entry);
+    else if (isOnGettingUp(entry, time, day.night)) days[index + 1]?.daytime.push(entry);
     else day.overnight.push(entry);
   }
   return days;
 }
 
-function isBeforeBed(entry: EntryFacts, night: Night): boolean {
-  const sinceBedMs = localTimeOf(entry) - night.start;
-  return sinceBedMs < 0 || (isVoid(entry) && night.hasBedMark && sinceBedMs <= SAME_TRIP_MS);
+function isBeforeBed({ kind }: EntryFacts, time: LocalTime, night: Night): boolean {
+  const sinceBedMs = time - night.start;
+  return sinceBedMs < 0 || (kind === "void" && night.hasBedMark && sinceBedMs <= SAME_TRIP_MS);
 }
 
-function isOnGettingUp(entry: EntryFacts, night: Night): boolean {
-  return isVoid(entry) && night.hasUpMark && night.end - localTimeOf(entry) <= SAME_TRIP_MS;
+function isOnGettingUp({ kind }: EntryFacts, time: LocalTime, night: Night): boolean {
+  return kind === "void" && night.hasUpMark && night.end - time <= SAME_TRIP_MS;
 }
 
 /** Only the dates near an entry, so that years without any cost nothing. */
 function datesAround(entries: readonly EntryFacts[]): LocalDay[] {
   const dates = new Set<LocalDay>();
-  for (const date of new Set(entries.map(entryDay))) {
+  for (const date of datesOf(entries)) {
     for (let step = -NIGHT_REACH_DAYS; step <= NIGHT_REACH_DAYS; step++) dates.add(date + step);
   }
   return [...dates].sort((a, b) => a - b);
