@@ -5,9 +5,25 @@ import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
 import { LANGUAGES, type Texts } from "./src/i18n/languages";
-import { palettes } from "./src/ui/tokens";
+import { fonts, palettes } from "./src/ui/tokens";
 
 const APP_ID = "app.rill.diary";
+
+const NUNITO = "@expo-google-fonts/nunito";
+
+/** Built into the app, so that a launch does not wait for them to load. */
+export const FONT_FILES = {
+  [fonts.light]: `${NUNITO}/300Light/Nunito_300Light.ttf`,
+  [fonts.regular]: `${NUNITO}/400Regular/Nunito_400Regular.ttf`,
+  [fonts.semiBold]: `${NUNITO}/600SemiBold/Nunito_600SemiBold.ttf`,
+  [fonts.extraBold]: `${NUNITO}/800ExtraBold/Nunito_800ExtraBold.ttf`,
+};
+
+/** Each weight is a family of its own, in which it is the normal one. */
+const androidFonts = Object.entries(FONT_FILES).map(([fontFamily, path]) => ({
+  fontFamily,
+  fontDefinitions: [{ path, weight: 400 }],
+}));
 
 const languages = Object.values(LANGUAGES);
 
@@ -54,6 +70,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    ["expo-font", { ios: { fonts: Object.values(FONT_FILES) }, android: { fonts: androidFonts } }],
     [
       "expo-splash-screen",
       {

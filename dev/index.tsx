@@ -8,11 +8,12 @@ import { routes } from "../src/routes";
 
 import { treatMouseAsFinger } from "./mouseAsFinger";
 import { openPreviewStorage } from "./previewDiary";
+import { loadPreviewFonts } from "./previewFonts";
 import { previewServices } from "./previewServices";
 
 treatMouseAsFinger();
 
-void openPreviewStorage().then((storage) => {
+void Promise.all([openPreviewStorage(), loadPreviewFonts()]).then(([storage]) => {
   const services = { ...previewServices, ...storage };
   registerRootComponent(() => <App services={services} routes={routes} />);
 });

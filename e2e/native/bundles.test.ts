@@ -3,6 +3,8 @@ import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { before, test } from "node:test";
 
+import { FONT_FILES } from "../../app.config";
+
 import { expo, temporaryFolder } from "./expo";
 
 const MAX_ANDROID_BYTES = 6_500_000;
@@ -37,13 +39,14 @@ for (const platform of ["ios", "android"]) {
   });
 }
 
-test("Android's bytecode and assets stay within 6.5 MB", (context) => {
+test("Android's bytecode, assets and fonts stay within 6.5 MB", (context) => {
   const { bundle, assets } = filesOf("android");
-  const files = new Set([bundle, ...assets.map((asset) => asset.path)]);
-  const bytes = [...files].reduce(
-    (total, file) => total + statSync(path.join(output, file)).size,
-    0,
-  );
+  const exported = new Set([bundle, ...assets.map((asset) => asset.path)]);
+  const files = [
+    ...[...exported].map((file) => path.join(output, file)),
+    ...Object.values(FONT_FILES).map((file) => require.resolve(file)),
+  ];
+  const bytes = files.reduce((total, file) => total + statSync(file).size, 0);
 
   context.diagnostic(`${bytes} bytes`);
   assert.match(bundle, /\.hbc$/);

@@ -3,6 +3,9 @@ import { cpSync, readdirSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
 import { before, test } from "node:test";
 
+import config, { FONT_FILES } from "../../app.config";
+import { fonts } from "../../src/ui/tokens";
+
 import { expo, temporaryFolder } from "./expo";
 
 const project = temporaryFolder();
@@ -126,3 +129,21 @@ test("iOS asks about Save Image in the phone's language", () => {
     /NSPhotoLibraryAddUsageDescription.+Fotos/,
   );
 });
+
+for (const name of Object.values(fonts)) {
+  test(`Android has a font named ${name}`, () => {
+    const folder = config.android?.package?.replaceAll(".", "/");
+    const application = read(`android/app/src/main/java/${folder}/MainApplication.kt`);
+
+    assert.ok(application.includes(`addCustomFont(this, "${name}"`));
+  });
+
+  test(`iOS has a font named ${name}`, () => {
+    const file = require.resolve(FONT_FILES[name]!);
+    const asFontsSpellIt = Buffer.from(name, "utf16le").swap16();
+
+    assert.ok(read("ios/Rill/Info.plist").includes(path.basename(file)));
+    assert.equal(path.basename(file, ".ttf").replace(/_\d+/, "-"), name);
+    assert.ok(readFileSync(file).includes(asFontsSpellIt));
+  });
+}

@@ -76,11 +76,12 @@ const paper: Palette = {
 
 export const palettes = { light, dark, paper };
 
+/** By their PostScript names, which is how iOS finds them. app.config.ts builds them into the app. */
 export const fonts = {
-  light: "Nunito_300Light",
-  regular: "Nunito_400Regular",
-  semiBold: "Nunito_600SemiBold",
-  extraBold: "Nunito_800ExtraBold",
+  light: "Nunito-Light",
+  regular: "Nunito-Regular",
+  semiBold: "Nunito-SemiBold",
+  extraBold: "Nunito-ExtraBold",
 };
 
 export const fontWeights = {
