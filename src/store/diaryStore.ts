@@ -54,10 +54,11 @@ export function announceEntryChange(store: DiaryStore, { before, after }: EntryC
 }
 
 export function announceAnyChange(store: DiaryStore): void {
+  // On its own, so that readers hear of the change even if the read below meets damage.
+  store.setState({ revision: { dates: null, previous: null } });
   store.setState(({ diary, settings }) => {
     const stored = diary.settings();
     return {
-      revision: { dates: null, previous: null },
       settings: shallow(settings, stored) ? settings : stored,
       presets: diary.presets(),
     };

@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import type { DiaryRepository } from "../db/repository";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
 import { dismissToast } from "../ui/toast/toasts";
 
@@ -17,7 +16,7 @@ type Options = {
 
 /** Two ways to write. Each tells the readers or shows an error toast, and gives whether it saved. */
 export function useDiaryWrite() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useDiaryStore();
   const reportFailure = useReportFailure();
   const toast = useToast();
@@ -36,7 +35,12 @@ export function useDiaryWrite() {
       return false;
     }
     dismissToast("write");
-    tellReaders();
+    try {
+      tellReaders();
+    } catch (error) {
+      // The change is saved all the same.
+      reportFailure(error);
+    }
     onSaved?.();
     return true;
   }

@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import type { Locale } from "../../i18n/locale";
+import { useLocale } from "../../i18n/LocaleProvider";
 import { useAnnouncement } from "../../ui/announce";
 import { Card } from "../../ui/Card";
 import { Progress } from "../../ui/Progress";
@@ -14,7 +13,7 @@ export function repairTitle({ t }: Locale, { step }: RepairState): string {
 }
 
 export function RepairStatus({ state }: { state: RepairState }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (state.step === "done") return <Outcome saved={state.saved} />;
 
   return (
@@ -29,7 +28,7 @@ export function RepairStatus({ state }: { state: RepairState }) {
 }
 
 function Outcome({ saved }: { saved: number }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const message = t("repair.saved", { count: saved });
   useAnnouncement(message);
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useLocale } from "../../i18n/LocaleProvider";
 import { useServices } from "../../services/services";
 import type { ButtonProps } from "../../ui/Button";
 import { nextPaint } from "../../ui/nextPaint";
@@ -16,7 +16,7 @@ export function useRepair({
   onRepaired?: () => void;
   onContinue: () => void;
 }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { repairDiary, reportError } = useServices();
   const [state, setState] = useState<RepairState>({ step: "offered" });
 

@@ -25,6 +25,12 @@ async function launchOn(file) {
 const launchWithZeroed = async (page) =>
   launchOn(zeroPage(await fileOf([aVoid(), aDrink()]), page));
 
+function meetDamageIn(diary, step) {
+  jest.spyOn(diary, step).mockImplementation(() => {
+    throw new Error("database disk image is malformed");
+  });
+}
+
 async function tapSlowly(...names) {
   for (const name of names) {
     await tap(name);
@@ -76,14 +82,36 @@ test("Delete all works after a repair, and takes the damaged file too", async ()
   expect([stored(), folder.list()]).toEqual([[], ["rill.db"]]);
 });
 
+test.each([
+  ["a date picker", "/history", "lastDay", "Go to date"],
+  ["the read after a saved choice", "/export", "presets", "Last 7 days"],
+])("%s that meets damage offers Repair", async (_, route, read, name) => {
+  const { diary } = await renderApp({ route, entries: [aVoid()] });
+  meetDamageIn(diary, read);
+
+  await tapSlowly(name);
+
+  expect(control("Repair diary")).toBeOnTheScreen();
+});
+
+test("Delete all is finished even if the read after it meets damage", async () => {
+  const { diary, services } = await renderApp({ route: "/settings", entries: [aVoid()] });
+  meetDamageIn(diary, "presets");
+
+  await tap(/^Delete all data/);
+  type(/^Type DELETE/, "DELETE");
+  await tap("Delete");
+
+  expect(services.removeExportedFiles).toHaveBeenLastCalledWith(Infinity);
+  expect(screen.queryByText(/Nothing was changed/, { includeHiddenElements: true })).toBeNull();
+});
+
 test.each(["updateTimes", "restore"])(
   "a good backup that meets damage in %s is not blamed for it",
   async (step) => {
     const { diary, services } = await renderApp({ route: "/settings" });
     services.pickFile.mockResolvedValue(aFile(writeBackup(diary)));
-    jest.spyOn(diary, step).mockImplementation(() => {
-      throw new Error("database disk image is malformed");
-    });
+    meetDamageIn(diary, step);
 
     await tapSlowly(/^Restore from backup/, ...(step === "restore" ? ["Restore"] : []));
 
