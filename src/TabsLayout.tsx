@@ -4,9 +4,9 @@ import Droplet from "lucide-react-native/icons/droplet";
 import List from "lucide-react-native/icons/list";
 import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useLocale } from "./i18n/LocaleProvider";
 import { Page } from "./ui/Page";
 import { TabBar } from "./ui/TabBar";
 import { ToastStack } from "./ui/toast/ToastStack";
@@ -40,7 +40,7 @@ export function TabsLayout() {
 }
 
 function RillTabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <TabBar
       tabs={TABS.map(({ name, title, icon }) => ({ name, icon, label: t(`tabs.${title}`) }))}

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ClinicDay, DayPart } from "../diary/clinic/clinicDays";
@@ -15,7 +14,7 @@ import { Wrap } from "../ui/Wrap";
 
 /** A row for each day that has entries. */
 export function DayByDay({ days, unit }: { days: ClinicDay[]; unit: VolumeUnit }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const mostVoids = Math.max(1, ...days.map(({ voided }) => voided.count));
 
   return (

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { DRINK_TYPES, type IntakeEntry } from "../diary/entry";
+import { useLocale } from "../i18n/LocaleProvider";
 import { Icon } from "../ui/Icon";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
@@ -16,7 +16,7 @@ import { DRINK_ICONS } from "./appearance";
 type Props = { entry: IntakeEntry; onChange: (entry: IntakeEntry) => void };
 
 export function DrinkTypeGrid({ entry, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const colors = useColors();
   const surface = useCardSurface();
   const rowGap = useTightGap();

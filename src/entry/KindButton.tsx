@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { useLocale } from "../i18n/LocaleProvider";
 import { Button, type ButtonProps } from "../ui/Button";
 
 import { KIND_HUES, KIND_ICONS } from "./appearance";
@@ -10,7 +9,7 @@ export function KindButton({
   what,
   ...rest
 }: { what: Loggable } & Pick<ButtonProps, "onPress" | "style">) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Button
       label={t(`entry.kinds.${what}`)}

@@ -1,7 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { LocalDay } from "../diary/localTime";
@@ -51,7 +50,7 @@ export function MinuteField({ label, value, onChange }: Props<number>) {
 type FieldProps = { label: string; icon: LucideIcon; text: string; onPress: () => void };
 
 function Field({ label, icon, text, onPress }: FieldProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const surface = useCardSurface();
 
   return (

@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import {
   ACTIVITIES,
   type EntryWithSymptoms,
@@ -8,6 +6,7 @@ import {
   VOID_LEAKS,
   type VoidEntry,
 } from "../diary/entry";
+import { useLocale } from "../i18n/LocaleProvider";
 import { Choices } from "../ui/Choices";
 import { Section } from "../ui/Section";
 import { Segmented } from "../ui/Segmented";
@@ -16,7 +15,7 @@ import { Toggle } from "../ui/Toggle";
 type Props = { entry: EntryWithSymptoms; onChange: (entry: EntryWithSymptoms) => void };
 
 export function SymptomFields({ entry, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <>
       <UrgencyAndLeak entry={entry} onChange={onChange} />
@@ -31,7 +30,7 @@ export function SymptomFields({ entry, onChange }: Props) {
 
 /** A leak on its own leads with its size, which cannot be "none". */
 function UrgencyAndLeak({ entry, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   switch (entry.kind) {
     case "void":
       return (
@@ -65,7 +64,7 @@ function UrgencyAndLeak({ entry, onChange }: Props) {
 }
 
 function UrgencyField({ entry, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { urgency } = entry;
   const options = URGENCIES.map((level) => ({
     value: level,
@@ -86,7 +85,7 @@ function UrgencyField({ entry, onChange }: Props) {
 }
 
 function ActivityField({ entry, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Section title={t("entry.activity")}>
       <Choices
@@ -109,7 +108,7 @@ type LeakFieldProps<Size> = {
 };
 
 function LeakField<Size extends VoidEntry["leak"]>({ sizes, ...rest }: LeakFieldProps<Size>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const nameOf = (size: VoidEntry["leak"]) => t(`entry.leaks.${size}`);
   return (
     <Section title={rest.label}>

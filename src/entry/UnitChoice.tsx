@@ -1,14 +1,13 @@
-import { useTranslation } from "react-i18next";
-
 import type { DiaryRepository } from "../db/repository";
 import { presetsInUnit } from "../diary/presets";
 import { VOLUME_UNITS, type VolumeUnit } from "../diary/units";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { useSettings } from "../store/usePreferences";
 import { Segmented } from "../ui/Segmented";
 
 export function UnitChoice({ onChanged }: { onChanged?: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { write } = useDiaryWrite();
 
   function switchTo(diary: DiaryRepository, volumeUnit: VolumeUnit) {

@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import { dayOf, type LocalTime, localTimeAt, minuteOf } from "../diary/localTime";
+import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { Button } from "../ui/Button";
 import { ErrorText } from "../ui/ErrorText";
@@ -12,7 +11,7 @@ type Props = { time: LocalTime; error: string | null; onChange: (time: LocalTime
 
 /** Two controls, because Android has no picker for a date and a time together. */
 export function WhenFields({ time, error, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { today } = usePresent();
   const day = dayOf(time);
   const minute = minuteOf(time);

@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import type { Entry } from "../diary/entry";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 
 import { loggableOf } from "./loggables";
@@ -8,7 +7,7 @@ import { useEntryToast } from "./useEntryToast";
 
 /** Deletes at once, with a toast whose Undo puts back the same entry. Gives whether it did. */
 export function useDeleteEntry() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { writeEntry } = useDiaryWrite();
   const toast = useEntryToast();
 

@@ -1,6 +1,6 @@
 import UserRound from "lucide-react-native/icons/user-round";
-import { useTranslation } from "react-i18next";
 
+import { useLocale } from "../i18n/LocaleProvider";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { useSettings } from "../store/usePreferences";
 import { ActionRow } from "../ui/ActionRow";
@@ -12,7 +12,7 @@ import { NameSheet } from "./NameSheet";
 
 /** What the image and the PDF carry besides the diary. */
 export function PageSettings() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { patientName, pageLanguage } = useSettings();
   const { write } = useDiaryWrite();
 

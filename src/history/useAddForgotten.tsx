@@ -1,6 +1,5 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
-import { useTranslation } from "react-i18next";
 
 import {
   type LocalDay,
@@ -12,6 +11,7 @@ import {
 import { EntrySheet } from "../entry/EntrySheet";
 import { KindButton } from "../entry/KindButton";
 import { type Loggable, LOGGABLES, newLoggable } from "../entry/loggables";
+import { useLocale } from "../i18n/LocaleProvider";
 import { presentMoment, usePresent } from "../services/Present";
 import { useServices } from "../services/services";
 import { Sheet } from "../ui/sheet/Sheet";
@@ -43,7 +43,7 @@ export function useAddForgotten(day: LocalDay | undefined) {
 }
 
 function ForgottenKindSheet({ onChoose }: { onChoose: (what: Loggable) => void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const close = useCloseSheet();
 
   function choose(what: Loggable) {

@@ -13,7 +13,7 @@ export function LocaleProvider({ locale, children }: { locale: Locale; children:
   );
 }
 
-/** For a component that formats dates or numbers. For texts alone, `useTranslation` will do. */
+/** Texts and formatters. `useTranslation` costs more to mount, so it is only for what opens seldom. */
 export function useLocale(): Locale {
   const locale = useContext(LocaleContext);
   if (!locale) throw new Error("No locale has been provided");

@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { KIND_ICONS } from "../entry/appearance";
+import { useLocale } from "../i18n/LocaleProvider";
 import { Icon } from "../ui/Icon";
 import { useIsTextLarge } from "../ui/LargeText";
 import { Text } from "../ui/Text";
@@ -16,7 +16,7 @@ import { useLogNow } from "./useLogNow";
 const SHARE_OF_SCREEN = 0.19;
 
 export const VoidButton = memo(function VoidButton() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const colors = useColors();
   const surface = useCardSurface();
   const minHeight = useWindowDimensions().height * SHARE_OF_SCREEN;

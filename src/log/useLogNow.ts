@@ -1,5 +1,4 @@
 import { startTransition } from "react";
-import { useTranslation } from "react-i18next";
 
 import { isVoid, type MarkType } from "../diary/entry";
 import { editEntry } from "../entry/editEntry";
@@ -7,13 +6,14 @@ import { newLoggable } from "../entry/loggables";
 import { useDeleteEntry } from "../entry/useDeleteEntry";
 import { useEntryToast } from "../entry/useEntryToast";
 import { useKeepUnsaved } from "../entry/useKeepUnsaved";
+import { useLocale } from "../i18n/LocaleProvider";
 import { presentMoment } from "../services/Present";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 
 /** The one tap: saves a void or a mark at the present moment, then confirms it. */
 export function useLogNow(what: "void" | MarkType) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { clock, newId, hapticTap } = useServices();
   const { writeEntry } = useDiaryWrite();
   const toast = useEntryToast();

@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import { dayOf, type LocalDay, localTimeAt, minuteOf, NOON_MIN } from "../diary/localTime";
+import { useLocale } from "../i18n/LocaleProvider";
 import { dismissToast } from "../ui/toast/toasts";
 
 import { usePresent } from "./Present";
@@ -12,7 +11,7 @@ type MinuteRequest = { title: string; minute: number; onPick(minute: number): vo
 
 /** The phone's date and time pickers, in the diary's own terms. */
 export function usePicker() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const services = useServices();
   const { today } = usePresent();
   const toast = useToast();

@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { useLocale } from "../i18n/LocaleProvider";
 import { postToast, type ToastContent } from "../ui/toast/toasts";
 
 import { useServices } from "./services";
@@ -10,7 +9,7 @@ type Failure = Pick<ToastContent, "key" | "message" | "detail"> & {
 };
 
 export function useToast() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { clock } = useServices();
 
   return {

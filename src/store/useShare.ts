@@ -1,8 +1,8 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { isDamage } from "../db/damage";
+import { useLocale } from "../i18n/LocaleProvider";
 import { type ExportedFile, useServices } from "../services/services";
 import { useToast } from "../services/useToast";
 import { nextPaint } from "../ui/nextPaint";
@@ -27,7 +27,7 @@ export type Destination = {
 
 /** Makes a file and hands it on, by default to the share sheet, one at a time. A failure offers Retry. */
 export function useShare() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const services = useServices();
   const toast = useToast();
   const [preparing, setPreparing] = useState<Format | null>(null);

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLocale } from "../i18n/LocaleProvider";
 
 import { IconButton } from "./IconButton";
 import { Screen, ScreenBody } from "./Screen";
@@ -10,7 +11,7 @@ import { ToastStack } from "./toast/ToastStack";
 
 /** A scrolling screen over the tabs, with a way back. */
 export function PushedScreen({ title, children }: { title: string; children: ReactNode }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const back = <IconButton label={t("actions.back")} icon={ArrowLeft} onPress={leaveScreen} />;
 

@@ -1,7 +1,8 @@
 import ChevronsDown from "lucide-react-native/icons/chevrons-down";
 import { type Ref, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
+
+import { useLocale } from "../i18n/LocaleProvider";
 
 import { Icon } from "./Icon";
 import { useIsTextLarge } from "./LargeText";
@@ -17,7 +18,7 @@ export function Scroller(props: Props) {
 }
 
 function SignpostedScroller({ onLayout, onContentSizeChange, ...rest }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const colors = useColors();
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);

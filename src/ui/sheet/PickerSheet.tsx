@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
+
+import { useLocale } from "../../i18n/LocaleProvider";
 
 import { Sheet } from "./Sheet";
 import { useCloseSheet } from "./sheets";
@@ -13,7 +14,7 @@ type Props = {
 
 /** Puts Cancel and Done around a picker that reports every turn of its wheel. */
 export function PickerSheet({ title, initial, onDone, children }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [value, setValue] = useState(initial);
   const close = useCloseSheet();
 

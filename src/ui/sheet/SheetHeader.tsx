@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
+import { useLocale } from "../../i18n/LocaleProvider";
 import { Button, type ButtonProps } from "../Button";
 import { TextButton } from "../TextButton";
 import { useColors } from "../theme";
@@ -17,7 +17,7 @@ type Props = {
 
 /** The part of a sheet that stays put, and the only part that drags. */
 export function SheetHeader({ children, confirm, drag, onCancel }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const colors = useColors();
 
   return (
