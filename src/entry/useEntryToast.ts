@@ -2,7 +2,7 @@ import { type Entry, entryKey } from "../diary/entry";
 import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { useToast } from "../services/useToast";
-import { useDiary } from "../store/OpenDiary";
+import { useDiaryStore } from "../store/OpenDiary";
 import type { ToastContent } from "../ui/toast/toasts";
 
 import { identifyEntry } from "./describeEntry";
@@ -10,13 +10,13 @@ import { identifyEntry } from "./describeEntry";
 /** Shows a toast that names its entry, in place of any earlier one about that entry. */
 export function useEntryToast() {
   const locale = useLocale();
-  const diary = useDiary();
+  const store = useDiaryStore();
   const present = usePresent();
   const toast = useToast();
 
   const about = (entry: Entry) => ({
     key: entryKey(entry),
-    detail: identifyEntry(locale, entry, diary.settings().volumeUnit, present),
+    detail: identifyEntry(locale, entry, store.getState().settings.volumeUnit, present),
   });
 
   return {

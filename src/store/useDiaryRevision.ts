@@ -15,7 +15,7 @@ export type DiaryRevision = DiaryRepository & { revision: Revision; lastAdded: E
  */
 export function useDiaryRevision(): DiaryRevision {
   const store = useDiaryStore();
-  const [{ diary, revision, lastAdded }, setSeen] = useState(store.getState);
+  const [{ diary, revision, settings, lastAdded }, setSeen] = useState(store.getState);
 
   useFocusEffect(
     useCallback(() => {
@@ -24,5 +24,8 @@ export function useDiaryRevision(): DiaryRevision {
     }, [store]),
   );
 
-  return useMemo(() => ({ ...diary, revision, lastAdded }), [diary, revision, lastAdded]);
+  return useMemo(
+    () => ({ ...diary, settings: () => settings, revision, lastAdded }),
+    [diary, settings, revision, lastAdded],
+  );
 }
