@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { type Entry, entryKey } from "../diary/entry";
+import { useLocale } from "../i18n/LocaleProvider";
 import { useSettings } from "../store/usePreferences";
 import { TextButton } from "../ui/TextButton";
 import { size, space } from "../ui/tokens";
@@ -19,10 +19,13 @@ const LONG_SCROLL = 1000;
 /** FlashList can stop short on a longer way up, so the list then starts afresh. */
 const MAX_ROWS_SCROLLED = 60;
 
+/** FlashList would fill its first screen two rows at a time, with a layout after each pair. */
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
+
 type Props = { history: History; onScrolledFar: (isFar: boolean) => void };
 
 export function HistoryList({ history, onScrolledFar }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const unit = useSettings().volumeUnit;
   const { items, toReveal, hasLater, loadEarlier, loadLater } = history;
   const list = useRef<FlashListRef<HistoryItem>>(null);
@@ -65,6 +68,7 @@ export function HistoryList({ history, onScrolledFar }: Props) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       stickyHeaderIndices={headings}
+      overrideProps={A_SCREENFUL_AT_ONCE}
       onLoad={() => setIsLoaded(true)}
       onScroll={({ nativeEvent }) => onScrolledFar(nativeEvent.contentOffset.y > LONG_SCROLL)}
       onEndReached={loadEarlier}

@@ -4,9 +4,11 @@ import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import List from "lucide-react-native/icons/list";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
+import type { LocalDay } from "../diary/localTime";
+import { useLocale } from "../i18n/LocaleProvider";
 import { ExportButton } from "../report/ExportButton";
 import { useDayPicker } from "../store/useDayPicker";
 import { Button } from "../ui/Button";
@@ -22,22 +24,14 @@ import { useAddForgotten } from "./useAddForgotten";
 import { type History, useHistory } from "./useHistory";
 
 export function HistoryScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const history = useHistory();
-  const pickDay = useDayPicker();
   const { topDay, hasLater, jumpTo } = history;
-  const addForgotten = useAddForgotten(hasLater ? topDay : undefined);
+  const addForgotten = useLatestCallback(useAddForgotten(hasLater ? topDay : undefined));
 
   const actions = (
     <Wrap>
-      {topDay !== undefined && (
-        <IconButton
-          label={t("history.jump")}
-          icon={CalendarSearch}
-          color="accent"
-          onPress={() => pickDay({ title: t("history.jump"), day: topDay, onPick: jumpTo })}
-        />
-      )}
+      {topDay !== undefined && <JumpButton day={topDay} onPick={jumpTo} />}
       <ExportButton />
     </Wrap>
   );
@@ -49,8 +43,16 @@ export function HistoryScreen() {
   );
 }
 
+function JumpButton({ day, onPick }: { day: LocalDay; onPick: (day: LocalDay) => void }) {
+  const title = useLocale().t("history.jump");
+  const pickDay = useDayPicker();
+  const open = useLatestCallback(() => pickDay({ title, day, onPick }));
+
+  return <IconButton label={title} icon={CalendarSearch} color="accent" onPress={open} />;
+}
+
 function Timeline({ history, onAdd }: { history: History; onAdd: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isScrolledFar, setIsScrolledFar] = useState(false);
   const isEmpty = history.items.length === 0;
 

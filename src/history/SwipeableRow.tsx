@@ -1,8 +1,13 @@
 import Trash from "lucide-react-native/icons/trash";
-import { memo, useLayoutEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useLayoutEffect, useState } from "react";
+import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { type Entry, entryKey } from "../diary/entry";
@@ -22,10 +27,10 @@ type Props = { entry: Entry; unit: VolumeUnit };
 
 /** An entry's row that a swipe to the left or a long press deletes. */
 export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
-  const colors = useColors();
   const deleteEntry = useDeleteEntry();
   const remove = () => deleteEntry(entry);
   const swiped = useSharedValue(0);
+  const [wasSwiped, setWasSwiped] = useState(false);
 
   // The list hands a deleted entry's row to another entry, even while a finger is on it. That entry
   // must neither arrive half swiped nor be deleted by a swipe that began on the first.
@@ -38,6 +43,7 @@ export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
     .activeOffsetX(-16)
     .failOffsetY([-12, 12])
     .onBegin(() => touchedKey.set(key))
+    .onStart(() => scheduleOnRN(setWasSwiped, true))
     .onUpdate(({ translationX }) => swiped.set(Math.max(0, -translationX)))
     .onEnd(({ translationX }, completed) => {
       scheduleOnRN(noteOtherTouch);
@@ -47,26 +53,32 @@ export const SwipeableRow = memo(function SwipeableRow({ entry, unit }: Props) {
     });
 
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -swiped.get() }] }));
-  const binStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, swiped.get() / DELETE_DISTANCE),
-  }));
-
   return (
-    <View style={styles.row}>
-      <Animated.View style={[styles.bin, { backgroundColor: colors.danger }, binStyle]}>
-        <Icon glyph={Trash} color="onAccent" />
-      </Animated.View>
+    <>
+      {wasSwiped && <Bin swiped={swiped} />}
       <GestureDetector gesture={swipe}>
-        <Animated.View style={rowStyle}>
+        <Animated.View style={[styles.row, rowStyle]}>
           <EntryRow entry={entry} unit={unit} onPress={editEntry} onLongPress={remove} />
         </Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }, showsTheSame);
 
+/** What a swipe uncovers. Most rows are never swiped, and go without. */
+function Bin({ swiped }: { swiped: SharedValue<number> }) {
+  const backgroundColor = useColors().danger;
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, swiped.get() / DELETE_DISTANCE) }));
+
+  return (
+    <Animated.View testID="bin" style={[styles.bin, { backgroundColor }, fade]}>
+      <Icon glyph={Trash} color="onAccent" />
+    </Animated.View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  row: { marginHorizontal: space.lg, marginVertical: space.xs },
   bin: {
     position: "absolute",
     top: space.xs,

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { Icon } from "./Icon";
@@ -28,7 +29,14 @@ export type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, variant = "primary", icon, busy, style, ...rest }: ButtonProps) {
+export const Button = memo(function Button({
+  label,
+  variant = "primary",
+  icon,
+  busy,
+  style,
+  ...rest
+}: ButtonProps) {
   const colors = useColors();
   const { fill, ink } = VARIANTS[variant];
 
@@ -46,7 +54,7 @@ export function Button({ label, variant = "primary", icon, busy, style, ...rest 
       </Text>
     </SpringyTouchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

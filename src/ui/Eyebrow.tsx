@@ -1,3 +1,4 @@
+import { memo } from "react";
 import type { TextProps } from "react-native";
 
 import { useLocale } from "../i18n/LocaleProvider";
@@ -5,7 +6,10 @@ import { useLocale } from "../i18n/LocaleProvider";
 import { Text } from "./Text";
 
 /** A small heading in capitals. `textTransform` would make them by the phone's language, not Rill's. */
-export function Eyebrow({ children, ...rest }: TextProps & { children: string }) {
+export const Eyebrow = memo(function Eyebrow({
+  children,
+  ...rest
+}: TextProps & { children: string }) {
   const { language } = useLocale();
 
   return (
@@ -13,4 +17,4 @@ export function Eyebrow({ children, ...rest }: TextProps & { children: string })
       {children.toLocaleUpperCase(language)}
     </Text>
   );
-}
+});

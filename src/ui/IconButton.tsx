@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "./Icon";
@@ -13,13 +14,13 @@ type Props = {
   onPress: (() => void) | undefined;
 };
 
-export function IconButton({ icon, color, ...rest }: Props) {
+export const IconButton = memo(function IconButton({ icon, color, ...rest }: Props) {
   return (
     <Touchable style={styles.button} {...rest}>
       <Icon glyph={icon} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: "center", justifyContent: "center" },

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
@@ -26,15 +26,23 @@ export function Landscape({ children }: { children: ReactNode }) {
         style={[styles.sun, { top: top + (isShort ? 0 : space.md), backgroundColor: colors.sun }]}
       />
       <View style={[styles.content, isShort && styles.shortContent]}>{children}</View>
-      <View aria-hidden style={[styles.hills, isShort && styles.shortHills]}>
-        <Svg width="100%" height="100%" viewBox="0 0 390 42" preserveAspectRatio="none">
-          <Path d={FAR_HILL} fill={colors.hill} />
-          <Path d={NEAR_HILL} fill={colors.page} />
-        </Svg>
-      </View>
+      <Hills isShort={isShort} />
     </LinearGradient>
   );
 }
+
+const Hills = memo(function Hills({ isShort }: { isShort: boolean }) {
+  const colors = useColors();
+
+  return (
+    <View aria-hidden style={[styles.hills, isShort && styles.shortHills]}>
+      <Svg width="100%" height="100%" viewBox="0 0 390 42" preserveAspectRatio="none">
+        <Path d={FAR_HILL} fill={colors.hill} />
+        <Path d={NEAR_HILL} fill={colors.page} />
+      </Svg>
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   sky: { flexGrow: 1, justifyContent: "flex-end" },

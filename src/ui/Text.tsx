@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from "react";
+import { memo, type ReactNode, useContext } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
 import { FixedScale } from "./FixedScale";
@@ -17,7 +17,13 @@ type Props = TextProps & {
   centered?: boolean;
 };
 
-export function Text({ variant = "body", color = "text", centered, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = "body",
+  color = "text",
+  centered,
+  style,
+  ...rest
+}: Props) {
   const colors = useColors();
   const fixedScale = useContext(FixedScale);
   const type: { fontFamily: string; fontSize: number; lineHeight?: number } = typography[variant];
@@ -44,7 +50,7 @@ export function Text({ variant = "body", color = "text", centered, style, ...res
       {...rest}
     />
   );
-}
+});
 
 /** Nunito has Latin and Cyrillic. These are Greek, Armenian to Khmer, and the scripts of East Asia. */
 const OTHER_SCRIPTS = /[\u0370-\u03FF\u0530-\u17FF\u2E80-\uD7FF\uF900-\uFFEF]/;

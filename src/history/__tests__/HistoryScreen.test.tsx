@@ -70,6 +70,15 @@ test("a long press deletes", async () => {
   expect(rows()).toEqual([]);
 });
 
+test("only a row that is swiped has a bin", async () => {
+  const entry = aVoid();
+  await renderHistory([entry, aDrink()]);
+
+  await drag(`swipe-${entry.id}`, { translationX: -60 });
+
+  expect(screen.getAllByTestId("bin")).toHaveLength(1);
+});
+
 test("a short swipe deletes nothing", async () => {
   const entry = aVoid();
   await renderHistory([entry]);
