@@ -1,16 +1,14 @@
-import { useTranslation } from "react-i18next";
-
+import { PERIODS } from "../diary/ranges";
+import { useLocale } from "../i18n/LocaleProvider";
 import { ExportButton } from "../report/ExportButton";
-import { NearestEntries } from "../report/NearestEntries";
-import { useReport } from "../report/useReport";
 import { useDiaryEra } from "../store/OpenDiary";
-import { useSettings } from "../store/usePreferences";
+import { useDiaryRevision } from "../store/useDiaryRevision";
 import { Screen, ScreenBody } from "../ui/Screen";
 
-import { ChartCard } from "./ChartCard";
-import { FigureCards } from "./FigureCards";
+import { PeriodReport } from "./PeriodReport";
 import { RangeControls } from "./RangeControls";
 import { useChartRange } from "./useChartRange";
+import { useSwitch } from "./useSwitch";
 
 export function ChartScreen() {
   // After Delete all, Chart starts again from today.
@@ -18,29 +16,31 @@ export function ChartScreen() {
 }
 
 function Chart() {
-  const { t } = useTranslation();
-  const chartRange = useChartRange();
-  const { period, range, lastDay, goTo } = chartRange;
+  const { t } = useLocale();
+  const diary = useDiaryRevision();
+  const intake = useSwitch(true);
+  const hourByHour = useSwitch(false);
+  const chartRange = useChartRange(diary);
+  const { period, day, range, lastDay, goTo } = chartRange;
   const rangeToExport =
     period === "day" ? undefined : { ...range, last: Math.min(range.last, lastDay) };
-  const unit = useSettings().volumeUnit;
-  const report = useReport(range, unit);
-  // One day's chart shows totals. A longer one shows averages, and says so.
-  const title = t(period === "day" ? "chart.byHour" : "chart.byHourPerDay");
 
   return (
     <Screen title={t("tabs.chart")} trailing={<ExportButton range={rangeToExport} />}>
       <ScreenBody>
         <RangeControls {...chartRange} />
-        <ChartCard title={title} report={report} unit={unit} />
-        {report.stats.daysWithEntries > 0 ? (
-          <FigureCards title={title} report={report} unit={unit} />
-        ) : (
-          <NearestEntries
-            range={range}
-            onGo={(nearest, moved) => goTo(period === "week" ? moved.last : nearest)}
+        {PERIODS.map((each) => (
+          <PeriodReport
+            key={each}
+            diary={diary}
+            period={each}
+            day={day}
+            intake={intake}
+            hourByHour={hourByHour}
+            isShown={each === period}
+            onGo={goTo}
           />
-        )}
+        ))}
       </ScreenBody>
     </Screen>
   );

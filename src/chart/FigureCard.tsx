@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLocale } from "../i18n/LocaleProvider";
@@ -20,7 +21,7 @@ export function FigureCard({ rows, notes = [] }: Props) {
       {rows.map((figures, index) => (
         <Wrap key={index} style={[styles.figures, index > 0 && styles.laterRow]}>
           {figures.map((figure) => (
-            <FigureView key={figure.title} figure={figure} isHalf={figures.length === 2} />
+            <FigureView key={figure.title} {...figure} isHalf={figures.length === 2} />
           ))}
         </Wrap>
       ))}
@@ -33,7 +34,7 @@ export function FigureCard({ rows, notes = [] }: Props) {
   );
 }
 
-function FigureView({ figure, isHalf }: { figure: Figure; isHalf: boolean }) {
+const FigureView = memo(function FigureView({ isHalf, ...figure }: Figure & { isHalf: boolean }) {
   const locale = useLocale();
   return (
     <View
@@ -56,7 +57,7 @@ function FigureView({ figure, isHalf }: { figure: Figure; isHalf: boolean }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0 },

@@ -1,7 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { binByHourAndNight, type HourBin } from "../diary/hourBins";
@@ -17,19 +16,26 @@ import { space } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 import { Wrap } from "../ui/Wrap";
 
-type Props = { title: string; report: RangeReport; unit: VolumeUnit };
+import { byHourTitle } from "./byHourTitle";
+import type { Switch } from "./useSwitch";
+
+type Props = { report: RangeReport; unit: VolumeUnit; disclosure: Switch };
 
 /** The chart as text, for a screen reader and for anyone who wants the exact figures. */
-export function HourByHour({ title, report: { entries, night, stats }, unit }: Props) {
-  const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+export const HourByHour = memo(function HourByHour({
+  report: { range, entries, night, stats },
+  unit,
+  disclosure: { isOn: isExpanded, toggle },
+}: Props) {
+  const locale = useLocale();
+  const { t } = locale;
 
   return (
     <Card style={[styles.card, isExpanded && styles.expanded]}>
       <Touchable
         label={t("chart.hourByHour")}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggle}
         style={styles.disclosure}
       >
         <Text variant="strong">{t("chart.hourByHour")}</Text>
@@ -37,7 +43,7 @@ export function HourByHour({ title, report: { entries, night, stats }, unit }: P
       </Touchable>
       {isExpanded && (
         <>
-          <Eyebrow>{title}</Eyebrow>
+          <Eyebrow>{byHourTitle(locale, range)}</Eyebrow>
           {binByHourAndNight(entries, night, stats.daysCovered).map((bin) => (
             <HourRow key={bin.startMin} bin={bin} unit={unit} />
           ))}
@@ -45,7 +51,7 @@ export function HourByHour({ title, report: { entries, night, stats }, unit }: P
       )}
     </Card>
   );
-}
+});
 
 function HourRow({ bin, unit }: { bin: HourBin; unit: VolumeUnit }) {
   const { t, formatMinuteOfDay, formatNumber, formatWithUnit } = useLocale();

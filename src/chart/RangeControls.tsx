@@ -1,9 +1,12 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { includesDay, PERIODS } from "../diary/ranges";
+import type { LocalDay } from "../diary/localTime";
+import { type DayRange, includesDay, type Period, PERIODS } from "../diary/ranges";
+import type { Locale } from "../i18n/locale";
 import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
@@ -18,17 +21,22 @@ import { Touchable } from "../ui/Touchable";
 
 import type { ChartRange } from "./useChartRange";
 
-export function RangeControls({ period, day, lastDay, range, goTo, step, setPeriod }: ChartRange) {
-  const { t, formatDay, formatRelativeDay, formatRange } = useLocale();
+export const RangeControls = memo(function RangeControls({
+  period,
+  day,
+  lastDay,
+  range,
+  goTo,
+  step,
+  setPeriod,
+}: ChartRange) {
+  const locale = useLocale();
+  const { t } = locale;
   const { today } = usePresent();
   const { pickDay } = usePicker();
   const isTextLarge = useIsTextLarge();
   const showsToday = includesDay(range, today);
-  const title = {
-    day: formatRelativeDay(day, today, "weekdayShort"),
-    week: formatRange(range),
-    month: formatDay(day, "monthYear"),
-  }[period];
+  const title = titleOf(locale, period, range, today);
   const backToToday = !showsToday && (
     <TextButton label={t("dates.today")} color="accent" onPress={() => goTo(today)} />
   );
@@ -69,6 +77,17 @@ export function RangeControls({ period, day, lastDay, range, goTo, step, setPeri
       {isTextLarge && backToToday}
     </View>
   );
+});
+
+function titleOf(locale: Locale, period: Period, range: DayRange, today: LocalDay): string {
+  switch (period) {
+    case "day":
+      return locale.formatRelativeDay(range.last, today, "weekdayShort");
+    case "week":
+      return locale.formatRange(range);
+    case "month":
+      return locale.formatDay(range.last, "monthYear");
+  }
 }
 
 const styles = StyleSheet.create({

@@ -9,8 +9,8 @@ import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent, usePresentMinute } from "../services/Present";
 import { useServices } from "../services/services";
 import { useDiaryWrite } from "../store/useDiaryWrite";
-import { BelowTheFold } from "../ui/BelowTheFold";
 import { Button } from "../ui/Button";
+import { DrawnNext } from "../ui/DrawnNext";
 import { Sheet } from "../ui/sheet/Sheet";
 import { useCloseSheet } from "../ui/sheet/sheets";
 import { TextField } from "../ui/TextField";
@@ -127,7 +127,7 @@ export function EntrySheet({ entry, purpose, time = localTimeOf(entry), onSaved 
           onPress={save}
         />
       )}
-      {hasVolume(entry) ? <BelowTheFold>{lastFields}</BelowTheFold> : lastFields}
+      {hasVolume(entry) ? <DrawnNext>{lastFields}</DrawnNext> : lastFields}
     </Sheet>
   );
 }

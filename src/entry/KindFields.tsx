@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { type Entry, MARK_TYPES } from "../diary/entry";
-import { BelowTheFold } from "../ui/BelowTheFold";
+import { useLocale } from "../i18n/LocaleProvider";
+import { DrawnNext } from "../ui/DrawnNext";
 import { Segmented } from "../ui/Segmented";
 
 import { AmountDisplay } from "./AmountDisplay";
@@ -27,7 +27,7 @@ export const KindFields = memo(function KindFields({
   offersUsual,
   onChange,
 }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   switch (entry.kind) {
     case "void":
       return (
@@ -35,9 +35,9 @@ export const KindFields = memo(function KindFields({
           <AmountDisplay store={amountStore} />
           <PresetChips store={amountStore} kind="void" />
           <Keypad store={amountStore} />
-          <BelowTheFold>
+          <DrawnNext>
             <SymptomFields entry={entry} onChange={onChange} />
-          </BelowTheFold>
+          </DrawnNext>
         </>
       );
     case "intake":

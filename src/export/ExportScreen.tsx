@@ -1,11 +1,13 @@
 import { useDeferredValue, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useLocale } from "../i18n/LocaleProvider";
 import { useReport } from "../report/useReport";
 import { usePresent } from "../services/Present";
 import { useLocaleFor } from "../services/useLocaleFor";
+import { useDiaryRevision } from "../store/useDiaryRevision";
 import { useSettings } from "../store/usePreferences";
+import { DrawnNext } from "../ui/DrawnNext";
 import { Progress } from "../ui/Progress";
 import { PushedScreen } from "../ui/PushedScreen";
 import { Section } from "../ui/Section";
@@ -21,11 +23,11 @@ import { summaryOf } from "./summary/summary";
 import { useExportRange } from "./useExportRange";
 
 export function ExportScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const exportRange = useExportRange();
   // Reading years of entries takes a moment, so the choice shows first and the report follows.
   const range = useDeferredValue(exportRange.range);
-  const report = useReport(range, "ml");
+  const report = useReport(useDiaryRevision(), range, "ml");
   const { patientName, language, pageLanguage } = useSettings();
   const pageLocale = useLocaleFor(pageLanguage ?? language);
   const { clockStyle } = usePresent();
@@ -39,7 +41,7 @@ export function ExportScreen() {
     <View style={styles.screen}>
       {/* iOS captures only a view that is on screen and opaque, so it lies behind the page. */}
       <View aria-hidden style={styles.behind}>
-        {image.page}
+        <DrawnNext>{image.page}</DrawnNext>
       </View>
       <PushedScreen title={t("actions.export")}>
         <RangePicker {...exportRange} />

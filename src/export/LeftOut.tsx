@@ -17,7 +17,8 @@ type Props = Pick<ExportRange, "shortDiary" | "setCustom"> & { report: RangeRepo
 export function LeftOut({ report: { range, entries, stats }, shortDiary, setCustom }: Props) {
   const { t, formatRange, formatNumber } = useLocale();
   const count = entries.length;
-  const total = useEntryCount();
+  const diary = useDiaryRevision();
+  const total = useMemo(() => diary.countEntries(), [diary]);
   const missesDiary = shortDiary !== null && !holds(range, shortDiary);
 
   return (
@@ -36,13 +37,8 @@ export function LeftOut({ report: { range, entries, stats }, shortDiary, setCust
         />
       )}
       {!missesDiary && stats.daysWithEntries === 0 && (
-        <NearestEntries range={range} onGo={(_, moved) => setCustom(moved)} />
+        <NearestEntries diary={diary} range={range} onGo={(_, moved) => setCustom(moved)} />
       )}
     </>
   );
-}
-
-function useEntryCount(): number {
-  const diary = useDiaryRevision();
-  return useMemo(() => diary.countEntries(), [diary]);
 }

@@ -5,8 +5,7 @@ import { type DayRange, daysEndingOn } from "../diary/ranges";
 import { useHandedRange } from "../report/exportRoute";
 import { presentMoment, usePresent } from "../services/Present";
 import { useServices } from "../services/services";
-import { useDiary } from "../store/OpenDiary";
-import { useDiarySpan } from "../store/useDiarySpan";
+import { useDiaryRevision } from "../store/useDiaryRevision";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 
 import { openingSelection, type RangeChoice, readShortDiary } from "./openingRange";
@@ -14,10 +13,9 @@ import { useOwnDates } from "./ownDates";
 
 /** The range to export, and the ways to change it. */
 export function useExportRange() {
-  const diary = useDiary();
+  const diary = useDiaryRevision();
   const { clock } = useServices();
   const { today } = usePresent();
-  const span = useDiarySpan();
   const { write } = useDiaryWrite();
   const fromChart = useHandedRange();
   const { ownDates, keepOwnDates } = useOwnDates(fromChart);
@@ -25,6 +23,8 @@ export function useExportRange() {
   const [{ choice, custom }, select] = useState(() =>
     openingSelection(diary, { today, fromChart, ownDates, shortDiary }),
   );
+
+  const span = useMemo(() => (choice === "all" ? diary.span() : null), [diary, choice]);
 
   function rangeOfChoice(): DayRange {
     if (choice === "custom") return custom;

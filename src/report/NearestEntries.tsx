@@ -3,23 +3,24 @@ import { useMemo } from "react";
 import type { LocalDay } from "../diary/localTime";
 import { countDays, type DayRange, daysEndingOn } from "../diary/ranges";
 import { useLocale } from "../i18n/LocaleProvider";
-import { useDiaryRevision } from "../store/useDiaryRevision";
-import { useLastReachableDay } from "../store/useDiarySpan";
+import type { DiaryRevision } from "../store/useDiaryRevision";
+import { useLastReachableDay } from "../store/useLastReachableDay";
 
 import { ElsewhereNote } from "./ElsewhereNote";
 import { nearestDay } from "./nearestDay";
 
 type Props = {
+  diary: DiaryRevision;
   range: DayRange;
   /** Gets the date, and a range as long as the empty one that runs from it into the entries. */
   onGo: (day: LocalDay, moved: DayRange) => void;
 };
 
 /** For an empty range. An empty diary has nowhere to go, and gets nothing. */
-export function NearestEntries({ range, onGo }: Props) {
+export function NearestEntries({ diary, range, onGo }: Props) {
   const { t, formatDay } = useLocale();
-  const day = useNearestDay(range);
-  const lastDay = useLastReachableDay();
+  const day = useMemo(() => nearestDay(diary, range), [diary, range]);
+  const lastDay = useLastReachableDay(diary);
   if (day === null) return null;
 
   const length = countDays(range);
@@ -31,9 +32,4 @@ export function NearestEntries({ range, onGo }: Props) {
       onPress={() => onGo(day, daysEndingOn(last, length))}
     />
   );
-}
-
-function useNearestDay({ first, last }: DayRange): LocalDay | null {
-  const diary = useDiaryRevision();
-  return useMemo(() => nearestDay(diary, { first, last }), [diary, first, last]);
 }

@@ -6,18 +6,31 @@ import type { Locale } from "../i18n/locale";
 
 export type Figure = { title: string; value: string; unit?: string; note?: string };
 
-/** The figures by calendar day in words, as Chart, the image and the PDF all show them. */
-export function figuresOf(locale: Locale, stats: Stats, unit: VolumeUnit) {
-  const { t, formatNumber, formatRate, formatMeasured } = locale;
+/** Voids per calendar day in words. Such a figure never stands without its count and its divisor. */
+export function frequencyFigures({ t, formatNumber, formatRate }: Locale, stats: Stats) {
   const rate = stats.daysCovered === 1 ? formatNumber : formatRate;
-  const { intake, voided } = volumeTotalsOf(stats);
-  // Each total says how many entries it holds, so that missing amounts do not read as a deficit.
-  const measured = ({ measured, count }: VolumeTotal) => formatMeasured(measured, count);
+  const voids = t("counts.voids", { count: stats.voids });
+  const count = stats.daysCovered;
+  const hasGaps = stats.daysWithEntries < stats.daysCovered;
 
   return {
     voidsPerDay: { title: t("stats.voidsPerDay"), value: rate(stats.voidsPerDay) },
     daytime: { title: t("stats.daytime"), value: rate(stats.dayVoidsPerDay) },
     night: { title: t("stats.night"), value: rate(stats.nightVoidsPerDay) },
+    basis: hasGaps
+      ? t("stats.overWithGaps", { voids, count, withEntries: formatNumber(stats.daysWithEntries) })
+      : t("stats.over", { voids, count }),
+  };
+}
+
+/** The volumes and the symptoms in words, as Chart, the image and the PDF all show them. */
+export function totalFigures(locale: Locale, stats: Stats, unit: VolumeUnit) {
+  const { t, formatNumber, formatMeasured } = locale;
+  const { intake, voided } = volumeTotalsOf(stats);
+  // Each total says how many entries it holds, so that missing amounts do not read as a deficit.
+  const measured = ({ measured, count }: VolumeTotal) => formatMeasured(measured, count);
+
+  return {
     averageVoid: {
       title: t("stats.averageVoid"),
       ...volume(locale, stats.avgVoidMl, unit),
@@ -48,29 +61,6 @@ export function figuresOf(locale: Locale, stats: Stats, unit: VolumeUnit) {
   } satisfies Record<string, Figure>;
 }
 
-/** The lines under those figures. A per-day figure never stands without its count and its divisor. */
-export function notesOf(locale: Locale, stats: Stats, unit: VolumeUnit) {
-  const { t, formatNumber, formatWithUnit } = locale;
-  const voids = t("counts.voids", { count: stats.voids });
-  const count = stats.daysCovered;
-  const hasGaps = stats.daysWithEntries < stats.daysCovered;
-  const hasIntakePerDay = stats.measuredDrinks > 0 && stats.daysCovered > 1;
-
-  return {
-    basis: hasGaps
-      ? t("stats.overWithGaps", { voids, count, withEntries: formatNumber(stats.daysWithEntries) })
-      : t("stats.over", { voids, count }),
-    split: t("stats.split", {
-      day: formatNumber(stats.dayVoids),
-      night: formatNumber(stats.nightVoids),
-    }),
-    intakePerDay: hasIntakePerDay
-      ? t("stats.intakeOver", { volume: formatWithUnit(stats.intakePerDayMl, unit), count })
-      : null,
-    activities: activities(locale, stats),
-  };
-}
-
 /** An urgency that was never answered is not an urgency below 3. */
 function strongUrges({ t, formatNumber }: Locale, { strongUrges, ratedUrges }: Stats): Figure {
   const title = t("stats.strongUrges");
@@ -79,7 +69,8 @@ function strongUrges({ t, formatNumber }: Locale, { strongUrges, ratedUrges }: S
     : { title, value: formatNumber(strongUrges), note: t("stats.ofRated", { count: ratedUrges }) };
 }
 
-function activities({ t }: Locale, { leaksByActivity }: Stats): string | null {
+/** What the user was doing at the leaks, if they said. */
+export function describeActivities({ t }: Locale, { leaksByActivity }: Stats): string | null {
   const counts = ACTIVITIES.filter((activity) => leaksByActivity[activity] > 0).map((activity) =>
     t("stats.leaksAt", {
       activity: t(`entry.activities.${activity}`),

@@ -5,13 +5,16 @@ import { localTimeOf } from "../diary/localTime";
 import type { DayRange } from "../diary/ranges";
 import type { VolumeUnit } from "../diary/units";
 import { usePresentMinute } from "../services/Present";
-import { useDiaryRevision } from "../store/useDiaryRevision";
+import type { DiaryRevision } from "../store/useDiaryRevision";
 
 import { type RangeReport, readRange } from "./readRange";
 
 /** The same object until the range or the diary changes, or one of its daytimes or nights ends. */
-export function useReport({ first, last }: DayRange, unit: VolumeUnit): RangeReport {
-  const diary = useDiaryRevision();
+export function useReport(
+  diary: DiaryRevision,
+  { first, last }: DayRange,
+  unit: VolumeUnit,
+): RangeReport {
   const now = localTimeOf(usePresentMinute());
   const [asOf, setAsOf] = useState(now);
   const report = useMemo(

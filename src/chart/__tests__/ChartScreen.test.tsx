@@ -223,8 +223,8 @@ describe.each(["/chart", "/export"])("on %s", (route) => {
     await renderApp({ route, entries });
 
     const drawn = screen
-      .UNSAFE_getByType(PlotView)
-      .findAll((view) => typeof view.type === "string")
+      .UNSAFE_getAllByType(PlotView)
+      .flatMap((plot) => plot.findAll((view) => typeof view.type === "string"))
       .map(({ props }) => inspect(props.style, { depth: null }))
       .join();
 

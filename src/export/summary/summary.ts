@@ -8,7 +8,12 @@ import type { Stats } from "../../diary/stats";
 import { type ClockStyle, isInOneYear } from "../../i18n/dates";
 import type { Locale } from "../../i18n/locale";
 import { per24HourBasis, per24HourFigures } from "../../report/dayFigures";
-import { type Figure, figuresOf, notesOf } from "../../report/figures";
+import {
+  describeActivities,
+  type Figure,
+  frequencyFigures,
+  totalFigures,
+} from "../../report/figures";
 import { hourlyPlot } from "../../report/plot/hourlyPlot";
 import type { Plot } from "../../report/plot/plot";
 import { trendPlot } from "../../report/plot/trendPlot";
@@ -147,14 +152,15 @@ function byHour(locale: Locale, report: RangeReport, clockStyle: ClockStyle): Su
 
 function allEntries(locale: Locale, stats: Stats): SummarySection {
   const { t } = locale;
-  const figures = figuresOf(locale, stats, "ml");
-  const { basis, activities } = notesOf(locale, stats, "ml");
-  const note = t("stats.split", { day: figures.daytime.value, night: figures.night.value });
+  const { voidsPerDay, daytime, night, basis } = frequencyFigures(locale, stats);
+  const figures = totalFigures(locale, stats, "ml");
+  const activities = describeActivities(locale, stats);
+  const note = t("stats.split", { day: daytime.value, night: night.value });
   return {
     title: t("stats.allEntries"),
     aside: basis,
     figureRows: [
-      [{ ...figures.voidsPerDay, note }, figures.averageVoid, figures.largestVoid],
+      [{ ...voidsPerDay, note }, figures.averageVoid, figures.largestVoid],
       [figures.totalIntake, figures.totalVoided, figures.intakePerDay],
       [figures.leaks, figures.padChanges, figures.strongUrges],
     ],

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLocale } from "../../i18n/LocaleProvider";
@@ -17,30 +18,37 @@ export function ValueAxis({ axis, width, height, side }: ValueAxisProps) {
     side === "left"
       ? ({ alignItems: "flex-end", paddingRight: padding } as const)
       : { paddingLeft: padding };
-  // Each label is centred in a box as tall as the gap between rules, which puts it on its rule.
+  // Each label is centred in a space as tall as the gap between rules, which puts it on its rule.
   const gap = height / (RULES.length - 1);
 
   return (
-    <View style={[{ width, marginVertical: -gap / 2 }, towardsPlot]}>
+    <View
+      style={[
+        styles.values,
+        { width, height: height + gap, marginVertical: -gap / 2 },
+        towardsPlot,
+      ]}
+    >
       {RULES.map((share) => (
-        <View key={share} style={[styles.value, { height: gap }]}>
-          <Text variant="axis" color={axis.color}>
-            {formatNumber(axis.max * share)}
-          </Text>
-        </View>
+        <Text key={share} variant="axis" color={axis.color}>
+          {formatNumber(axis.max * share)}
+        </Text>
       ))}
     </View>
   );
 }
 
-export function FootAxis({ labels, width }: { labels: Plot["labels"]; width: number }) {
+export const FootAxis = memo(function FootAxis({ labels }: Pick<Plot, "labels">) {
   const zoom = useZoom();
   const mark = { borderLeftWidth: zoom, borderColor: useColors().outline, paddingLeft: 2 * zoom };
 
   return (
     <View style={styles.foot}>
       {labels.map(({ left, text }, index) => (
-        <View key={left} style={[mark, { width: ((labels[index + 1]?.left ?? 1) - left) * width }]}>
+        <View
+          key={left}
+          style={[mark, { width: `${((labels[index + 1]?.left ?? 1) - left) * 100}%` }]}
+        >
           <Text variant="axis" color="textSoft">
             {text}
           </Text>
@@ -48,9 +56,9 @@ export function FootAxis({ labels, width }: { labels: Plot["labels"]; width: num
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  value: { justifyContent: "center" },
+  values: { justifyContent: "space-around" },
   foot: { flexDirection: "row" },
 });

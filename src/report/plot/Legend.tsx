@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useZoom } from "../../ui/FixedScale";
@@ -9,7 +10,7 @@ import { LOOKS, type Plot } from "./plot";
 
 const SWATCH = 10;
 
-export function Legend({ legend }: Pick<Plot, "legend">) {
+export const Legend = memo(function Legend({ legend }: Pick<Plot, "legend">) {
   const colors = useColors();
   const zoom = useZoom();
 
@@ -36,7 +37,7 @@ export function Legend({ legend }: Pick<Plot, "legend">) {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },

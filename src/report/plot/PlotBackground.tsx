@@ -1,14 +1,13 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useZoom } from "../../ui/FixedScale";
 import { useColors } from "../../ui/theme";
 
-import { type Bar, LOOKS, RULES } from "./plot";
-
-type Props = { bands: Bar[]; width: number; height: number };
+import { LOOKS, type Plot, RULES } from "./plot";
 
 /** The bands and the rules. gifted-charts cannot shade bins. */
-export function PlotBackground({ bands, width, height }: Props) {
+export const PlotBackground = memo(function PlotBackground({ bands }: Pick<Plot, "bands">) {
   const colors = useColors();
   const zoom = useZoom();
 
@@ -34,16 +33,16 @@ export function PlotBackground({ bands, width, height }: Props) {
           style={[
             styles.rule,
             share > 0 && styles.faint,
-            { top: (1 - share) * height, width, height: zoom, backgroundColor: colors.outline },
+            { top: `${(1 - share) * 100}%`, height: zoom, backgroundColor: colors.outline },
           ]}
         />
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   band: { position: "absolute", top: 0, bottom: 0 },
-  rule: { position: "absolute" },
+  rule: { position: "absolute", left: 0, right: 0 },
   faint: { opacity: 0.3 },
 });

@@ -9,6 +9,9 @@ import { type Bar, LOOKS } from "./plot";
 /** Starts the row. `initialSpacing` would be applied twice by some layout engines, and once by others. */
 const LEFT_EDGE: Bar = { look: "voids", left: 0, width: 0.01, height: 0 };
 
+/** Unless it is given a list, gifted-charts makes one in an effect, and so draws every bar twice. */
+const NONE_FOCUSED: number[] = [];
+
 type Props = { bars: Bar[]; width: number; height: number };
 
 export function PlotBars({ bars, width, height }: Props) {
@@ -47,6 +50,7 @@ export function PlotBars({ bars, width, height }: Props) {
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
+        focusedBarIndex={NONE_FOCUSED}
         disableScroll
         disablePress
       />

@@ -52,10 +52,10 @@ export function PlotView({ plot, width, height, textScale }: Props) {
         <ValueAxis axis={leftAxis} width={widthOf(leftAxis)} height={area.height} side="left" />
         <View style={{ width: area.width }}>
           <View style={area}>
-            <PlotBackground bands={plot.bands} {...area} />
+            <PlotBackground bands={plot.bands} />
             <PlotBars bars={plot.bars} {...area} />
           </View>
-          <FootAxis labels={plot.labels} width={area.width} />
+          <FootAxis labels={plot.labels} />
         </View>
         {rightAxis && (
           <ValueAxis

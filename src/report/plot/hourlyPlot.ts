@@ -1,6 +1,6 @@
 import type { HourBin } from "../../diary/hourBins";
 import { DAY_MINUTES } from "../../diary/localTime";
-import { nightBands } from "../../diary/night";
+import { nightBands, type NightWindow } from "../../diary/night";
 import { ML_PER_UNIT, type VolumeUnit } from "../../diary/units";
 import type { ClockStyle } from "../../i18n/dates";
 import type { Locale } from "../../i18n/locale";
@@ -21,11 +21,34 @@ type Options = {
 
 /** Voids by hour of day, with intake behind them and the night shaded to the minute. */
 export function hourlyPlot(locale: Locale, { stats, night }: RangeReport, options: Options): Plot {
-  const { t, formatHour, formatNight } = locale;
-  const { intakeUnit, clockStyle, hoursPerLabel } = options;
-  const voids = voidsSeries(locale, stats.hourBins);
-  const intake = intakeUnit && intakeSeries(locale, stats.hourBins, intakeUnit);
+  return {
+    ...hourlyFrame(locale, night, options),
+    ...hourlyBars(locale, stats.hourBins, options.intakeUnit),
+  };
+}
 
+/** The part of that plot which changes with the entries. */
+export function hourlyBars(
+  locale: Locale,
+  bins: HourBin[],
+  intakeUnit: VolumeUnit | null,
+): Pick<Plot, "bars" | "leftAxis" | "rightAxis"> {
+  const voids = voidsSeries(locale, bins);
+  const intake = intakeUnit && intakeSeries(locale, bins, intakeUnit);
+
+  return {
+    bars: [...(intake?.bars ?? []), ...voids.bars],
+    leftAxis: voids.axis,
+    rightAxis: intake?.axis ?? null,
+  };
+}
+
+/** The part which does not. */
+export function hourlyFrame(
+  { t, formatHour, formatNight }: Locale,
+  night: NightWindow,
+  { intakeUnit, clockStyle, hoursPerLabel }: Options,
+): Pick<Plot, "bands" | "labels" | "legend"> {
   return {
     bands: nightBands(night).map(({ startMin, endMin }) => ({
       look: "nightWindow",
@@ -33,16 +56,13 @@ export function hourlyPlot(locale: Locale, { stats, night }: RangeReport, option
       width: (endMin - startMin) / DAY_MINUTES,
       height: 1,
     })),
-    bars: [...(intake?.bars ?? []), ...voids.bars],
-    leftAxis: voids.axis,
-    rightAxis: intake?.axis ?? null,
     labels: Array.from({ length: 24 / hoursPerLabel }, (_, index) => ({
       left: (index * hoursPerLabel) / 24,
       text: formatHour(index * hoursPerLabel, clockStyle),
     })),
     legend: [
       { look: "voids", text: t("days.voids") },
-      ...(intake ? [{ look: "intake", text: t("days.intake") } as const] : []),
+      ...(intakeUnit ? [{ look: "intake", text: t("days.intake") } as const] : []),
       { look: "nightWindow", text: t("chart.night", { night: formatNight(night, clockStyle) }) },
     ],
   };
