@@ -1,5 +1,5 @@
 import type { DiaryRepository } from "../src/db/repository";
-import { entryDay, spanOf } from "../src/diary/days";
+import { spanOf } from "../src/diary/days";
 import {
   byInstant,
   entriesOfKind,
@@ -11,6 +11,7 @@ import {
   isMark,
   NOT_FACTS,
 } from "../src/diary/entry";
+import { localDayOf } from "../src/diary/localTime";
 import { defaultPresets, PRESET_KINDS, presetList } from "../src/diary/presets";
 import type { DayRange } from "../src/diary/ranges";
 import { defaultSettings } from "../src/diary/settings";
@@ -28,7 +29,7 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
       .filter(({ occurredAt }) => occurredAt <= until)
       .reverse();
   const entriesIn = ({ first, last }: DayRange) =>
-    inOrder().filter((entry) => entryDay(entry) >= first && entryDay(entry) <= last);
+    inOrder().filter((entry) => localDayOf(entry) >= first && localDayOf(entry) <= last);
 
   function write(change: () => unknown): void {
     if (shouldFail) {
@@ -56,7 +57,7 @@ export function memoryRepository(): DiaryRepository & { failNextWrite(): void } 
       const sign = direction === "later" ? 1 : -1;
       const ahead = inOrder()
         .filter(({ kind }) => kinds.includes(kind))
-        .map(entryDay)
+        .map(localDayOf)
         .filter((day) => (day - from) * sign >= 0);
       return (
         ahead

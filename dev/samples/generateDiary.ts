@@ -6,7 +6,7 @@ import {
   type Moment,
   URGENCIES,
 } from "../../src/diary/entry";
-import { dayOf, localTimeAt, localTimeOf, MINUTE_MS } from "../../src/diary/localTime";
+import { localDayOf, localTimeAt, MINUTE_MS } from "../../src/diary/localTime";
 
 const NOTES = ["After a walk", "Coughed, then sneezed", "At the café", "Woke up first"];
 const NIGHT_SHARE = 0.1;
@@ -21,7 +21,7 @@ export function generateDiary({ count, now, perDay = 40, seed = 1 }: Options): E
   const entries: Entry[] = [];
 
   for (let index = 0; entries.length < count; index++) {
-    const day = dayOf(localTimeOf(now)) - Math.floor(index / perDay);
+    const day = localDayOf(now) - Math.floor(index / perDay);
     const isNight = random() < NIGHT_SHARE;
     const minute = Math.floor(isNight ? random() * 360 : 360 + random() * 1020);
     const occurredAt = localTimeAt(day, minute) - tzOffsetMin * MINUTE_MS;

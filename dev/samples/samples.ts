@@ -1,7 +1,6 @@
 import type { DiaryRepository } from "../../src/db/repository";
-import { entryDay } from "../../src/diary/days";
 import type { Entry, Moment } from "../../src/diary/entry";
-import { dayOf, localTimeOf } from "../../src/diary/localTime";
+import { localDayOf } from "../../src/diary/localTime";
 import { daysEndingOn } from "../../src/diary/ranges";
 
 import { generateDiary } from "./generateDiary";
@@ -25,9 +24,9 @@ export function sampleNamed(name: string, now: Moment): Entry[] {
 }
 
 function lastDays(count: number, now: Moment): Entry[] {
-  const { first } = daysEndingOn(dayOf(localTimeOf(now)), count);
+  const { first } = daysEndingOn(localDayOf(now), count);
   const entries = generateDiary({ count: count * PER_DAY, perDay: PER_DAY, now });
-  return entries.filter((entry) => entryDay(entry) >= first);
+  return entries.filter((entry) => localDayOf(entry) >= first);
 }
 
 function nightlyMarks(count: number, now: Moment): Entry[] {

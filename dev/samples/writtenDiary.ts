@@ -1,5 +1,5 @@
 import { type Entry, type Moment, newEntry } from "../../src/diary/entry";
-import { dayOf, localTimeAt, localTimeOf, MINUTE_MS } from "../../src/diary/localTime";
+import { localDayOf, localTimeAt, MINUTE_MS } from "../../src/diary/localTime";
 
 /** One date's entries by time. An entry is a void unless it names its kind. */
 export type WrittenDay = Record<string, Partial<Entry>>;
@@ -7,7 +7,7 @@ export type WrittenDay = Record<string, Partial<Entry>>;
 /** The entries of consecutive dates, the last of them the date of `now`. */
 export function writtenDiary(days: WrittenDay[], now: Moment): Entry[] {
   const { tzOffsetMin } = now;
-  const firstDay = dayOf(localTimeOf(now)) - (days.length - 1);
+  const firstDay = localDayOf(now) - (days.length - 1);
 
   return days.flatMap((entries, index) =>
     Object.entries(entries).map(([time, fields]) => {

@@ -55,25 +55,25 @@ export function selectEntries(
   return joined(byKind).sort(byInstant);
 }
 
-/** A month has thousands of cells, and one JSON list a column crosses from SQLite far sooner. */
+/** A month has thousands of cells, which cross from SQLite far sooner as JSON, a list a column. */
 export function selectFacts(db: SqlConnection, clauses: string, params: SqlValue[]): EntryFacts[] {
-  const byKind = ENTRY_KINDS.map((kind) => {
+  const selects = ENTRY_KINDS.map((kind) => {
     const lists = Object.keys(COLUMNS[kind])
       .filter((name) => !NOT_FACTS.some((other) => other === name))
-      .map((name) => `json_group_array(${name}) AS ${name}`);
-    const sql = `SELECT ${lists.join()} FROM ${tableOf(kind)} ${clauses}`;
-    const [columns = {}] = db.all<Record<string, string>>(sql, params);
-    return asKind<EntryFacts>(kind, rowsOf(columns));
+      .map((name) => `'${name}', json_group_array(${name})`);
+    return `SELECT '${kind}' AS kind, json_object(${lists.join()}) AS json FROM ${tableOf(kind)} ${clauses}`;
   });
+  const byKind = db
+    .all<{ kind: EntryKind; json: string }>(selects.join(" UNION ALL "), params)
+    .map(({ kind, json }) => asKind<EntryFacts>(kind, rowsOf(JSON.parse(json))));
   return joined(byKind).sort((a, b) => a.occurredAt - b.occurredAt);
 }
 
 type Row = Record<string, SqlValue>;
 
-function rowsOf(jsonColumns: Record<string, string>): Row[] {
+function rowsOf(columns: Record<string, SqlValue[]>): Row[] {
   const rows: Row[] = [];
-  for (const [name, json] of Object.entries(jsonColumns)) {
-    const values: SqlValue[] = JSON.parse(json);
+  for (const [name, values] of Object.entries(columns)) {
     values.forEach((value, index) => ((rows[index] ??= {})[name] = value));
   }
   return rows;

@@ -11,7 +11,7 @@ import { replacePresets, selectPresets, selectSettings, updateSettings } from ".
 import type { DiaryRepository, Direction } from "./repository";
 
 const LATEST = "WHERE occurredAt <= ? ORDER BY occurredAt DESC, createdAt DESC, id DESC LIMIT ?";
-const IN_RANGE = `WHERE ${LOCAL_TIME} BETWEEN ? AND ?`;
+const IN_RANGE = `WHERE ${LOCAL_TIME} BETWEEN ?1 AND ?2`;
 const boundsOf = ({ first, last }: DayRange) => [localTimeAt(first), endOf(last)];
 
 /** Brings the database up to date and returns the diary in it. Throws rather than reset a file. */
@@ -53,7 +53,7 @@ export function openSqlRepository(db: SqlConnection): DiaryRepository {
     },
 
     countEntries(range) {
-      const where = range ? `WHERE ${LOCAL_TIME} BETWEEN ?1 AND ?2` : "";
+      const where = range ? IN_RANGE : "";
       const counts = ENTRY_KINDS.map((kind) => `(SELECT count(*) FROM ${tableOf(kind)} ${where})`);
       const sql = `SELECT ${counts.join(" + ")} AS total`;
       const [row] = db.all<{ total: number }>(sql, range ? boundsOf(range) : []);

@@ -1,6 +1,6 @@
 import type { Entry, Moment } from "./entry";
 import { gather } from "./lists";
-import { dayOf, type LocalDay, localTimeOf } from "./localTime";
+import { type LocalDay, localDayOf } from "./localTime";
 import type { NightWindow } from "./night";
 import type { DayRange } from "./ranges";
 import { type Totals, totalsOf } from "./totals";
@@ -8,13 +8,9 @@ import { roundedAsShown, type VolumeUnit } from "./units";
 
 export type DiaryDay = { day: LocalDay; entries: Entry[]; totals: Totals };
 
-export function entryDay(entry: Moment): LocalDay {
-  return dayOf(localTimeOf(entry));
-}
-
 /** Each local date that has an entry, once. */
 export function datesOf(entries: readonly Moment[]): LocalDay[] {
-  return [...new Set(entries.map(entryDay))];
+  return [...new Set(entries.map(localDayOf))];
 }
 
 /** The local dates that have entries, earliest first. Each keeps its entries in the given order. */
@@ -22,7 +18,7 @@ export function groupByDay(
   entries: readonly Entry[],
   settings: NightWindow & { volumeUnit: VolumeUnit },
 ): DiaryDay[] {
-  return [...gather(entries, entryDay)]
+  return [...gather(entries, localDayOf)]
     .map(([day, sameDay]) => ({
       day,
       entries: sameDay,

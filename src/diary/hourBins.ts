@@ -1,6 +1,6 @@
 import type { EntryFacts } from "./entry";
 import { lastIndexUpTo } from "./lists";
-import { DAY_MINUTES, localTimeOf, minuteOf } from "./localTime";
+import { DAY_MINUTES, localMinuteOf } from "./localTime";
 import { type NightWindow, overlapsNight } from "./night";
 
 /** `voids` and `intakeMl` are per day covered, so over one day they are plain totals. */
@@ -35,7 +35,7 @@ function binAt(
 ): HourBin[] {
   const sums = starts.map((startMin) => ({ startMin, voids: 0, intakeMl: 0 }));
   for (const entry of entries) {
-    const bin = sums[lastIndexUpTo(starts, minuteOf(localTimeOf(entry)))];
+    const bin = sums[lastIndexUpTo(starts, localMinuteOf(entry))];
     if (bin && entry.kind === "void") bin.voids++;
     if (bin && entry.kind === "intake") bin.intakeMl += entry.volumeMl ?? 0;
   }

@@ -39,6 +39,14 @@ export function minuteOf(time: LocalTime): number {
   return Math.floor((time - localTimeAt(dayOf(time))) / MINUTE_MS);
 }
 
+export function localDayOf(entry: Moment): LocalDay {
+  return dayOf(localTimeOf(entry));
+}
+
+export function localMinuteOf(entry: Moment): number {
+  return minuteOf(localTimeOf(entry));
+}
+
 /** For date-fns, which would read a plain `Date` in the phone's zone. */
 export function toZonelessDate(time: LocalTime): Date {
   return new UTCDateMini(time);

@@ -1,5 +1,5 @@
 import type { Moment } from "./entry";
-import { DAY_MINUTES, localTimeOf, minuteOf } from "./localTime";
+import { DAY_MINUTES, localMinuteOf } from "./localTime";
 
 /** Minutes after midnight. The start is night and the end is day. */
 export type NightWindow = { nightStartMin: number; nightEndMin: number };
@@ -22,7 +22,7 @@ export function nightBands({ nightStartMin, nightEndMin }: NightWindow): NightBa
 }
 
 export function isAtNight(moment: Moment, { nightStartMin, nightEndMin }: NightWindow): boolean {
-  const minute = minuteOf(localTimeOf(moment));
+  const minute = localMinuteOf(moment);
   return nightStartMin < nightEndMin
     ? minute >= nightStartMin && minute < nightEndMin
     : minute >= nightStartMin || minute < nightEndMin;

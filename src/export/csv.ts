@@ -2,9 +2,8 @@ import Papa from "papaparse";
 
 import { inBatches } from "../db/inBatches";
 import type { DiaryRepository } from "../db/repository";
-import { entryDay } from "../diary/days";
 import { type Entry, ENTRY_KINDS, type PerField } from "../diary/entry";
-import { endOf, localTimeAt, localTimeOf, toIsoDateTime } from "../diary/localTime";
+import { endOf, localDayOf, localTimeAt, localTimeOf, toIsoDateTime } from "../diary/localTime";
 import { type DayRange, includesDay } from "../diary/ranges";
 import type { FilePart } from "../store/useDiaryFile";
 
@@ -63,7 +62,7 @@ const OPTIONS = {
 export function* csvParts(diary: DiaryRepository, range: DayRange): Generator<FilePart> {
   // A local date is never a whole day from its instant.
   const instants = { from: localTimeAt(range.first - 1), to: endOf(range.last + 1) };
-  const isInRange = (entry: Entry) => includesDay(range, entryDay(entry));
+  const isInRange = (entry: Entry) => includesDay(range, localDayOf(entry));
 
   yield { text: BYTE_ORDER_MARK + COLUMNS.join() + NEWLINE, entries: 0 };
   for (const batch of inBatches(diary, ENTRY_KINDS, instants)) {

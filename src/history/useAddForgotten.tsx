@@ -3,10 +3,10 @@ import { useCallback, useRef } from "react";
 
 import {
   type LocalDay,
+  localMinuteOf,
   type LocalTime,
   localTimeAt,
   localTimeOf,
-  minuteOf,
 } from "../diary/localTime";
 import { EntrySheet } from "../entry/EntrySheet";
 import { KindButton } from "../entry/KindButton";
@@ -28,7 +28,7 @@ export function useAddForgotten(day: LocalDay | undefined) {
 
   function add(what: Loggable) {
     const now = presentMoment(clock);
-    const onThatDay = localTimeAt(startDay, minuteOf(localTimeOf(now)));
+    const onThatDay = localTimeAt(startDay, localMinuteOf(now));
     openSheet(
       <EntrySheet
         purpose="forgotten"

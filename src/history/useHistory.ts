@@ -1,8 +1,7 @@
 import { useState } from "react";
 
-import { entryDay } from "../diary/days";
 import type { Entry } from "../diary/entry";
-import type { LocalDay } from "../diary/localTime";
+import { localDayOf, type LocalDay } from "../diary/localTime";
 import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
 import { datesChanged } from "../store/diaryStore";
@@ -25,7 +24,7 @@ export function useHistory() {
   const [toReveal, setToReveal] = useState<Entry | null>(null);
 
   if (diary.lastAdded && diary.lastAdded !== lastAdded) {
-    const day = entryDay(diary.lastAdded);
+    const day = localDayOf(diary.lastAdded);
     const isLoaded = list.sections.some(([heading]) => heading.day === day);
     if (isLoaded) setToReveal(diary.lastAdded);
     else jumpToEntry(diary.lastAdded);
@@ -39,7 +38,7 @@ export function useHistory() {
   }
 
   function jumpToEntry(entry: Entry) {
-    jump(pageAt(diary, entryDay(entry)));
+    jump(pageAt(diary, localDayOf(entry)));
     setToReveal(entry);
   }
 

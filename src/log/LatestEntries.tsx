@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { entryDay } from "../diary/days";
 import { type Entry, entryKey, isVoid } from "../diary/entry";
-import { type LocalDay, MINUTE_MS } from "../diary/localTime";
+import { type LocalDay, localDayOf, MINUTE_MS } from "../diary/localTime";
 import type { VolumeUnit } from "../diary/units";
 import { editEntry } from "../entry/editEntry";
 import { EntryRow } from "../entry/EntryRow";
@@ -39,9 +38,9 @@ export function LatestEntries({ entries, today, unit }: Props) {
           </EmptyState>
         )}
         {entries.map((entry, index) => {
-          const day = entryDay(entry);
+          const day = localDayOf(entry);
           const above = entries[index - 1];
-          const startsAnotherDay = day !== (above ? entryDay(above) : today);
+          const startsAnotherDay = day !== (above ? localDayOf(above) : today);
           return (
             <Fragment key={entryKey(entry)}>
               {startsAnotherDay && (

@@ -1,6 +1,6 @@
 import type { DiaryRepository } from "../db/repository";
 import type { Moment } from "../diary/entry";
-import { dayOf, localTimeOf } from "../diary/localTime";
+import { localDayOf } from "../diary/localTime";
 import { periodRange } from "../diary/ranges";
 import { latestAllowed } from "../diary/retime";
 import { totalsOf } from "../diary/totals";
@@ -11,7 +11,7 @@ const LATEST_COUNT = 5;
 /** All that the Log tab shows. */
 export function readLog(diary: DiaryRepository, now: Moment) {
   const settings = diary.settings();
-  const today = diary.factsIn(periodRange("day", dayOf(localTimeOf(now))));
+  const today = diary.factsIn(periodRange("day", localDayOf(now)));
   return {
     unit: settings.volumeUnit,
     totals: totalsOf(roundedAsShown(today, settings.volumeUnit), settings),

@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import { shallow } from "zustand/shallow";
 
 import type { Moment } from "../diary/entry";
-import { dayOf, type LocalDay, localTimeOf, MINUTE_MS } from "../diary/localTime";
+import { type LocalDay, localDayOf, MINUTE_MS } from "../diary/localTime";
 import type { ClockStyle } from "../i18n/dates";
 
 import { type Clock, useServices } from "./services";
@@ -67,7 +67,7 @@ export function presentMoment(clock: Clock): Moment {
 }
 
 function readPresent(clock: Clock): Present {
-  return { today: dayOf(localTimeOf(presentMoment(clock))), clockStyle: clock.style() };
+  return { today: localDayOf(presentMoment(clock)), clockStyle: clock.style() };
 }
 
 function readMinute(clock: Clock): Moment {

@@ -2,9 +2,8 @@ import { createStore, type StoreApi } from "zustand";
 import { shallow } from "zustand/shallow";
 
 import type { DiaryRepository } from "../db/repository";
-import { entryDay } from "../diary/days";
 import type { Entry } from "../diary/entry";
-import type { LocalDay } from "../diary/localTime";
+import { localDayOf, type LocalDay } from "../diary/localTime";
 import type { Preset } from "../diary/presets";
 import type { Settings } from "../diary/settings";
 
@@ -45,7 +44,7 @@ export function createDiaryStore(diary: DiaryRepository): DiaryStore {
 }
 
 export function announceEntryChange(store: DiaryStore, { before, after }: EntryChange): void {
-  const dates = [before, after].flatMap((entry) => (entry ? entryDay(entry) : []));
+  const dates = [before, after].flatMap((entry) => (entry ? localDayOf(entry) : []));
   store.setState(({ revision, lastAdded }) => ({
     revision: { dates, previous: revision },
     // A copy, so that an entry put back twice is news both times.

@@ -1,5 +1,5 @@
-import { entryDay } from "../days";
 import type { EntryFacts } from "../entry";
+import { localDayOf } from "../localTime";
 import type { DayRange } from "../ranges";
 
 import type { ClinicDay } from "./clinicDays";
@@ -21,7 +21,7 @@ export function latestDiary(
     first = date;
   }
 
-  const datesWithEntries = new Set(entries.map(entryDay));
+  const datesWithEntries = new Set(entries.map(localDayOf));
   while (datesWithEntries.has(first - 1)) first--;
   while (datesWithEntries.has(last + 1)) last++;
   return { first, last };

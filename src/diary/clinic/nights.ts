@@ -61,6 +61,7 @@ function longestSpell(spells: Spell[]): Night | undefined {
 }
 
 function movedByLoneMarks(window: Night, marks: MarkEntry[]): Night {
+  if (marks.length === 0) return window;
   const bed = nearestMark(marks, "bed", window.start);
   const up = nearestMark(marks, "up", window.end);
   const moved = {

@@ -1,12 +1,11 @@
 import { type ClinicDay, type DayPart, wasLogged } from "../../diary/clinic/clinicDays";
-import { entryDay } from "../../diary/days";
 import {
   byInstant,
   type Entry,
   type EntryWithSymptoms,
   type EntryWithVolume,
 } from "../../diary/entry";
-import { type LocalDay, localTimeOf } from "../../diary/localTime";
+import { type LocalDay, localDayOf, localTimeOf } from "../../diary/localTime";
 import type { VolumeTotal } from "../../diary/totals";
 import type { ClockStyle } from "../../i18n/dates";
 import type { Locale } from "../../i18n/locale";
@@ -61,7 +60,7 @@ function whenOf(
 ): string {
   const { t, formatTime, formatDay } = locale;
   const clock = formatTime(localTimeOf(entry), clockStyle);
-  const day = entryDay(entry);
+  const day = localDayOf(entry);
   const time =
     day === date ? clock : t("dates.dayAndTime", { day: formatDay(day, "short"), time: clock });
   return isOvernight ? t("pdf.overnightTime", { time }) : time;

@@ -1,9 +1,8 @@
 import type { ClinicDay } from "../../diary/clinic/clinicDays";
 import type { Per24Hours } from "../../diary/clinic/per24Hours";
 import { trendOf } from "../../diary/clinic/trend";
-import { entryDay } from "../../diary/days";
 import { type EntryFacts, isMark } from "../../diary/entry";
-import { localTimeOf } from "../../diary/localTime";
+import { localDayOf, localTimeOf } from "../../diary/localTime";
 import type { Stats } from "../../diary/stats";
 import { type ClockStyle, isInOneYear } from "../../i18n/dates";
 import type { Locale } from "../../i18n/locale";
@@ -70,7 +69,7 @@ function firstAndLast(
   const last = entries.findLast((entry) => !isMark(entry));
   const when = (entry: EntryFacts) =>
     t("dates.dayAndTime", {
-      day: formatDay(entryDay(entry), isInOneYear(range) ? "short" : "shortYear"),
+      day: formatDay(localDayOf(entry), isInOneYear(range) ? "short" : "shortYear"),
       time: formatTime(localTimeOf(entry), clockStyle),
     });
   return first && last

@@ -4,8 +4,7 @@ import { generateDiary } from "../../../dev/samples/generateDiary";
 import { addEntries } from "../../../dev/samples/samples";
 import { at, aVoid, day, NOW } from "../../../test/entries";
 import { openSqlDiary } from "../../../test/sqlite";
-import { entryDay } from "../../diary/days";
-import { DAY_MS } from "../../diary/localTime";
+import { DAY_MS, localDayOf } from "../../diary/localTime";
 import { latestPage, pageAt, withEarlierPage, withLaterPage } from "../pages";
 import { readHistory } from "../readHistory";
 
@@ -95,7 +94,7 @@ describe("a read that starts from the last one", () => {
         const after = { ...before, occurredAt: before.occurredAt + days * DAY_MS };
         diary.saveEntry(after);
 
-        const changed = [before, after].map(entryDay);
+        const changed = [before, after].map(localDayOf);
         expect(readHistory(diary, loaded, { ...last, changed })).toEqual(
           readHistory(diary, loaded),
         );
