@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { DamagedDiaryError } from "../db/damage";
 import { inBatches } from "../db/inBatches";
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import { ENTRY_KINDS, type PerField } from "../diary/entry";
 import { type LocalDay, toIsoDate } from "../diary/localTime";
 import { recordSchemas } from "../diary/recordSchemas";
@@ -36,7 +36,7 @@ export function backupFileName(today: LocalDay): string {
 export class BackupTooLargeError extends Error {}
 
 /** The whole diary as compact JSON, in parts. Throws rather than end a file that Rill would refuse. */
-export function* backupParts(diary: DiaryRepository): Generator<FilePart> {
+export function* backupParts(diary: DiaryReader): Generator<FilePart> {
   let bytes = 0;
   for (const part of jsonParts(diary)) {
     bytes += new TextEncoder().encode(part.text).length;
@@ -45,7 +45,7 @@ export function* backupParts(diary: DiaryRepository): Generator<FilePart> {
   }
 }
 
-function* jsonParts(diary: DiaryRepository): Generator<FilePart> {
+function* jsonParts(diary: DiaryReader): Generator<FilePart> {
   const schemas = recordSchemas();
   const opening = JSON.stringify({
     format: BACKUP_FORMAT,

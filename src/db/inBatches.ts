@@ -1,7 +1,7 @@
 import type { Entry, EntryKind } from "../diary/entry";
 import { dayOf, endOf } from "../diary/localTime";
 
-import type { DiaryRepository } from "./repository";
+import type { DiaryReader } from "./repository";
 
 const BATCH_ENTRIES = 1000;
 
@@ -12,7 +12,7 @@ const ALL_INSTANTS: Instants = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_S
 
 /** Entries by instant, about a thousand at a time, so that years of them are never in memory at once. */
 export function* inBatches(
-  diary: DiaryRepository,
+  diary: DiaryReader,
   kinds: EntryKind[],
   { from, to } = ALL_INSTANTS,
 ): Generator<Entry[]> {

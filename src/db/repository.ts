@@ -14,8 +14,8 @@ export type DiaryContents = {
     Partial<Pick<Settings, "patientName">>;
 };
 
-/** The stored diary. A write that returns is on disk, and one that throws has changed nothing. */
-export interface DiaryRepository {
+/** All that a screen may do with the diary by itself. */
+export interface DiaryReader {
   /** The entries whose local date is in the range, earliest instant first. */
   entriesIn(range: DayRange): Entry[];
   /** Their facts alone, which are much quicker to read. */
@@ -49,7 +49,10 @@ export interface DiaryRepository {
   /** Void presets, then intake presets, each in order. */
   presets(): Preset[];
   settings(): Settings;
+}
 
+/** The stored diary. A write that returns is on disk, and one that throws has changed nothing. */
+export interface DiaryRepository extends DiaryReader {
   /** Adds the entry, or replaces the one with its id. */
   saveEntry(entry: Entry): void;
   deleteEntry(entry: Entry): void;

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 
 import { inBatches } from "../db/inBatches";
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import { type Entry, ENTRY_KINDS, type PerField } from "../diary/entry";
 import { endOf, localDayOf, localTimeAt, localTimeOf, toIsoDateTime } from "../diary/localTime";
 import { type DayRange, includesDay } from "../diary/ranges";
@@ -59,7 +59,7 @@ const OPTIONS = {
 };
 
 /** The entries of a range as a spreadsheet, in parts. */
-export function* csvParts(diary: DiaryRepository, range: DayRange): Generator<FilePart> {
+export function* csvParts(diary: DiaryReader, range: DayRange): Generator<FilePart> {
   // A local date is never a whole day from its instant.
   const instants = { from: localTimeAt(range.first - 1), to: endOf(range.last + 1) };
   const isInRange = (entry: Entry) => includesDay(range, localDayOf(entry));

@@ -1,4 +1,4 @@
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import { latestDiary } from "../diary/clinic/latestDiary";
 import { dayOf, type LocalDay, type LocalTime } from "../diary/localTime";
 import { countDays, type DayRange, daysEndingOn, holds, includesDay } from "../diary/ranges";
@@ -16,7 +16,7 @@ export type RangeChoice = Settings["lastExportRangeDays"] | "custom" | "all";
 export type RangeSelection = { choice: RangeChoice; custom: DayRange };
 
 /** The latest diary, if it is of the few days that a clinic asks for. */
-export function readShortDiary(diary: DiaryRepository, now: LocalTime): DayRange | null {
+export function readShortDiary(diary: DiaryReader, now: LocalTime): DayRange | null {
   // An entry logged further east can be dated tomorrow.
   const last = dayOf(now) + 1;
   const first = diary.dayReached(last, "earlier", ENTRIES_SEARCHED);
@@ -37,7 +37,7 @@ type Hints = {
 
 /** What Export opens on: the first of the hints that there is, or else the remembered days. */
 export function openingSelection(
-  diary: DiaryRepository,
+  diary: DiaryReader,
   { today, fromChart, ownDates, shortDiary }: Hints,
 ): RangeSelection {
   const remembered = diary.settings().lastExportRangeDays;

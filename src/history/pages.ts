@@ -1,4 +1,4 @@
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import type { LocalDay } from "../diary/localTime";
 import type { DayRange } from "../diary/ranges";
 
@@ -11,12 +11,12 @@ export type Loaded = { first: LocalDay | null; last: LocalDay | null };
 export const latestPage: Loaded = { first: null, last: null };
 
 /** Opens at a date, or at the nearest one with entries, earlier for choice. */
-export function pageAt(diary: DiaryRepository, day: LocalDay): Loaded {
+export function pageAt(diary: DiaryReader, day: LocalDay): Loaded {
   const nearest = diary.dayReached(day, "earlier", 1) ?? diary.dayReached(day, "later", 1);
   return { first: null, last: openIfLatest(diary, nearest) };
 }
 
-export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | null {
+export function loadedRange(diary: DiaryReader, loaded: Loaded): DayRange | null {
   const last = loaded.last ?? diary.lastDay();
   if (last === null) return null;
   const onePageBack = diary.dayReached(last, "earlier", PAGE_ENTRIES);
@@ -25,7 +25,7 @@ export function loadedRange(diary: DiaryRepository, loaded: Loaded): DayRange | 
   return { first: Math.min(loaded.first ?? last, onePageBack), last };
 }
 
-export function withEarlierPage(diary: DiaryRepository, loaded: Loaded): Loaded {
+export function withEarlierPage(diary: DiaryReader, loaded: Loaded): Loaded {
   const range = loadedRange(diary, loaded);
   const first = range && diary.dayReached(range.first - 1, "earlier", PAGE_ENTRIES);
   return range === null || first === null
@@ -33,7 +33,7 @@ export function withEarlierPage(diary: DiaryRepository, loaded: Loaded): Loaded 
     : { first, last: openIfLatest(diary, range.last) };
 }
 
-export function withLaterPage(diary: DiaryRepository, loaded: Loaded): Loaded {
+export function withLaterPage(diary: DiaryReader, loaded: Loaded): Loaded {
   const range = loadedRange(diary, loaded);
   const last = range && diary.dayReached(range.last + 1, "later", PAGE_ENTRIES);
   return range === null || last === null
@@ -41,11 +41,11 @@ export function withLaterPage(diary: DiaryRepository, loaded: Loaded): Loaded {
     : { first: range.first, last: openIfLatest(diary, last) };
 }
 
-export function hasDaysAfter(diary: DiaryRepository, day: LocalDay): boolean {
+export function hasDaysAfter(diary: DiaryReader, day: LocalDay): boolean {
   return diary.dayReached(day + 1, "later", 1) !== null;
 }
 
 /** An end that has reached the latest day is left open, so that tomorrow's entries appear. */
-function openIfLatest(diary: DiaryRepository, last: LocalDay | null): LocalDay | null {
+function openIfLatest(diary: DiaryReader, last: LocalDay | null): LocalDay | null {
   return last !== null && hasDaysAfter(diary, last) ? last : null;
 }

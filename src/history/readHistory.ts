@@ -1,4 +1,4 @@
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import { groupByDay } from "../diary/days";
 import type { Entry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
@@ -21,7 +21,7 @@ type Known = { range: DayRange | null; sections: DaySection[]; changed: LocalDay
 type DaySection = [DayHeading, ...Entry[]];
 
 /** The loaded days as one flat list, latest first. Those that are known are not read again. */
-export function readHistory(diary: DiaryRepository, loaded: Loaded, known?: Known) {
+export function readHistory(diary: DiaryReader, loaded: Loaded, known?: Known) {
   const range = loadedRange(diary, loaded);
   const sections = range ? sectionsIn(diary, range, known) : [];
   const items: HistoryItem[] = [];
@@ -35,7 +35,7 @@ export function readHistory(diary: DiaryRepository, loaded: Loaded, known?: Know
   };
 }
 
-function sectionsIn(diary: DiaryRepository, range: DayRange, known?: Known): DaySection[] {
+function sectionsIn(diary: DiaryReader, range: DayRange, known?: Known): DaySection[] {
   const overlap = known?.range && overlapOf(range, known.range);
   if (!overlap) return readSections(diary, range);
 
@@ -51,7 +51,7 @@ function sectionsIn(diary: DiaryRepository, range: DayRange, known?: Known): Day
   return [...read, ...kept].sort(([a], [b]) => b.day - a.day);
 }
 
-function readSections(diary: DiaryRepository, range: DayRange): DaySection[] {
+function readSections(diary: DiaryReader, range: DayRange): DaySection[] {
   return groupByDay(diary.entriesIn(range), diary.settings())
     .map(({ day, entries, totals }): DaySection => [
       { kind: "day", id: `day-${day}`, day, totals },

@@ -1,4 +1,4 @@
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import type { Moment } from "../diary/entry";
 import { localDayOf } from "../diary/localTime";
 import { periodRange } from "../diary/ranges";
@@ -9,7 +9,7 @@ import { roundedAsShown } from "../diary/units";
 const LATEST_COUNT = 5;
 
 /** All that the Log tab shows. */
-export function readLog(diary: DiaryRepository, now: Moment) {
+export function readLog(diary: DiaryReader, now: Moment) {
   const settings = diary.settings();
   const today = diary.factsIn(periodRange("day", localDayOf(now)));
   return {

@@ -2,7 +2,7 @@ import { type Preset, withoutPreset, withPreset, withPresetMoved } from "../diar
 import type { VolumeUnit } from "../diary/units";
 import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
-import { useDiary } from "../store/OpenDiary";
+import { useDiaryStore } from "../store/OpenDiary";
 import { useDiaryWrite } from "../store/useDiaryWrite";
 import { dismissToasts } from "../ui/toast/toasts";
 
@@ -16,15 +16,15 @@ export function dismissPresetUndos(): void {
 /** Each edit starts from the stored presets, since a quick second tap can come before a render. */
 export function usePresetEdits(unit: VolumeUnit) {
   const { t, formatWithUnit } = useLocale();
-  const diary = useDiary();
+  const store = useDiaryStore();
   const { write } = useDiaryWrite();
   const toast = useToast();
 
   const edit = (change: (presets: Preset[]) => Preset[], onSaved?: () => void) =>
-    write(() => diary.savePreferences({ presets: change(diary.presets()) }), { onSaved });
+    write((diary) => diary.savePreferences({ presets: change(diary.presets()) }), { onSaved });
 
   function offerUndo(preset: Preset) {
-    if (diary.presets().some(({ id }) => id === preset.id)) return;
+    if (store.getState().presets.some(({ id }) => id === preset.id)) return;
     toast.show({
       key: TOAST_PREFIX + preset.id,
       message: t("settings.presetDeleted"),

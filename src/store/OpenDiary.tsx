@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext, useState } from "react";
 import { useStore } from "zustand";
 
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import { type Services, useServices } from "../services/services";
 
 import { createDiaryStore, type DiaryStore } from "./diaryStore";
@@ -30,8 +30,8 @@ export function useDiaryStore(): DiaryStore {
   return store;
 }
 
-/** For a read in an event handler. What a screen shows comes from `useDiaryRevision`. */
-export function useDiary(): DiaryRepository {
+/** For a single read. What a screen must keep up to date comes from `useDiaryRevision`. */
+export function useDiary(): DiaryReader {
   return useDiaryStore().getState().diary;
 }
 
@@ -47,6 +47,7 @@ function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown
   try {
     return { store: createDiaryStore(services.openDiary()) };
   } catch (error) {
+    services.reportError(error);
     return { error };
   }
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { DamagedDiaryError } from "../db/damage";
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import type { DayRange } from "../diary/ranges";
 import { type ExportedFile, useServices } from "../services/services";
 
@@ -14,7 +14,7 @@ type Job = {
   name: string;
   /** The dates whose every entry the file must hold, if not all of them. */
   range?: DayRange;
-  partsOf: (diary: DiaryRepository) => Iterable<FilePart>;
+  partsOf: (diary: DiaryReader) => Iterable<FilePart>;
   signal: AbortSignal;
 };
 

@@ -1,13 +1,13 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import type { Entry } from "../diary/entry";
 
 import type { Revision } from "./diaryStore";
 import { useDiaryStore } from "./OpenDiary";
 
-export type DiaryRevision = DiaryRepository & { revision: Revision; lastAdded: Entry | null };
+export type DiaryRevision = DiaryReader & { revision: Revision; lastAdded: Entry | null };
 
 /**
  * The diary to draw from: a new object after each write, so that it can be a dependency of
@@ -24,6 +24,7 @@ export function useDiaryRevision(): DiaryRevision {
     }, [store]),
   );
 
+  // The store holds the settings already, so SQLite is not asked for them.
   return useMemo(
     () => ({ ...diary, settings: () => settings, revision, lastAdded }),
     [diary, settings, revision, lastAdded],
