@@ -34,10 +34,9 @@ export const ChartCard = memo(function ChartCard({
   const isTextLarge = useIsTextLarge();
   const { clockStyle } = usePresent();
   const intakeUnit = intake.isOn ? unit : null;
-  const hoursPerLabel = (clockStyle === 12 ? 6 : 3) * (isTextLarge ? 2 : 1);
   const frame = useMemo(
-    () => hourlyFrame(locale, night, { intakeUnit, clockStyle, hoursPerLabel }),
-    [locale, night, intakeUnit, clockStyle, hoursPerLabel],
+    () => hourlyFrame(locale, night, { intakeUnit, clockStyle, isTextLarge }),
+    [locale, night, intakeUnit, clockStyle, isTextLarge],
   );
 
   return (

@@ -22,12 +22,17 @@ export function fromMl(volumeMl: number, unit: VolumeUnit): number {
   return Math.max(0.1, roundToTenth(volumeMl / ML_PER_UNIT[unit]));
 }
 
+/** The mL of a volume that has been rounded for display. */
+export function asShown(volumeMl: number, unit: VolumeUnit): number {
+  return fromMl(volumeMl, unit) * ML_PER_UNIT[unit];
+}
+
 /** The entries with each volume as its row shows it, so that a total is the sum of the rows. */
 export function roundedAsShown<Item extends EntryFacts>(entries: Item[], unit: VolumeUnit): Item[] {
   if (unit === "ml") return entries;
   return entries.map((entry) =>
     hasVolume(entry) && entry.volumeMl !== null
-      ? { ...entry, volumeMl: fromMl(entry.volumeMl, unit) * ML_PER_UNIT[unit] }
+      ? { ...entry, volumeMl: asShown(entry.volumeMl, unit) }
       : entry,
   );
 }

@@ -1,4 +1,4 @@
-import type { DiaryRepository } from "../db/repository";
+import type { DiaryReader } from "../db/repository";
 import { type ClinicDay, clinicDaysOf } from "../diary/clinic/clinicDays";
 import { NIGHT_REACH_DAYS } from "../diary/clinic/nights";
 import { type Per24Hours, per24HoursOf } from "../diary/clinic/per24Hours";
@@ -20,25 +20,27 @@ export type RangeReport<Item = EntryFacts> = {
 };
 
 export function readRange(
-  diary: DiaryRepository,
+  diary: DiaryReader,
   range: DayRange,
   now: LocalTime,
   unit: VolumeUnit = "ml",
 ): RangeReport {
-  return reportOn(roundedAsShown(diary.factsIn(range), unit), diary, range, now);
+  return reportOn(diary.factsIn(range), diary, range, now, unit);
 }
 
 /** The same with whole entries, for the PDF. */
-export function readRangeWithNotes(diary: DiaryRepository, range: DayRange, now: LocalTime) {
-  return reportOn(diary.entriesIn(range), diary, range, now);
+export function readRangeWithNotes(diary: DiaryReader, range: DayRange, now: LocalTime) {
+  return reportOn(diary.entriesIn(range), diary, range, now, "ml");
 }
 
 function reportOn<Item extends EntryFacts>(
-  entries: Item[],
-  diary: DiaryRepository,
+  stored: Item[],
+  diary: DiaryReader,
   range: DayRange,
   now: LocalTime,
+  unit: VolumeUnit,
 ): RangeReport<Item> {
+  const entries = roundedAsShown(stored, unit);
   const night = diary.settings();
   const marks = diary.marksIn(widen(range, NIGHT_REACH_DAYS));
   const days = clinicDaysOf({ range, entries, marks, window: night, now });
@@ -48,6 +50,6 @@ function reportOn<Item extends EntryFacts>(
     entries,
     days,
     per24Hours: per24HoursOf(days),
-    stats: summarize(entries, night),
+    stats: summarize(entries, night, unit),
   };
 }

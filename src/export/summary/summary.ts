@@ -1,9 +1,9 @@
 import type { ClinicDay } from "../../diary/clinic/clinicDays";
 import type { Per24Hours } from "../../diary/clinic/per24Hours";
 import { trendOf } from "../../diary/clinic/trend";
-import { type EntryFacts, isMark } from "../../diary/entry";
+import { type EntryFacts } from "../../diary/entry";
 import { localDayOf, localTimeOf } from "../../diary/localTime";
-import type { Stats } from "../../diary/stats";
+import { givesFigures, type Stats } from "../../diary/stats";
 import { type ClockStyle, isInOneYear } from "../../i18n/dates";
 import type { Locale } from "../../i18n/locale";
 import { per24HourBasis, per24HourFigures } from "../../report/dayFigures";
@@ -65,8 +65,8 @@ function firstAndLast(
   clockStyle: ClockStyle,
 ): string {
   const { t, formatTime, formatDay } = locale;
-  const first = entries.find((entry) => !isMark(entry));
-  const last = entries.findLast((entry) => !isMark(entry));
+  const first = entries.find(givesFigures);
+  const last = entries.findLast(givesFigures);
   const when = (entry: EntryFacts) =>
     t("dates.dayAndTime", {
       day: formatDay(localDayOf(entry), isInOneYear(range) ? "short" : "shortYear"),
@@ -141,11 +141,7 @@ function byHour(locale: Locale, report: RangeReport, clockStyle: ClockStyle): Su
   return {
     title: t("summary.byHour"),
     aside: count > 1 ? t("summary.hourAverage", { count }) : undefined,
-    plot: hourlyPlot(locale, report, {
-      intakeUnit: "ml",
-      clockStyle,
-      hoursPerLabel: clockStyle === 12 ? 6 : 3,
-    }),
+    plot: hourlyPlot(locale, report, { intakeUnit: "ml", clockStyle, isTextLarge: false }),
   };
 }
 

@@ -16,7 +16,7 @@ type Options = {
   /** Null leaves intake out. */
   intakeUnit: VolumeUnit | null;
   clockStyle: ClockStyle;
-  hoursPerLabel: number;
+  isTextLarge: boolean;
 };
 
 /** Voids by hour of day, with intake behind them and the night shaded to the minute. */
@@ -47,8 +47,9 @@ export function hourlyBars(
 export function hourlyFrame(
   { t, formatHour, formatNight }: Locale,
   night: NightWindow,
-  { intakeUnit, clockStyle, hoursPerLabel }: Options,
+  { intakeUnit, clockStyle, isTextLarge }: Options,
 ): Pick<Plot, "bands" | "labels" | "legend"> {
+  const hoursPerLabel = (clockStyle === 12 ? 6 : 3) * (isTextLarge ? 2 : 1);
   return {
     bands: nightBands(night).map(({ startMin, endMin }) => ({
       look: "nightWindow",

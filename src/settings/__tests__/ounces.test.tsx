@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { summaryTexts } from "../../../test/chart";
-import { aDrink, aVoid, times } from "../../../test/entries";
+import { aDrink, aVoid, jan, times } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
 import { rows, tap, waitAMoment } from "../../../test/user";
 
@@ -98,4 +98,20 @@ test.each([
   await tap(tab);
 
   expect(screen.getByText(total)).toBeOnTheScreen();
+});
+
+test("an average in ounces is rounded once: 8 and 8.1 give 8.1", async () => {
+  await inOunces([aVoid({ volumeMl: 237 }), aVoid({ volumeMl: 240 })]);
+
+  await tap("Chart");
+
+  expect(screen.getByLabelText(/^Average void, 8.1 fl oz/)).toBeOnTheScreen();
+});
+
+test("intake per day in ounces is rounded once too", async () => {
+  await inOunces([aDrink({ ...jan("6 09:00"), volumeMl: 237 }), aDrink({ volumeMl: 240 })]);
+
+  await tap("Chart", "Week");
+
+  expect(screen.getByText(/8.1 fl oz.*over 2 days/)).toBeOnTheScreen();
 });
