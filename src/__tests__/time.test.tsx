@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { barHeights, summaryTexts } from "../../test/chart";
-import { aDrink, at, aVoid, jan, times } from "../../test/entries";
+import { aDrink, at, aVoid, jan, times, usualDays } from "../../test/entries";
 import { renderApp } from "../../test/renderApp";
 import { control, returnAt, rows, tap, toasts, wait, waitAMoment } from "../../test/user";
 import { LOS_ANGELES, NEW_YORK, TOKYO } from "../../test/zones";
@@ -237,4 +237,14 @@ describe("on a phone with a 12-hour clock", () => {
 
     expect(shared[0].text).toContain("2027-01-07 13:05:00");
   });
+});
+
+test("a daytime is no longer over once the clock has gone back into it", async () => {
+  await renderApp({ route: "/chart", entries: usualDays(6, 7), now: jan("7 22:30") });
+  await tap("Week");
+  expect(screen.getByText(/2 days and 1 night/)).toBeOnTheScreen();
+
+  await returnAt(jan("7 21:45"));
+
+  expect(screen.getByText(/1 day and 1 night/)).toBeOnTheScreen();
 });

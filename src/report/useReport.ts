@@ -22,6 +22,7 @@ export function useReport(
     [diary, first, last, asOf, unit],
   );
 
-  if (now >= nextEnd(report.days, asOf)) setAsOf(now);
+  // A flight west turns the clock back into a daytime that had ended.
+  if (now < asOf || now >= nextEnd(report.days, asOf)) setAsOf(now);
   return report;
 }
