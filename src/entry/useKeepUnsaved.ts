@@ -52,16 +52,16 @@ export function useKeepUnsaved() {
     toast.show({ ...describe(entries), message: t("log.discarded"), actions: [undo] });
   }
 
-  function retry(entries: Entry[]) {
+  function retry(entries: Entry[]): void {
     const save = (entry: Entry) => writeEntry({ after: entry }, { failure: null });
     const failed = entries.filter((entry) => !save(entry));
-    if (failed.length > 0) offer(failed);
-    else {
-      toast.show({
-        ...describe(entries),
-        message: t("log.savedAfterAll", { count: entries.length }),
-      });
-    }
+    if (failed.length > 0) return offer(failed);
+
+    unsaved.setState([], true);
+    toast.show({
+      ...describe(entries),
+      message: t("log.savedAfterAll", { count: entries.length }),
+    });
   }
 
   return (entry: Entry) =>
