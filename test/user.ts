@@ -55,6 +55,14 @@ export async function tap(...names: (string | RegExp)[]): Promise<void> {
   }
 }
 
+/** The same, with time after each for a sheet to slide or for work that waits a few frames. */
+export async function tapSlowly(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await tap(name);
+    await wait(300);
+  }
+}
+
 let lastPressAt = 0;
 
 /** Every press lands on the same spot, by default too long after the last to be a double tap. */

@@ -27,7 +27,8 @@ export function ExportScreen() {
   const exportRange = useExportRange();
   // Reading years of entries takes a moment, so the choice shows first and the report follows.
   const range = useDeferredValue(exportRange.range);
-  const report = useReport(useDiaryRevision(), range, "ml");
+  const diary = useDeferredValue(useDiaryRevision());
+  const report = useReport(diary, range, "ml");
   const { patientName, language, pageLanguage } = useSettings();
   const pageLocale = useLocaleFor(pageLanguage ?? language);
   const { clockStyle } = usePresent();
@@ -49,7 +50,8 @@ export function ExportScreen() {
           <>
             <LeftOut {...exportRange} report={report} />
             <ShareButtons
-              key={image.key}
+              // Ends the making of a file whose content is no longer what is shown.
+              key={image.content}
               report={report}
               pageLocale={pageLocale}
               image={image.file}

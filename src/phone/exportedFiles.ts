@@ -45,13 +45,15 @@ export function removeFile({ uri }: ExportedFile): void {
 }
 
 export function removeExportedFiles(before: number): void {
-  const exports = new Directory(Paths.cache, EXPORTS_FOLDER);
-  const expired = exports.exists
-    ? exports.list().filter(({ name }) => parseInt(name, 10) < before)
-    : [];
-  const leftovers = LIBRARY_FOLDERS.map((name) => new Directory(Paths.cache, name));
+  const exports = listCache(EXPORTS_FOLDER).filter(({ name }) => parseInt(name, 10) < before);
+  const leftovers = LIBRARY_FOLDERS.flatMap(listCache).filter(
+    (copy) => copy instanceof File && (copy.lastModified ?? 0) < before,
+  );
 
-  for (const folder of [...expired, ...leftovers]) {
-    if (folder.exists) folder.delete();
-  }
+  for (const expired of [...exports, ...leftovers]) expired.delete();
+}
+
+function listCache(name: string) {
+  const folder = new Directory(Paths.cache, name);
+  return folder.exists ? folder.list() : [];
 }

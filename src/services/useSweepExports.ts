@@ -2,22 +2,23 @@ import { useEffect } from "react";
 
 import { DAY_MS } from "../diary/localTime";
 
-import { usePresent } from "./Present";
+import { usePresentMinute } from "./Present";
 import { useServices } from "./services";
 
 /**
- * Removes day-old exports at launch and as each day begins. Newer ones stay, because the app that
- * a file was shared with may read it long after the share sheet has closed.
+ * Removes exports once they are a day old. Newer ones stay, because the app that a file was shared
+ * with may read it long after the share sheet has closed.
  */
 export function useSweepExports(): void {
-  const { clock, removeExportedFiles } = useServices();
-  const { today } = usePresent();
+  const { clock, removeExportedFiles, reportError } = useServices();
+  const minute = usePresentMinute().occurredAt;
 
   useEffect(() => {
     try {
       removeExportedFiles(clock.now() - DAY_MS);
-    } catch {
+    } catch (error) {
       // The next sweep tries again. This one must not keep the user from logging.
+      reportError(error);
     }
-  }, [clock, removeExportedFiles, today]);
+  }, [clock, removeExportedFiles, reportError, minute]);
 }

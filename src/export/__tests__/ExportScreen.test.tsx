@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { threeDays } from "../../../dev/samples/threeDays";
-import { at, aVoid, jan, NOW, times } from "../../../test/entries";
+import { at, aVoid, days, jan, NOW, times } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
 import { control, returnAt, tap, waitAMoment } from "../../../test/user";
 
@@ -162,4 +162,33 @@ test.each([
   await tap("Custom");
 
   expect(screen.getByText("5–7 January 2027")).toBeOnTheScreen();
+});
+
+test("leaving All does not read the whole diary again", async () => {
+  const entries = [aVoid(at("2026-01-01 09:00")), aVoid()];
+  let read;
+  await renderApp({
+    route: "/export",
+    entries,
+    prepare: ({ openDiary }) => (read = jest.spyOn(openDiary(), "factsIn")),
+  });
+  await tap("All");
+  read.mockClear();
+
+  await tap("Last 7 days");
+
+  expect(read.mock.calls).toEqual([[days("2027-01-01", "2027-01-07")]]);
+});
+
+test("retrying the image does not cancel a PDF that is being made", async () => {
+  const { shared } = await renderApp({
+    route: "/export",
+    entries: [aVoid()],
+    prepare: ({ capturePng }) => capturePng.mockRejectedValueOnce(new Error("No view")),
+  });
+
+  await tap("Share PDF", "Retry");
+  await waitAMoment();
+
+  expect(shared).toMatchObject([{ mimeType: "application/pdf" }]);
 });

@@ -6,7 +6,7 @@ import { threeDays } from "../../../dev/samples/threeDays";
 import { barHeights, summaryPage, summaryTable, summaryTexts } from "../../../test/chart";
 import { aDrink, aVoid, jan, NOW, times, usualDays } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
-import { control, tap, waitAMoment } from "../../../test/user";
+import { control, returnAt, tap, tapSlowly, waitAMoment } from "../../../test/user";
 import { PlotView } from "../../report/plot/PlotView";
 
 const renderWeek = (entries, options) =>
@@ -174,4 +174,14 @@ test("a capture that fails says so, and Retry makes the image", async () => {
   await waitAMoment();
 
   expect(screen.getByLabelText(/^Preview of/)).toBeOnTheScreen();
+});
+
+test("an image that is old enough to be swept is made again before it is shared", async () => {
+  const { shared } = await renderWeek([aVoid()]);
+  await tapSlowly("All", "Share image");
+
+  await returnAt(jan("8 14:01"));
+  await tapSlowly("Share image");
+
+  expect(shared[1].uri).not.toBe(shared[0].uri);
 });

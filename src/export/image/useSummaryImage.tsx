@@ -1,8 +1,10 @@
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
+import { DAY_MS } from "../../diary/localTime";
 import type { Locale } from "../../i18n/locale";
 import { LocaleProvider } from "../../i18n/LocaleProvider";
+import { usePresentMinute } from "../../services/Present";
 import { type ExportedFile, useServices } from "../../services/services";
 import type { Summary } from "../summary/summary";
 
@@ -15,8 +17,11 @@ type Outcome = { key: string; file: ExportedFile | null };
 export function useSummaryImage(locale: Locale, summary: Summary, fileName: string) {
   const [attempt, setAttempt] = useState(0);
   const [lastOutcome, setLastOutcome] = useState<Outcome | null>(null);
-  // Other content is another page, whose first layout says that it is ready.
-  const key = useMemo(() => JSON.stringify([attempt, summary]), [attempt, summary]);
+  const content = useMemo(() => JSON.stringify(summary), [summary]);
+  // Exports are removed when they are a day old, so an image serves for no longer.
+  const utcDay = Math.floor(usePresentMinute().occurredAt / DAY_MS);
+  // Another key is another page, whose first layout says that it is ready.
+  const key = `${attempt} ${utcDay} ${content}`;
   const outcome = lastOutcome?.key === key ? lastOutcome : null;
 
   return {
@@ -30,7 +35,7 @@ export function useSummaryImage(locale: Locale, summary: Summary, fileName: stri
         />
       </LocaleProvider>
     ),
-    key,
+    content,
     file: outcome?.file ?? null,
     hasFailed: outcome?.file === null,
     retry: () => setAttempt(attempt + 1),

@@ -104,6 +104,14 @@ describe("a sweep", () => {
 
     expect(leftover.exists).toBe(false);
   });
+
+  test("leaves a backup that has just been picked", () => {
+    const copy = leftByLibrary("DocumentPicker", "copy", "a note");
+
+    phone.removeExportedFiles(copy.lastModified);
+
+    expect(copy.exists).toBe(true);
+  });
 });
 
 describe("picking a file", () => {
