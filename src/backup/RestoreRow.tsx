@@ -4,9 +4,9 @@ import { useState } from "react";
 import type { DiaryContents } from "../db/repository";
 import { useLocale } from "../i18n/LocaleProvider";
 import { useServices } from "../services/services";
-import { useToast } from "../services/useToast";
 import { useDiary } from "../store/OpenDiary";
 import { useReportFailure } from "../store/repair/useReportFailure";
+import { useGuardedRead } from "../store/useGuardedRead";
 import { ActionRow } from "../ui/ActionRow";
 import { nextPaint } from "../ui/nextPaint";
 import { Progress } from "../ui/Progress";
@@ -23,13 +23,13 @@ export function RestoreRow() {
   const { pickFile } = useServices();
   const diary = useDiary();
   const reportFailure = useReportFailure();
-  const toast = useToast();
+  const guarded = useGuardedRead();
   const [isChecking, setIsChecking] = useState(false);
 
   async function start() {
     setIsChecking(true);
     const contents = await pickAndRead().catch(refuse);
-    if (contents) offer(contents);
+    if (contents) guarded(() => offer(contents));
     setIsChecking(false);
   }
 
@@ -48,15 +48,9 @@ export function RestoreRow() {
     return null;
   }
 
-  /** The file is good, so a failure here is the diary's. */
   function offer(contents: DiaryContents) {
-    try {
-      const preview = previewRestore(diary, contents.entries);
-      openSheet(<RestoreSheet contents={contents} preview={preview} />);
-    } catch (error) {
-      reportFailure(error);
-      toast.showError({ key: "restore", message: t("errors.restore") });
-    }
+    const preview = previewRestore(diary, contents.entries);
+    openSheet(<RestoreSheet contents={contents} preview={preview} />);
   }
 
   return (

@@ -10,6 +10,7 @@ import useLatestCallback from "use-latest-callback";
 import type { LocalDay } from "../diary/localTime";
 import { useLocale } from "../i18n/LocaleProvider";
 import { ExportButton } from "../report/ExportButton";
+import { useDiaryEra } from "../store/OpenDiary";
 import { useDayPicker } from "../store/useDayPicker";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -24,10 +25,15 @@ import { useAddForgotten } from "./useAddForgotten";
 import { type History, useHistory } from "./useHistory";
 
 export function HistoryScreen() {
+  // After Delete all, History starts again from the latest day.
+  return <HistoryOfEra key={useDiaryEra().era} />;
+}
+
+function HistoryOfEra() {
   const { t } = useLocale();
   const history = useHistory();
-  const { topDay, hasLater, jumpTo } = history;
-  const addForgotten = useLatestCallback(useAddForgotten(hasLater ? topDay : undefined));
+  const { topDay, visitedDay, jumpTo } = history;
+  const addForgotten = useLatestCallback(useAddForgotten(visitedDay));
 
   const actions = (
     <Wrap>

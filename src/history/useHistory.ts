@@ -1,24 +1,30 @@
-import { useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 
 import type { Entry } from "../diary/entry";
 import { localDayOf, type LocalDay } from "../diary/localTime";
 import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
-import { datesChanged } from "../store/diaryStore";
-import { type DiaryRevision, useDiaryRevision } from "../store/useDiaryRevision";
+import { useDiaryRevision } from "../store/useDiaryRevision";
+import { useGuardedRead } from "../store/useGuardedRead";
 
 import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
-import { readHistory } from "./readHistory";
+import { useLoadedDays } from "./useLoadedDays";
 
 /** History's list and the ways to move through it. */
 export function useHistory() {
   const { t, formatDay } = useLocale();
   const diary = useDiaryRevision();
+  const guarded = useGuardedRead();
   const toast = useToast();
   const [loaded, setLoaded] = useState(latestPage);
   // Counts the jumps, after each of which the list starts again from its top.
   const [jumps, setJumps] = useState(0);
   const list = useLoadedDays(diary, loaded);
+
+  // The date that was asked for, which may have no entries for the list to open on.
+  const [pickedDay, setPickedDay] = useState<LocalDay | null>(null);
+  useFocusEffect(useCallback(() => () => setPickedDay(null), []));
 
   const [lastAdded, setLastAdded] = useState(diary.lastAdded);
   const [toReveal, setToReveal] = useState<Entry | null>(null);
@@ -44,36 +50,37 @@ export function useHistory() {
 
   function jumpTo(day: LocalDay) {
     jump(pageAt(diary, day));
+    setPickedDay(day);
     if (diary.dayReached(day, "earlier", 1) !== day) {
       const message = t("history.nothingOn", { date: formatDay(day, "dayMonthYear") });
       toast.show({ key: "jump", message });
     }
   }
 
+  function jumpToLatest() {
+    jump(latestPage);
+    setPickedDay(null);
+  }
+
+  function loadLater() {
+    setLoaded(withLaterPage(diary, loaded));
+    setPickedDay(null);
+  }
+
   return {
     items: list.items,
     topDay: list.range?.last,
     hasLater: list.hasLater,
+    /** The date that the user has gone to, if any. */
+    visitedDay: pickedDay ?? (list.hasLater ? list.range?.last : undefined),
     jumps,
     toReveal,
-    jumpTo,
+    jumpTo: (day: LocalDay) => guarded(() => jumpTo(day)),
     jumpToEntry,
-    jumpToLatest: () => jump(latestPage),
-    loadEarlier: () => setLoaded(withEarlierPage(diary, loaded)),
-    loadLater: () => setLoaded(withLaterPage(diary, loaded)),
+    jumpToLatest,
+    loadEarlier: () => guarded(() => setLoaded(withEarlierPage(diary, loaded))),
+    loadLater: () => guarded(loadLater),
   };
 }
 
 export type History = ReturnType<typeof useHistory>;
-
-/** Carries each read over to the next, so that an edit costs the same however far the user has scrolled. */
-function useLoadedDays(diary: DiaryRevision, loaded: Loaded) {
-  const { revision } = diary;
-  const [last, setLast] = useState(() => ({ revision, loaded, list: readHistory(diary, loaded) }));
-  if (last.revision === revision && last.loaded === loaded) return last.list;
-
-  const changed = datesChanged(last.revision, revision);
-  const list = readHistory(diary, loaded, changed ? { ...last.list, changed } : undefined);
-  setLast({ revision, loaded, list });
-  return list;
-}

@@ -30,7 +30,7 @@ export type DateTimeRequest = {
   lastDay?: LocalDay;
   /** Only the part that `mode` names has a meaning. Not called if the user cancels. */
   onPick(value: LocalTime): void;
-  onError(): void;
+  onError(error: unknown): void;
 };
 
 export type Size = { width: number; height: number };

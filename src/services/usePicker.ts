@@ -15,8 +15,12 @@ export function usePicker() {
   const services = useServices();
   const { today } = usePresent();
   const toast = useToast();
+  function onError(error: unknown) {
+    services.reportError(error);
+    toast.showError({ key: "picker", message: t("errors.picker") });
+  }
+
   function pickDateTime(request: Omit<DateTimeRequest, "onError">) {
-    const onError = () => toast.showError({ key: "picker", message: t("errors.picker") });
     dismissToast("picker");
     services.pickDateTime({ ...request, onError });
   }

@@ -4,20 +4,15 @@ import { usePresent } from "../services/Present";
 import { usePicker } from "../services/usePicker";
 
 import { useDiary } from "./OpenDiary";
-import { useReportFailure } from "./repair/useReportFailure";
+import { useGuardedRead } from "./useGuardedRead";
 
 /** A date picker that goes as far forward as the diary does. */
 export function useDayPicker() {
   const { today } = usePresent();
   const diary = useDiary();
   const { pickDay } = usePicker();
-  const reportFailure = useReportFailure();
+  const guarded = useGuardedRead();
 
-  return (request: { title: string; day: LocalDay; onPick: (day: LocalDay) => void }) => {
-    try {
-      pickDay({ ...request, lastDay: lastReachableDay(today, diary.lastDay()) });
-    } catch (error) {
-      reportFailure(error);
-    }
-  };
+  return (request: { title: string; day: LocalDay; onPick: (day: LocalDay) => void }) =>
+    guarded(() => pickDay({ ...request, lastDay: lastReachableDay(today, diary.lastDay()) }));
 }

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { aDrink, aLeak, at, aVoid } from "../../../test/entries";
+import { aDrink, aLeak, at, aVoid, voidAt } from "../../../test/entries";
+import { aFile } from "../../../test/fakeServices";
+import { writeBackup } from "../../../test/files";
 import { renderApp } from "../../../test/renderApp";
-import { drag, longPress, rows, tap, wait } from "../../../test/user";
+import { drag, longPress, rows, tap, tapSlowly, type, wait } from "../../../test/user";
 
 const renderHistory = (entries) => renderApp({ route: "/history", entries });
 
@@ -140,6 +142,19 @@ describe("Go to date", () => {
 
 test.each(["/", "/history"])("a void and a drink with one id are two rows on %s", async (route) => {
   await renderApp({ route, entries: [aVoid({ id: "same" }), aDrink({ id: "same" })] });
+
+  expect(rows()).toHaveLength(2);
+});
+
+test("a diary restored after Delete all opens at its latest date", async () => {
+  const entries = [voidAt("1 09:00"), voidAt("7 09:00")];
+  const { diary, services, pick } = await renderApp({ route: "/history", entries });
+  services.pickFile.mockResolvedValue(aFile(writeBackup(diary)));
+  await pick("Go to date", "2027-01-01");
+  await tap("Settings", /^Delete all data/);
+  type(/^Type DELETE/, "DELETE");
+
+  await tapSlowly("Delete", /^Restore from backup/, "Restore", "History");
 
   expect(rows()).toHaveLength(2);
 });

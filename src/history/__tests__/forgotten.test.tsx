@@ -1,4 +1,4 @@
-import { jan } from "../../../test/entries";
+import { jan, voidAt } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
 import { control, returnAt, rows, tap } from "../../../test/user";
 
@@ -49,6 +49,43 @@ describe("after one on an earlier date", () => {
   });
 
   test("a later visit to History starts from today", async () => {
+    await tap("Log", "History", "Add entry", "Leak");
+
+    expect(control("Date, Today")).toBeOnTheScreen();
+  });
+});
+
+describe("after Go to date", () => {
+  async function goTo(date) {
+    const entries = [voidAt("1 09:00"), voidAt("4 09:00")];
+    const { pick } = await renderApp({ route: "/history", entries });
+    await pick("Go to date", date);
+  }
+
+  test.each([
+    ["a date with entries", "2027-01-01", "1 Jan"],
+    ["a date with none", "2027-01-02", "2 Jan"],
+    ["the diary's last date", "2027-01-04", "4 Jan"],
+    ["a date after that", "2027-01-05", "5 Jan"],
+  ])("an entry starts on %s", async (_, date, shown) => {
+    await goTo(date);
+
+    await tap("Add entry", "Leak");
+
+    expect(control(`Date, ${shown}`)).toBeOnTheScreen();
+  });
+
+  test("Back to latest starts it from today again", async () => {
+    await goTo("2027-01-02");
+
+    await tap("Back to latest", "Add entry", "Leak");
+
+    expect(control("Date, Today")).toBeOnTheScreen();
+  });
+
+  test("a later visit to the top of History starts it from today again", async () => {
+    await goTo("2027-01-05");
+
     await tap("Log", "History", "Add entry", "Leak");
 
     expect(control("Date, Today")).toBeOnTheScreen();

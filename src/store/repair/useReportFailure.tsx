@@ -3,7 +3,7 @@ import { useLocale } from "../../i18n/LocaleProvider";
 import { useServices } from "../../services/services";
 import { Button } from "../../ui/Button";
 import { Sheet } from "../../ui/sheet/Sheet";
-import { openSheet, useCloseSheet } from "../../ui/sheet/sheets";
+import { isSheetOpen, openSheet, useCloseSheet } from "../../ui/sheet/sheets";
 import { announceAnyChange } from "../diaryStore";
 import { useDiaryStore } from "../OpenDiary";
 
@@ -16,7 +16,7 @@ export function useReportFailure() {
 
   return function reportFailure(error: unknown): void {
     reportError(error);
-    if (isDamage(error)) openSheet(<RepairSheet />);
+    if (isDamage(error) && !isSheetOpen(RepairSheet)) openSheet(<RepairSheet />);
   };
 }
 

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext } from "react";
+import { ComponentType, createContext, type ReactElement, useContext } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
@@ -18,6 +18,12 @@ let lastId = 0;
 export function openSheet(content: ReactElement): void {
   Keyboard.dismiss();
   changeLayers((layers) => [...layers, { id: ++lastId, content, isOpen: true }]);
+}
+
+export function isSheetOpen(sheet: ComponentType): boolean {
+  return useSheets
+    .getState()
+    .layers.some(({ content, isOpen }) => isOpen && content.type === sheet);
 }
 
 /** The id of the sheet that the user is in, if any. */

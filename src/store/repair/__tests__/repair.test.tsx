@@ -7,7 +7,7 @@ import { memoryRepository } from "../../../../test/memoryRepository";
 import { renderApp } from "../../../../test/renderApp";
 import { fileOf, folderWith, openDatabase, zeroPage } from "../../../../test/sqlite";
 import { english } from "../../../../test/texts";
-import { control, rows, tap, type, wait } from "../../../../test/user";
+import { control, rows, tap, tapSlowly, type, wait } from "../../../../test/user";
 import { readBackup } from "../../../backup/readBackup";
 import { diaryStorage } from "../../../db/diaryStorage";
 
@@ -29,13 +29,6 @@ function meetDamageIn(diary, step) {
   jest.spyOn(diary, step).mockImplementation(() => {
     throw new Error("database disk image is malformed");
   });
-}
-
-async function tapSlowly(...names) {
-  for (const name of names) {
-    await tap(name);
-    await wait(300);
-  }
 }
 
 test("a diary that will not open is repaired, and says how much was saved", async () => {
@@ -82,12 +75,21 @@ test("Delete all works after a repair, and takes the damaged file too", async ()
   expect([stored(), folder.list()]).toEqual([[], ["rill.db"]]);
 });
 
+test("several voids that meet damage together offer one repair", async () => {
+  await launchWithZeroed(INDEX_OF_VOID_IDS);
+  await tapSlowly("Void", "Cancel", "Void", "Cancel");
+
+  await tapSlowly("Retry", "Repair diary", "Continue");
+
+  expect(screen.queryByText("Repair diary")).toBeNull();
+});
+
 test.each([
-  ["a date picker", "/history", "lastDay", "Go to date"],
-  ["the read after a saved choice", "/export", "presets", "Last 7 days"],
-])("%s that meets damage offers Repair", async (_, route, read, name) => {
+  ["a saved choice", "/export", "Last 7 days"],
+  ["a deleted preset", "/settings", "Delete void preset 50 mL"],
+])("damage in the read after %s offers Repair", async (_, route, name) => {
   const { diary } = await renderApp({ route, entries: [aVoid()] });
-  meetDamageIn(diary, read);
+  meetDamageIn(diary, "presets");
 
   await tapSlowly(name);
 
