@@ -35,7 +35,7 @@ export const LaterCards = memo(function LaterCards({ report, unit }: Props) {
   );
 });
 
-/** One date holds no whole day from morning to morning. */
+/** Day is a calendar date, so its own counts lead and it shows no means. */
 function meansOf({ range, per24Hours }: RangeReport): Per24Hours | null {
   return countDays(range) > 1 ? per24Hours : null;
 }

@@ -12,6 +12,7 @@ import { ChartCard } from "./ChartCard";
 import { FirstCards, LaterCards } from "./FigureCards";
 import { HourByHour } from "./HourByHour";
 import type { Switch } from "./useSwitch";
+
 type Props = {
   diary: DiaryRevision;
   period: Period;
@@ -25,6 +26,7 @@ type Props = {
 /**
  * One period's chart and figures. While it is hidden React draws it in spare time, so that it is
  * ready when it is chosen. Nothing hidden can subscribe to a store, so all of it comes by props.
+ * Reanimated cannot find a hidden view, so whatever moves, a `Button` too, waits for `isShown`.
  */
 export function PeriodReport(props: Props) {
   const { isShown } = props;
