@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { DiaryContents } from "../db/repository";
 import { UNSAVED_TOAST } from "../entry/useKeepUnsaved";
@@ -70,7 +69,7 @@ export function RestoreSheet({ contents, preview }: Props) {
 }
 
 function Fact({ label, value }: { label: string; value: string }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <Wrap spread accessible role="group" aria-label={t("field.named", { label, value })}>
       <Text color="textSoft">{label}</Text>

@@ -10,14 +10,14 @@ import { TextField } from "../ui/TextField";
 
 export function NameSheet({ name }: { name: string | null }) {
   const { t } = useTranslation();
-  const { write } = useDiaryWrite();
+  const { writeSettings } = useDiaryWrite();
   const close = useCloseSheet();
   const [typed, setTyped] = useState(name ?? "");
   const error = nameFits(typed) ? null : t("field.tooLong", { count: MAX_NAME_LENGTH });
 
   function save() {
     const patientName = tidyText(typed.replace(/\s+/g, " "));
-    write((diary) => diary.savePreferences({ settings: { patientName } }), { onSaved: close });
+    writeSettings({ patientName }, { onSaved: close });
   }
 
   return (

@@ -14,7 +14,7 @@ import { NameSheet } from "./NameSheet";
 export function PageSettings() {
   const { t } = useLocale();
   const { patientName, pageLanguage } = useSettings();
-  const { write } = useDiaryWrite();
+  const { writeSettings } = useDiaryWrite();
 
   return (
     <Card>
@@ -29,9 +29,7 @@ export function PageSettings() {
         title={t("language.ofPages")}
         following={t("language.ofApp")}
         value={pageLanguage}
-        onChoose={(chosen) =>
-          write((diary) => diary.savePreferences({ settings: { pageLanguage: chosen } }))
-        }
+        onChoose={(chosen) => writeSettings({ pageLanguage: chosen })}
       />
     </Card>
   );

@@ -16,7 +16,7 @@ export function useExportRange() {
   const diary = useDiaryRevision();
   const { clock } = useServices();
   const { today } = usePresent();
-  const { write } = useDiaryWrite();
+  const { writeSettings } = useDiaryWrite();
   const fromChart = useHandedRange();
   const { ownDates, keepOwnDates } = useOwnDates(fromChart);
   const [shortDiary] = useState(() => readShortDiary(diary, localTimeOf(presentMoment(clock))));
@@ -36,7 +36,7 @@ export function useExportRange() {
     select({ choice: chosen, custom: dates });
     keepOwnDates(chosen === "custom" ? dates : null);
     if (typeof chosen === "number" && chosen !== diary.settings().lastExportRangeDays) {
-      write((current) => current.savePreferences({ settings: { lastExportRangeDays: chosen } }));
+      writeSettings({ lastExportRangeDays: chosen });
     }
   }
 

@@ -24,10 +24,9 @@ const POINTS = [
 /** Shown until it is accepted. */
 export function NoticeScreen() {
   const { t } = useTranslation();
-  const { write } = useDiaryWrite();
+  const { writeSettings } = useDiaryWrite();
   const usesOunces = usePhoneLocale().region === "US";
-  const accept = () =>
-    write((diary) => diary.savePreferences({ settings: { disclaimerAccepted: true } }));
+  const accept = () => writeSettings({ disclaimerAccepted: true });
 
   const heading = (
     <>

@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { isDamage } from "../db/damage";
 import { NewerDatabaseError } from "../db/migrate";
@@ -18,7 +17,7 @@ type Props = { during: "open" | "crash"; error: unknown; onRetry: () => void };
 
 /** Stands in for the whole app when the diary will not open or a screen will not draw. */
 export function TroubleScreen({ during, error, onRetry }: Props) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isDiaryDamaged } = useServices();
   const trouble = useMemo(() => {
     if (error instanceof NewerDatabaseError) return "newer";

@@ -12,14 +12,14 @@ import { Wrap } from "../ui/Wrap";
 
 export function NightSheet({ night }: { night: NightWindow }) {
   const { t } = useTranslation();
-  const { write } = useDiaryWrite();
+  const { writeSettings } = useDiaryWrite();
   const close = useCloseSheet();
   const [nightStartMin, setStart] = useState(night.nightStartMin);
   const [nightEndMin, setEnd] = useState(night.nightEndMin);
   const settings = { nightStartMin, nightEndMin };
   const error = isValidNight(settings) ? null : t("settings.nightInvalid");
 
-  const save = () => write((diary) => diary.savePreferences({ settings }), { onSaved: close });
+  const save = () => writeSettings(settings, { onSaved: close });
 
   return (
     <Sheet

@@ -28,7 +28,7 @@ import { dismissPresetUndos } from "./usePresetEdits";
 export function SettingsScreen() {
   const { t, formatNight } = useLocale();
   const settings = useSettings();
-  const { write } = useDiaryWrite();
+  const { writeSettings } = useDiaryWrite();
   const night = formatNight(settings, usePresent().clockStyle);
 
   return (
@@ -46,9 +46,7 @@ export function SettingsScreen() {
             title={t("language.title")}
             following={t("language.ofPhone")}
             value={settings.language}
-            onChoose={(language) =>
-              write((diary) => diary.savePreferences({ settings: { language } }))
-            }
+            onChoose={(language) => writeSettings({ language })}
           />
         </Card>
         <Section title={t("settings.unit")}>

@@ -1,4 +1,5 @@
 import type { DiaryRepository } from "../db/repository";
+import type { Settings } from "../diary/settings";
 import { useLocale } from "../i18n/LocaleProvider";
 import { useToast } from "../services/useToast";
 import { dismissToast } from "../ui/toast/toasts";
@@ -14,7 +15,7 @@ type Options = {
   failure?: "save" | "delete" | "restore" | null;
 };
 
-/** Two ways to write. Each tells the readers or shows an error toast, and gives whether it saved. */
+/** The ways to write. Each tells the readers or shows an error toast, and gives whether it saved. */
 export function useDiaryWrite() {
   const { t } = useLocale();
   const store = useDiaryStore();
@@ -45,9 +46,15 @@ export function useDiaryWrite() {
     return true;
   }
 
+  function write(change: (diary: DiaryRepository) => void, options: Options = {}): boolean {
+    return attempt(change, () => announceAnyChange(store), options);
+  }
+
   return {
-    write(change: (diary: DiaryRepository) => void, options: Options = {}): boolean {
-      return attempt(change, () => announceAnyChange(store), options);
+    write,
+
+    writeSettings(settings: Partial<Settings>, options?: Options): boolean {
+      return write((diary) => diary.savePreferences({ settings }), options);
     },
 
     /** Adds, edits or deletes one entry, so that readers need read only its dates again. */
