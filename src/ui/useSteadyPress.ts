@@ -56,9 +56,12 @@ export function useSteadyPress({ onPress, onLongPress, isKey = false }: Actions)
     const downAt = timeStamp - touchedAt.current < LIKELY_HOLD_MS ? touchedAt.current : timeStamp;
     const { pageX: x, pageY: y } = nativeEvent;
     const press = { control, sheet, x, y, downAt, upAt: timeStamp + holdMs };
-    if (!isMeant(press, isKey)) return;
-    recentTouches.setState({ press });
-    action?.();
+    const isAccepted = isMeant(press, isKey);
+    // A tremor on one control is one press for as long as it lasts.
+    if (isAccepted || recentTouches.getState().press?.control === control) {
+      recentTouches.setState({ press });
+    }
+    if (isAccepted) action?.();
   }
 
   /** A long press is accepted while the finger is still down. */
