@@ -21,6 +21,10 @@ export function localTimeOf({ occurredAt, tzOffsetMin }: Moment): LocalTime {
   return occurredAt + tzOffsetMin * MINUTE_MS;
 }
 
+export function byLocalTime(a: Moment, b: Moment): number {
+  return localTimeOf(a) - localTimeOf(b);
+}
+
 export function localTimeAt(day: LocalDay, minuteOfDay = 0): LocalTime {
   return day * DAY_MS + minuteOfDay * MINUTE_MS;
 }
@@ -39,12 +43,12 @@ export function minuteOf(time: LocalTime): number {
   return Math.floor((time - localTimeAt(dayOf(time))) / MINUTE_MS);
 }
 
-export function localDayOf(entry: Moment): LocalDay {
-  return dayOf(localTimeOf(entry));
+export function localDayOf(moment: Moment): LocalDay {
+  return dayOf(localTimeOf(moment));
 }
 
-export function localMinuteOf(entry: Moment): number {
-  return minuteOf(localTimeOf(entry));
+export function localMinuteOf(moment: Moment): number {
+  return minuteOf(localTimeOf(moment));
 }
 
 /** For date-fns, which would read a plain `Date` in the phone's zone. */

@@ -1,6 +1,7 @@
-import { type EntryFacts, type FactsOf, isVoid, type MarkEntry, type VoidEntry } from "../entry";
+import { type EntryFacts, isVoid, type MarkEntry } from "../entry";
 import { lastIndexUpTo } from "../lists";
 import {
+  byLocalTime,
   dayOf,
   HOUR_MS,
   type LocalDay,
@@ -65,7 +66,7 @@ export function clinicDaysOf<Item extends EntryFacts>(source: Source<Item>): Cli
 
     const { hasMorning, hasEvening, hasDawn } = signsOfLogging(day, times);
     const totals = totalsOf([...daytime, ...overnight], window);
-    const nightsUrine = voidsOfTheNight(day, all[index + 1]?.daytime.find(isVoid));
+    const nightsUrine = voidsOfTheNight(day, all[index + 1]?.daytime ?? []);
     return {
       date: dayOf(start),
       night,
@@ -105,9 +106,11 @@ function dayPart<Item extends EntryFacts>(entries: Item[], isOver: boolean, hasE
 /** The night's voids and the morning's first. None, unless both marks and that void are there. */
 function voidsOfTheNight(
   { night, overnight }: MorningToMorning,
-  firstVoid?: FactsOf<VoidEntry>,
+  nextDaytime: EntryFacts[],
 ): EntryFacts[] {
-  if (!firstVoid || !night.hasBedMark || !night.hasUpMark) return [];
+  if (!night.hasBedMark || !night.hasUpMark) return [];
+  const [firstVoid] = nextDaytime.filter(isVoid).sort(byLocalTime);
+  if (!firstVoid) return [];
   const isInTime = localTimeOf(firstVoid) - night.end <= FIRST_VOID_WITHIN_MS;
   return isInTime ? [...overnight.filter(isVoid), firstVoid] : [];
 }

@@ -1,5 +1,5 @@
 import type { MarkEntry } from "../entry";
-import { HOUR_MS, type LocalTime, localTimeOf } from "../localTime";
+import { byLocalTime, HOUR_MS, type LocalTime, localTimeOf } from "../localTime";
 
 const LONGEST_SPELL_MS = 16 * HOUR_MS;
 const SHORTEST_BREAK_MS = HOUR_MS;
@@ -10,7 +10,7 @@ export type Spell = { start: LocalTime; end: LocalTime };
 
 /** Pairs marks into spells in bed. A nap is left out, and its marks are not lone either. */
 export function pairMarks(marks: readonly MarkEntry[]): { spells: Spell[]; lone: MarkEntry[] } {
-  const inOrder = [...marks].sort((a, b) => localTimeOf(a) - localTimeOf(b));
+  const inOrder = [...marks].sort(byLocalTime);
   const lone = new Set(inOrder);
   const spells: Spell[] = [];
 

@@ -1,4 +1,14 @@
-import { bedAt, day, days, jan, upAt, usualDays, voidAt } from "../../../../test/entries";
+import {
+  at,
+  aVoid,
+  bedAt,
+  day,
+  days,
+  jan,
+  upAt,
+  usualDays,
+  voidAt,
+} from "../../../../test/entries";
 import { reportOf } from "../../../../test/report";
 
 const the4th = (entries, options) =>
@@ -68,6 +78,12 @@ test("a mark just after the range still says where its last night lies", () => {
 describe("the volume voided overnight", () => {
   const volumeWith = (...entries) =>
     the4th([voidAt("5 02:00", 300), ...entries]).voidedOvernight.volumeMl;
+
+  test("finds the first void by the clock, though it was added from another zone", () => {
+    const addedInNewYork = aVoid({ ...at("2027-01-05 08:00", -300), volumeMl: 200 });
+
+    expect(volumeWith(...inBed(), addedInNewYork, voidAt("5 08:30", 50))).toBe(500);
+  });
 
   test("takes in only the first void of the 2 hours after getting up", () => {
     expect(volumeWith(...inBed(), voidAt("5 08:00", 200), voidAt("5 08:30", 50))).toBe(500);
