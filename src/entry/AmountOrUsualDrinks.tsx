@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import type { DrinkType } from "../diary/entry";
 import { latestAllowed } from "../diary/retime";
+import { VolumeUnit } from "../diary/units";
 import { RECENT_DRINK_COUNT, type UsualDrink, usualDrinks } from "../diary/usualDrinks";
 import { useLocale } from "../i18n/LocaleProvider";
 import { useServices } from "../services/services";
@@ -25,10 +26,10 @@ type Props = { store: AmountStore; onChoose: (type: DrinkType) => void };
 export function AmountOrUsualDrinks({ store, onChoose }: Props) {
   const { t, formatAmount, formatWithUnit } = useLocale();
   const colors = useColors();
-  const usuals = useUsualDrinks();
+  const { unit, limitsMl } = store.getState();
+  const usuals = useUsualDrinks(unit);
   const hasNoAmount = useStore(store, isBlank);
   const isTextLarge = useIsTextLarge();
-  const { unit, limitsMl } = store.getState();
   if (usuals.length === 0) return <AmountDisplay store={store} />;
 
   function choose({ type, volumeMl }: UsualDrink) {
@@ -65,11 +66,11 @@ export function AmountOrUsualDrinks({ store, onChoose }: Props) {
   );
 }
 
-function useUsualDrinks(): UsualDrink[] {
+function useUsualDrinks(unit: VolumeUnit): UsualDrink[] {
   const diary = useDiary();
   const { clock } = useServices();
   const [usuals] = useState(() =>
-    usualDrinks(diary.latestDrinks(RECENT_DRINK_COUNT, latestAllowed(clock.now()))),
+    usualDrinks(diary.latestDrinks(RECENT_DRINK_COUNT, latestAllowed(clock.now())), unit),
   );
   return usuals;
 }
