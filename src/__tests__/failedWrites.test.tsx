@@ -140,6 +140,17 @@ describe("five voids that could not be saved", () => {
   });
 });
 
+test("an entry whose Undo failed is not lost by a slip onto Dismiss", async () => {
+  const entry = aVoid();
+  const { diary, stored } = await renderApp({ entries: [entry] });
+  await tap(/, Void/, "Delete");
+
+  diary.failNextWrite();
+  await tap("Undo", "Dismiss", "Undo");
+
+  expect(stored()).toEqual([entry]);
+});
+
 test("a sheet whose Save failed still holds what was typed", async () => {
   const { diary, stored } = await renderApp();
   await tap("Drink", "Tea", ..."330");

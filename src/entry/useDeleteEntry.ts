@@ -11,20 +11,27 @@ export function useDeleteEntry() {
   const { writeEntry } = useDiaryWrite();
   const toast = useEntryToast();
 
-  function putBack(entry: Entry) {
+  function putBack(entry: Entry): void {
     const isBack = writeEntry({ after: entry }, { failure: null });
-    if (isBack) toast.show(entry, t(`entry.restored.${loggableOf(entry)}`));
-    else toast.showError(entry, t("errors.undo"), () => putBack(entry));
+    if (isBack) return toast.show(entry, t(`entry.restored.${loggableOf(entry)}`));
+
+    // Dismiss lies beside Retry, and a slip must not lose the entry.
+    toast.showError(entry, {
+      message: t("errors.undo"),
+      retry: () => putBack(entry),
+      onDismiss: () => offerUndo(entry),
+    });
+  }
+
+  function offerUndo(entry: Entry): void {
+    const undo = { label: t("actions.undo"), run: () => putBack(entry) };
+    toast.show(entry, t(`entry.deleted.${loggableOf(entry)}`), [undo]);
   }
 
   return function deleteEntry(entry: Entry): boolean {
-    const undo = { label: t("actions.undo"), run: () => putBack(entry) };
     return writeEntry(
       { before: entry, after: null },
-      {
-        failure: "delete",
-        onSaved: () => toast.show(entry, t(`entry.deleted.${loggableOf(entry)}`), [undo]),
-      },
+      { failure: "delete", onSaved: () => offerUndo(entry) },
     );
   };
 }

@@ -1,7 +1,7 @@
 import { type Entry, entryKey } from "../diary/entry";
 import { useLocale } from "../i18n/LocaleProvider";
 import { usePresent } from "../services/Present";
-import { useToast } from "../services/useToast";
+import { Failure, useToast } from "../services/useToast";
 import { useDiaryStore } from "../store/OpenDiary";
 import type { ToastContent } from "../ui/toast/toasts";
 
@@ -23,8 +23,8 @@ export function useEntryToast() {
     show(entry: Entry, message: string, actions?: ToastContent["actions"]): void {
       toast.show({ ...about(entry), message, actions });
     },
-    showError(entry: Entry, message: string, retry: () => void): void {
-      toast.showError({ ...about(entry), message, retry });
+    showError(entry: Entry, failure: Omit<Failure, "key" | "detail">): void {
+      toast.showError({ ...about(entry), ...failure });
     },
   };
 }

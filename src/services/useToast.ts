@@ -3,7 +3,7 @@ import { postToast, type ToastContent } from "../ui/toast/toasts";
 
 import { useServices } from "./services";
 
-type Failure = Pick<ToastContent, "key" | "message" | "detail"> & {
+export type Failure = Pick<ToastContent, "key" | "message" | "detail"> & {
   retry?: () => void;
   onDismiss?: () => void;
 };
