@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import type { DiaryReader } from "../db/repository";
 import { type Services, useServices } from "../services/services";
 
-import { createDiaryStore, type DiaryStore } from "./diaryStore";
+import { openDiaryStore, type DiaryStore } from "./diaryStore";
 
 const DiaryContext = createContext<DiaryStore | null>(null);
 
@@ -45,7 +45,7 @@ export function useDiaryEra() {
 
 function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown } {
   try {
-    return { store: createDiaryStore(services.openDiary()) };
+    return { store: openDiaryStore(services.openDiary()) };
   } catch (error) {
     services.reportError(error);
     return { error };

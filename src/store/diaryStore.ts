@@ -31,16 +31,21 @@ export type DiaryStore = StoreApi<DiaryState>;
 /** A write to a single entry: as it was, and as it is now. A deleted one is null. */
 export type EntryChange = { before?: Entry; after: Entry } | { before: Entry; after: null };
 
-export function createDiaryStore(diary: DiaryRepository): DiaryStore {
-  const revision = { dates: null, previous: null };
-  return createStore<DiaryState>(() => ({
+let onlyStore: DiaryStore | undefined;
+
+/** Always the same store, because a toast's Undo or Retry holds on to it through a crash screen. */
+export function openDiaryStore(diary: DiaryRepository): DiaryStore {
+  const state: DiaryState = {
     diary,
-    revision,
+    revision: { dates: null, previous: null },
     settings: diary.settings(),
     presets: diary.presets(),
     lastAdded: null,
     era: 0,
-  }));
+  };
+  onlyStore ??= createStore(() => state);
+  onlyStore.setState(state);
+  return onlyStore;
 }
 
 export function announceEntryChange(store: DiaryStore, { before, after }: EntryChange): void {

@@ -7,6 +7,7 @@ import { dismissToast } from "../ui/toast/toasts";
 import { announceAnyChange, announceEntryChange, type EntryChange } from "./diaryStore";
 import { useDiaryStore } from "./OpenDiary";
 import { useReportFailure } from "./repair/useReportFailure";
+import { useGuardedRead } from "./useGuardedRead";
 
 type Options = {
   /** Runs once the change is on disk. */
@@ -20,6 +21,7 @@ export function useDiaryWrite() {
   const { t } = useLocale();
   const store = useDiaryStore();
   const reportFailure = useReportFailure();
+  const guarded = useGuardedRead();
   const toast = useToast();
 
   function attempt(
@@ -36,12 +38,7 @@ export function useDiaryWrite() {
       return false;
     }
     dismissToast("write");
-    try {
-      tellReaders();
-    } catch (error) {
-      // The change is saved all the same.
-      reportFailure(error);
-    }
+    guarded(tellReaders);
     onSaved?.();
     return true;
   }

@@ -84,14 +84,20 @@ test("several voids that meet damage together offer one repair", async () => {
   expect(screen.queryByText("Repair diary")).toBeNull();
 });
 
-test.each([
-  ["a saved choice", "/export", "Last 7 days"],
-  ["a deleted preset", "/settings", "Delete void preset 50 mL"],
-])("damage in the read after %s offers Repair", async (_, route, name) => {
-  const { diary } = await renderApp({ route, entries: [aVoid()] });
+test("damage in the read after a deleted preset offers Repair", async () => {
+  const { diary } = await renderApp({ route: "/settings" });
+  jest.spyOn(diary, "savePreferences").mockImplementation(() => meetDamageIn(diary, "presets"));
+
+  await tapSlowly("Delete void preset 50 mL");
+
+  expect(control("Repair diary")).toBeOnTheScreen();
+});
+
+test("damage in the read after a saved choice offers Repair", async () => {
+  const { diary } = await renderApp({ route: "/export", entries: [aVoid()] });
   meetDamageIn(diary, "presets");
 
-  await tapSlowly(name);
+  await tapSlowly("Last 7 days");
 
   expect(control("Repair diary")).toBeOnTheScreen();
 });
