@@ -1,6 +1,7 @@
 import ImageIcon from "lucide-react-native/icons/image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { localTimeOf } from "../diary/localTime";
 import type { Locale } from "../i18n/locale";
@@ -36,9 +37,9 @@ export function ShareButtons({ report, pageLocale, image }: Props) {
   const [tooLongToPrint, setTooLongToPrint] = useState<RangeReport | null>(null);
   const { range, entries } = report;
 
-  function shareImage() {
-    if (image) void share("png", () => Promise.resolve(image));
-  }
+  // A Retry can come after the image has been made again.
+  const latestImage = useLatestCallback(async () => image);
+  const shareImage = () => void share("png", latestImage);
 
   function shareCsv() {
     const job = {

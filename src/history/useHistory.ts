@@ -4,6 +4,7 @@ import { useCallback, useState } from "react";
 import type { Entry } from "../diary/entry";
 import { localDayOf, type LocalDay } from "../diary/localTime";
 import { useLocale } from "../i18n/LocaleProvider";
+import { usePresent } from "../services/Present";
 import { useToast } from "../services/useToast";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 import { useGuardedRead } from "../store/useGuardedRead";
@@ -15,6 +16,7 @@ import { useLoadedDays } from "./useLoadedDays";
 export function useHistory() {
   const { t, formatDay } = useLocale();
   const diary = useDiaryRevision();
+  const { today } = usePresent();
   const guarded = useGuardedRead();
   const toast = useToast();
   const [loaded, setLoaded] = useState(latestPage);
@@ -50,7 +52,7 @@ export function useHistory() {
 
   function jumpTo(day: LocalDay) {
     jump(pageAt(diary, day));
-    setPickedDay(day);
+    setPickedDay(day === today ? null : day);
     if (diary.dayReached(day, "earlier", 1) !== day) {
       const message = t("history.nothingOn", { date: formatDay(day, "dayMonthYear") });
       toast.show({ key: "jump", message });

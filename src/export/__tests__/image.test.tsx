@@ -185,3 +185,15 @@ test("an image that is old enough to be swept is made again before it is shared"
 
   expect(shared[1].uri).not.toBe(shared[0].uri);
 });
+
+test("Retry shares the image that was made last", async () => {
+  const { services } = await renderWeek([aVoid()]);
+  services.share.mockRejectedValueOnce(new Error("No share sheet"));
+  await tapSlowly("All", "Share image");
+
+  await returnAt(jan("8 14:01"));
+  await tapSlowly("Retry");
+
+  const [[first], [second]] = services.share.mock.calls;
+  expect(second.uri).not.toBe(first.uri);
+});

@@ -75,6 +75,15 @@ describe("after Go to date", () => {
     expect(control(`Date, ${shown}`)).toBeOnTheScreen();
   });
 
+  test("today moves on at midnight", async () => {
+    await goTo("2027-01-07");
+    await returnAt(jan("8 09:00"));
+
+    await tap("Add entry", "Leak");
+
+    expect(control("Date, Today")).toBeOnTheScreen();
+  });
+
   test("Back to latest starts it from today again", async () => {
     await goTo("2027-01-02");
 

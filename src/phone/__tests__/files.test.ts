@@ -100,7 +100,7 @@ describe("a sweep", () => {
   test.each(["Print", "DocumentPicker"])("removes what a library left in %s", (folder) => {
     const leftover = leftByLibrary(folder, "copy", "a note");
 
-    phone.removeExportedFiles(Infinity);
+    phone.removeExportedFiles(leftover.lastModified + 1);
 
     expect(leftover.exists).toBe(false);
   });
