@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ButtonProps } from "../Button";
@@ -9,14 +8,13 @@ import { Text } from "../Text";
 import { useColors } from "../theme";
 import { SheetErrors } from "../toast/ToastStack";
 import { radius, space } from "../tokens";
-import { useSteadyPress } from "../useSteadyPress";
 
 import { SheetBody } from "./SheetBody";
+import { SheetFrame } from "./SheetFrame";
 import { SheetHeader } from "./SheetHeader";
-import { useCloseSheet, useSheet } from "./sheets";
+import { useCloseSheet } from "./sheets";
 import { SheetTitle } from "./SheetTitle";
-import { useAndroidBack } from "./useAndroidBack";
-import { useSheetMotion } from "./useSheetMotion";
+import { usePullToClose } from "./usePullToClose";
 
 type Props = {
   title: string;
@@ -42,82 +40,60 @@ export function Sheet(props: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
-  const { isOpen, isOnTop } = useSheet();
   const close = useCloseSheet();
   const cancel = isBusy ? undefined : close;
-  const { drag, onLayout, panelStyle, scrimStyle } = useSheetMotion(isOpen, cancel);
-
+  const { drag, pulled } = usePullToClose(cancel);
   const heading = <SheetTitle title={title} subtitle={subtitle} />;
-  const errors = <SheetErrors isShown={isOnTop} />;
 
-  const backdrop = useSteadyPress({
-    onPress() {
-      if (!hasChanges?.()) cancel?.();
-    },
-  });
-  useAndroidBack(isOnTop, () => cancel?.());
+  function cancelIfUntouched() {
+    if (!hasChanges?.()) cancel?.();
+  }
 
   return (
-    <>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+    <SheetFrame
+      title={title}
+      tall={tall}
+      pulled={pulled}
+      onCancel={cancel}
+      onBackdrop={cancelIfUntouched}
+    >
+      {!tall && <SheetErrors />}
+      <View
+        style={[
+          styles.panel,
+          {
+            backgroundColor: colors.page,
+            borderColor: colors.track,
+            paddingBottom: insets.bottom,
+          },
+        ]}
       >
-        <Pressable testID="backdrop" aria-hidden tabIndex={-1} {...backdrop} style={styles.fill} />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.stage, { paddingTop: insets.top + space.xs }]}
-      >
-        <Animated.View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={cancel}
-          onLayout={onLayout}
-          style={[tall ? styles.fill : styles.shrink, !isOpen && styles.leaving, panelStyle]}
-        >
-          {!tall && errors}
-          <View
-            style={[
-              styles.panel,
-              {
-                backgroundColor: colors.page,
-                borderColor: colors.track,
-                paddingBottom: insets.bottom,
-              },
-            ]}
+        <SheetHeader confirm={confirm} drag={drag} onCancel={cancel}>
+          {!isTextLarge && heading}
+        </SheetHeader>
+        <SheetBody showsEnd={showsEnd}>
+          {isTextLarge && heading}
+          {props.children}
+        </SheetBody>
+        {isTextLarge && blockedBecause && (
+          <Text
+            aria-hidden
+            testID="blocked-because"
+            variant="small"
+            color="danger"
+            centered
+            style={[styles.reason, { borderColor: colors.track }]}
           >
-            <SheetHeader confirm={confirm} drag={drag} onCancel={cancel}>
-              {!isTextLarge && heading}
-            </SheetHeader>
-            <SheetBody showsEnd={showsEnd}>
-              {isTextLarge && heading}
-              {props.children}
-            </SheetBody>
-            {isTextLarge && blockedBecause && (
-              <Text
-                aria-hidden
-                testID="blocked-because"
-                variant="small"
-                color="danger"
-                centered
-                style={[styles.reason, { borderColor: colors.track }]}
-              >
-                {blockedBecause}
-              </Text>
-            )}
-            {tall && errors}
-          </View>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </>
+            {blockedBecause}
+          </Text>
+        )}
+        {tall && <SheetErrors />}
+      </View>
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
-  shrink: { flexShrink: 1 },
   panel: {
     flexGrow: 1,
     flexShrink: 1,
@@ -125,7 +101,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
     borderTopWidth: 1,
   },
-  leaving: { pointerEvents: "box-only" },
   reason: {
     flexShrink: 0,
     paddingHorizontal: space.lg,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
 
 import { useIsTextLarge } from "../LargeText";
-import { useTopSheetId } from "../sheet/sheets";
+import { useSheet, useTopSheetId } from "../sheet/sheets";
 import { space } from "../tokens";
 
 import { placeInSlots } from "./slots";
@@ -42,11 +42,12 @@ function Slots({ bottom }: { bottom: number }) {
  * The errors that arise while a sheet is open, in a place of their own that covers nothing. Other
  * toasts wait for it to close, since an Undo among its controls would be hit by mistake.
  */
-export function SheetErrors({ isShown }: { isShown: boolean }) {
+export function SheetErrors() {
+  const { isOnTop } = useSheet();
   const toasts = useToasts((state) => state.toasts);
   const [earlier] = useState(toasts);
   const errors = toasts.filter(
-    (toast) => isShown && toast.isError && !toast.isGone && !earlier.includes(toast),
+    (toast) => isOnTop && toast.isError && !toast.isGone && !earlier.includes(toast),
   );
 
   return errors.map((toast) => (

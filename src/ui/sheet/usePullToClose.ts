@@ -1,9 +1,8 @@
-import { useWindowDimensions } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
-import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { GLIDE, useEntrance } from "../useEntrance";
+import { GLIDE } from "../useEntrance";
 import { noteOtherTouch } from "../useSteadyPress";
 
 const PULL_TO_CLOSE = 100;
@@ -11,10 +10,8 @@ const PULL_TO_CLOSE = 100;
 /** A quick flick closes the sheet too, if it is longer than a tremor. */
 const FLICK = { distance: 32, speed: 900 };
 
-/** Slides a sheet in and out, and lets it be dragged away if there is an `onDismiss`. */
-export function useSheetMotion(isOpen: boolean, onDismiss?: () => void) {
-  const { height } = useWindowDimensions();
-  const { progress, onLayout } = useEntrance(isOpen);
+/** Lets a sheet be dragged down, and away if there is an `onDismiss`. */
+export function usePullToClose(onDismiss?: () => void) {
   const pulled = useSharedValue(0);
 
   const drag = Gesture.Pan()
@@ -28,10 +25,5 @@ export function useSheetMotion(isOpen: boolean, onDismiss?: () => void) {
       else pulled.set(withTiming(0, GLIDE));
     });
 
-  const panelStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * height + pulled.get() }],
-  }));
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-
-  return { drag, onLayout, panelStyle, scrimStyle };
+  return { drag, pulled };
 }
