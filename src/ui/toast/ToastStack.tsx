@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
 
+import { DrawnNext } from "../DrawnNext";
 import { useIsTextLarge } from "../LargeText";
 import { useSheet, useTopSheetId } from "../sheet/sheets";
 import { space } from "../tokens";
@@ -15,7 +16,14 @@ import { asGone, type Toast, useToasts } from "./toasts";
 export function ToastStack({ barHeight }: { barHeight: number }) {
   const isFocused = useIsFocused();
   const isUnderSheet = useTopSheetId() !== undefined;
-  return isFocused && !isUnderSheet && <Slots bottom={barHeight + space.sm} />;
+  if (!isFocused || isUnderSheet) return null;
+
+  // A sheet that has just closed still covers them.
+  return (
+    <DrawnNext>
+      <Slots bottom={barHeight + space.sm} />
+    </DrawnNext>
+  );
 }
 
 /** So few show that they never reach Void, and the rest wait. */
