@@ -8,7 +8,7 @@ import type { Loggable } from "./loggables";
 export function KindButton({
   what,
   ...rest
-}: { what: Loggable } & Pick<ButtonProps, "onPress" | "style">) {
+}: { what: Loggable } & Pick<ButtonProps, "onPress" | "waitsForRest" | "style">) {
   const { t } = useLocale();
   return (
     <Button

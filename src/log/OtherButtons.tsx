@@ -38,7 +38,7 @@ function SheetButton({ kind }: { kind: "intake" | "leak" }) {
 }
 
 function MarkButton({ type }: { type: MarkType }) {
-  return <KindButton what={type} onPress={useLogNow(type)} style={styles.mark} />;
+  return <KindButton what={type} waitsForRest onPress={useLogNow(type)} style={styles.mark} />;
 }
 
 const styles = StyleSheet.create({

@@ -28,6 +28,7 @@ export const VoidButton = memo(function VoidButton() {
     <SpringyTouchable
       label={`${t("entry.kinds.void")}, ${t("log.voidMeaning")}`}
       accessibilityHint={t("log.voidHint")}
+      waitsForRest
       onPress={logVoid}
       style={[
         styles.button,

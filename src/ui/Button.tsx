@@ -26,6 +26,7 @@ export type ButtonProps = {
   icon?: LucideIcon;
   disabled?: boolean;
   busy?: boolean;
+  waitsForRest?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 

@@ -14,7 +14,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { size } from "./tokens";
-import { useSteadyPress } from "./useSteadyPress";
+import { PressOptions, useSteadyPress } from "./useSteadyPress";
 
 const MovingPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -22,16 +22,13 @@ const DIPPED_SCALE = 0.96;
 const DIP = { duration: 80 };
 const REBOUND = { duration: 260, dampingRatio: 0.55 };
 
-type Props = Omit<PressableProps, "style" | "children" | `on${string}Press${string}`> & {
-  onPress: (() => void) | undefined;
-  onLongPress?: () => void;
-  /** Every tap counts, however quick. */
-  isKey?: boolean;
-  /** What a screen reader calls it. */
-  label: string;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
-};
+type Props = Omit<PressableProps, "style" | "children" | `on${string}Press${string}`> &
+  PressOptions & {
+    /** What a screen reader calls it. */
+    label: string;
+    style?: StyleProp<ViewStyle>;
+    children: ReactNode;
+  };
 
 /**
  * The base of every control: named, large enough for a thumb, and dipping when pressed. With
@@ -64,8 +61,18 @@ export function SpringyTouchable(props: Props) {
   );
 }
 
-function useControl({ label, role, onPress, onLongPress, isKey, disabled, style, ...rest }: Props) {
-  const steady = useSteadyPress({ onPress, onLongPress, isKey });
+function useControl({
+  label,
+  role,
+  onPress,
+  onLongPress,
+  isKey,
+  waitsForRest,
+  disabled,
+  style,
+  ...rest
+}: Props) {
+  const steady = useSteadyPress({ onPress, onLongPress, isKey, waitsForRest });
   const isDisabled = disabled ?? !onPress;
 
   return {

@@ -7,9 +7,9 @@ import { SheetId } from "./sheet/sheets";
 /*
  * Rill's one rule for an unsteady hand, which every control goes through:
  *
- * A tap within a second of the last is ignored if it is on the same control, or on the same spot,
- * where the first may have brought something else under the finger. Only a key counts every tap,
- * once its sheet is in front: that is how 250 and 00 are typed.
+ * A tap within a second of one that counted is ignored if it is on the same control, or on the same
+ * spot, where the first may have brought something else under the finger. Only a key counts every
+ * tap, once its sheet is in front: that is how 250 and 00 are typed.
  */
 const SETTLE_MS = 1000;
 const SAME_SPOT = 32;
@@ -43,10 +43,22 @@ function isMeant(press: Press, isKey: boolean): boolean {
   return press.control !== last.control && !isSameSpot;
 }
 
-type Actions = { onPress?: () => void; onLongPress?: () => void; isKey?: boolean };
+export type PressOptions = {
+  onPress: (() => void) | undefined;
+  onLongPress?: () => void;
+  /** Every tap counts, however quick. */
+  isKey?: boolean;
+  /** A run of taps counts once, however long it lasts. */
+  waitsForRest?: boolean;
+};
 
 /** Handlers for a `Pressable`, which call an action only for a press that was meant. */
-export function useSteadyPress({ onPress, onLongPress, isKey = false }: Actions) {
+export function useSteadyPress({
+  onPress,
+  onLongPress,
+  isKey = false,
+  waitsForRest,
+}: PressOptions) {
   const control = useId();
   const sheet = useContext(SheetId);
   const touchedAt = useRef(-Infinity);
@@ -56,12 +68,12 @@ export function useSteadyPress({ onPress, onLongPress, isKey = false }: Actions)
     const downAt = timeStamp - touchedAt.current < LIKELY_HOLD_MS ? touchedAt.current : timeStamp;
     const { pageX: x, pageY: y } = nativeEvent;
     const press = { control, sheet, x, y, downAt, upAt: timeStamp + holdMs };
-    const isAccepted = isMeant(press, isKey);
-    // A tremor on one control is one press for as long as it lasts.
-    if (isAccepted || recentTouches.getState().press?.control === control) {
+    if (isMeant(press, isKey)) {
+      recentTouches.setState({ press });
+      action?.();
+    } else if (waitsForRest && recentTouches.getState().press?.control === control) {
       recentTouches.setState({ press });
     }
-    if (isAccepted) action?.();
   }
 
   /** A long press is accepted while the finger is still down. */
