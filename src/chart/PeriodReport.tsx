@@ -31,7 +31,13 @@ type Props = {
 export function PeriodReport(props: Props) {
   const { isShown } = props;
   return (
-    <View aria-hidden={!isShown} style={isShown ? styles.shown : styles.hidden}>
+    // Never flattened, or each switch would move both periods' native views to new parents.
+    <View
+      collapsable={false}
+      collapsableChildren={false}
+      aria-hidden={!isShown}
+      style={isShown ? styles.shown : styles.hidden}
+    >
       <Activity mode={isShown ? "visible" : "hidden"}>
         <Cards {...props} />
       </Activity>
