@@ -38,7 +38,10 @@ export function ShareButtons({ report, pageLocale, image }: Props) {
   const { range, entries } = report;
 
   // A Retry can come after the image has been made again.
-  const latestImage = useLatestCallback(async () => image);
+  const latestImage = useLatestCallback(async () => {
+    if (!image) throw new Error("The image is not ready");
+    return image;
+  });
   const shareImage = () => void share("png", latestImage);
 
   function shareCsv() {

@@ -6,7 +6,7 @@ import { threeDays } from "../../../dev/samples/threeDays";
 import { barHeights, summaryPage, summaryTable, summaryTexts } from "../../../test/chart";
 import { aDrink, aVoid, jan, NOW, times, usualDays } from "../../../test/entries";
 import { renderApp } from "../../../test/renderApp";
-import { control, returnAt, tap, tapSlowly, waitAMoment } from "../../../test/user";
+import { control, returnAt, tap, tapSlowly, toasts, waitAMoment } from "../../../test/user";
 import { PlotView } from "../../report/plot/PlotView";
 
 const renderWeek = (entries, options) =>
@@ -196,4 +196,16 @@ test("Retry shares the image that was made last", async () => {
 
   const [[first], [second]] = services.share.mock.calls;
   expect(second.uri).not.toBe(first.uri);
+});
+
+test("Retry says so if the image could not be made again", async () => {
+  const { services } = await renderWeek([aVoid()]);
+  services.share.mockRejectedValueOnce(new Error("No share sheet"));
+  await tapSlowly("All", "Share image");
+  services.capturePng.mockReturnValue(new Promise(() => {}));
+
+  await returnAt(jan("8 14:01"));
+  await tapSlowly("Retry");
+
+  expect(toasts()).toEqual(["Couldn't create image|Dismiss|Retry"]);
 });
