@@ -25,8 +25,9 @@ export function useHistory() {
   const list = useLoadedDays(diary, loaded);
 
   // The date that was asked for, which may have no entries for the list to open on.
-  const [pickedDay, setPickedDay] = useState<LocalDay | null>(null);
-  useFocusEffect(useCallback(() => () => setPickedDay(null), []));
+  const [picked, setPicked] = useState<{ day: LocalDay; on: LocalDay } | null>(null);
+  const pickedDay = picked?.on === today ? picked.day : null;
+  useFocusEffect(useCallback(() => () => setPicked(null), []));
 
   const [lastAdded, setLastAdded] = useState(diary.lastAdded);
   const [toReveal, setToReveal] = useState<Entry | null>(null);
@@ -52,7 +53,7 @@ export function useHistory() {
 
   function jumpTo(day: LocalDay) {
     jump(pageAt(diary, day));
-    setPickedDay(day === today ? null : day);
+    setPicked({ day, on: today });
     if (diary.dayReached(day, "earlier", 1) !== day) {
       const message = t("history.nothingOn", { date: formatDay(day, "dayMonthYear") });
       toast.show({ key: "jump", message });
@@ -61,12 +62,12 @@ export function useHistory() {
 
   function jumpToLatest() {
     jump(latestPage);
-    setPickedDay(null);
+    setPicked(null);
   }
 
   function loadLater() {
     setLoaded(withLaterPage(diary, loaded));
-    setPickedDay(null);
+    setPicked(null);
   }
 
   return {
