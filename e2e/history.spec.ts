@@ -129,3 +129,14 @@ test("a forgotten entry of long ago comes into view", async ({ app }) => {
 
   await expect(app.control(/at 06:30, Got up/)).toBeInViewport({ ratio: 1 });
 });
+
+test("Show later days brings the next day's rows into view", async ({ app }) => {
+  await app.start("20000");
+  await app.tap("History");
+  await app.pick("Go to date", "2026-12-10");
+
+  await app.tap("Show later days");
+
+  await expect.poll(() => rowAt(app, 300)).toContain("11 Dec");
+  await expect.poll(() => rowAt(app, 650)).toContain("10 Dec");
+});

@@ -1,6 +1,7 @@
 import type { DiaryReader } from "../db/repository";
+import { Entry } from "../diary/entry";
 import type { LocalDay } from "../diary/localTime";
-import type { DayRange } from "../diary/ranges";
+import { daysEndingOn, type DayRange } from "../diary/ranges";
 
 /** A page is at least this many entries, made up to whole days so that each day's totals hold. */
 const PAGE_ENTRIES = 60;
@@ -42,7 +43,16 @@ export function withLaterPage(diary: DiaryReader, loaded: Loaded): Loaded {
 }
 
 export function hasDaysAfter(diary: DiaryReader, day: LocalDay): boolean {
-  return diary.dayReached(day + 1, "later", 1) !== null;
+  return nextDayWithEntries(diary, day) !== null;
+}
+
+export function firstEntryAfter(diary: DiaryReader, day: LocalDay): Entry | null {
+  const next = nextDayWithEntries(diary, day);
+  return next === null ? null : (diary.entriesIn(daysEndingOn(next, 1))[0] ?? null);
+}
+
+function nextDayWithEntries(diary: DiaryReader, day: LocalDay): LocalDay | null {
+  return diary.dayReached(day + 1, "later", 1);
 }
 
 /** An end that has reached the latest day is left open, so that tomorrow's entries appear. */

@@ -9,7 +9,14 @@ import { useToast } from "../services/useToast";
 import { useDiaryRevision } from "../store/useDiaryRevision";
 import { useGuardedRead } from "../store/useGuardedRead";
 
-import { latestPage, type Loaded, pageAt, withEarlierPage, withLaterPage } from "./pages";
+import {
+  firstEntryAfter,
+  latestPage,
+  type Loaded,
+  pageAt,
+  withEarlierPage,
+  withLaterPage,
+} from "./pages";
 import { useLoadedDays } from "./useLoadedDays";
 
 /** History's list and the ways to move through it. */
@@ -67,7 +74,8 @@ export function useHistory() {
 
   function loadLater() {
     setLoaded(withLaterPage(diary, loaded));
-    setPicked(null);
+    // The list holds its place, so the new days would all lie out of sight above it.
+    setToReveal(list.range && firstEntryAfter(diary, list.range.last));
   }
 
   return {

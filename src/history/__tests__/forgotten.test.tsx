@@ -40,6 +40,14 @@ describe("after one on an earlier date", () => {
     expect(control("Date, 3 Jan")).toBeOnTheScreen();
   });
 
+  test("one that comes hours later starts from today", async () => {
+    await returnAt(jan("7 21:00"));
+
+    await tap("Add entry", "Leak");
+
+    expect(control("Date, Today")).toBeOnTheScreen();
+  });
+
   test("the next day starts from that day", async () => {
     await returnAt(jan("8 09:00"));
 
@@ -82,6 +90,14 @@ describe("after Go to date", () => {
     await tap("Add entry", "Leak");
 
     expect(control("Date, Today")).toBeOnTheScreen();
+  });
+
+  test("Show later days keeps the date", async () => {
+    await goTo("2027-01-01");
+
+    await tap("Show later days", "Add entry", "Leak");
+
+    expect(control("Date, 1 Jan")).toBeOnTheScreen();
   });
 
   test("Back to latest starts it from today again", async () => {
