@@ -84,7 +84,7 @@ function titleOf(locale: Locale, period: Period, range: DayRange, today: LocalDa
     case "day":
       return locale.formatRelativeDay(range.last, today, "weekdayShort");
     case "week":
-      return locale.formatRange(range);
+      return locale.formatWeek(range, today);
     case "month":
       return locale.formatDay(range.last, "monthYear");
   }

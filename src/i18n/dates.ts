@@ -12,6 +12,7 @@ import type { Texts } from "./languages";
 export type ClockStyle = 12 | 24;
 
 type Patterns = Texts["dates"]["patterns"];
+type ShortPattern = "short" | "weekdayShort";
 
 export const MONTH_FIRST: Partial<Patterns> = {
   dayMonthYear: "MMMM d, y",
@@ -62,15 +63,15 @@ export function dateFormatters(t: TFunction, patterns: Patterns, names: DateName
     return formatAs(pattern, localTimeAt(day));
   }
 
-  /** Today, Yesterday, or the date, with its year unless that is the present one. */
-  function formatRelativeDay(
-    day: LocalDay,
-    today: LocalDay,
-    pattern: "short" | "weekdayShort",
-  ): string {
+  /** The date, with its year unless that is the present one. */
+  function withOtherYear(day: LocalDay, today: LocalDay, pattern: ShortPattern): string {
+    return formatDay(day, yearOf(day) === yearOf(today) ? pattern : `${pattern}Year`);
+  }
+
+  function formatRelativeDay(day: LocalDay, today: LocalDay, pattern: ShortPattern): string {
     if (day === today) return t("dates.today");
     if (day === today - 1) return t("dates.yesterday");
-    return formatDay(day, yearOf(day) === yearOf(today) ? pattern : `${pattern}Year`);
+    return withOtherYear(day, today, pattern);
   }
 
   /** Says a shared month or year once: 1–7 January 2027 */
@@ -80,12 +81,21 @@ export function dateFormatters(t: TFunction, patterns: Patterns, names: DateName
       to: formatDay(last, to),
     });
     if (first === last) return formatDay(first, "dayMonthYear");
-    if (last <= periodRange("month", first).last) {
+    if (isInOneMonth({ first, last })) {
       return t("dates.tightRange", ends("sameMonthFrom", "sameMonthTo"));
     }
     return isInOneYear({ first, last })
       ? t("dates.range", ends("sameYearFrom", "sameYearTo"))
       : t("dates.range", ends("dayMonthYear", "dayMonthYear"));
+  }
+
+  /** Short enough for one line, also across two months: 28 Jan – 3 Feb */
+  function formatWeek(week: DayRange, today: LocalDay): string {
+    if (isInOneMonth(week)) return formatRange(week);
+    return t("dates.range", {
+      from: withOtherYear(week.first, today, "short"),
+      to: withOtherYear(week.last, today, "short"),
+    });
   }
 
   return {
@@ -97,7 +107,12 @@ export function dateFormatters(t: TFunction, patterns: Patterns, names: DateName
     formatDay,
     formatRelativeDay,
     formatRange,
+    formatWeek,
   };
+}
+
+function isInOneMonth({ first, last }: DayRange): boolean {
+  return last <= periodRange("month", first).last;
 }
 
 export function isInOneYear({ first, last }: DayRange): boolean {

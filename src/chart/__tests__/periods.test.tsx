@@ -63,3 +63,11 @@ test("only the period that is shown has a button, since Reanimated warns of a hi
 
   expect(screen.getAllByText("Show them", { includeHiddenElements: true })).toHaveLength(1);
 });
+
+test("a week across two months has a short title", async () => {
+  await renderApp({ route: "/chart", now: at("2027-01-04 09:00") });
+
+  await tap("Week");
+
+  expect(screen.getByText("29 Dec 2026 – 4 Jan")).toBeOnTheScreen();
+});
