@@ -8,6 +8,7 @@ import { useLocale } from "../i18n/LocaleProvider";
 import { per24HourBasis, per24HourFigures } from "../report/dayFigures";
 import { describeActivities, frequencyFigures, totalFigures } from "../report/figures";
 import type { RangeReport } from "../report/readRange";
+import { DrawnNext } from "../ui/DrawnNext";
 import { Section } from "../ui/Section";
 
 import { DayByDay } from "./DayByDay";
@@ -15,7 +16,7 @@ import { FigureCard } from "./FigureCard";
 
 type Props = { report: RangeReport; unit: VolumeUnit };
 
-/** The cards that are in view under the chart. */
+/** The section that starts in view under the chart. */
 export const FirstCards = memo(function FirstCards({ report, unit }: Props) {
   const means = meansOf(report);
   return means ? (
@@ -107,11 +108,13 @@ function TotalsCards({ report: { stats }, unit }: Props) {
   return (
     <>
       <FigureCard rows={[[figures.averageVoid, figures.largestVoid]]} />
-      <FigureCard rows={[[figures.totalIntake, figures.totalVoided]]} notes={[intakePerDay]} />
-      <FigureCard
-        rows={[[figures.leaks, figures.padChanges, figures.strongUrges]]}
-        notes={[describeActivities(locale, stats)]}
-      />
+      <DrawnNext>
+        <FigureCard rows={[[figures.totalIntake, figures.totalVoided]]} notes={[intakePerDay]} />
+        <FigureCard
+          rows={[[figures.leaks, figures.padChanges, figures.strongUrges]]}
+          notes={[describeActivities(locale, stats)]}
+        />
+      </DrawnNext>
     </>
   );
 }
