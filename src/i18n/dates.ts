@@ -89,7 +89,7 @@ export function dateFormatters(t: TFunction, patterns: Patterns, names: DateName
       : t("dates.range", ends("dayMonthYear", "dayMonthYear"));
   }
 
-  /** Short enough for one line, also across two months: 28 Jan – 3 Feb */
+  /** Across two months it has their short names, to fit between the arrows: 28 Jan – 3 Feb */
   function formatWeek(week: DayRange, today: LocalDay): string {
     if (isInOneMonth(week)) return formatRange(week);
     return t("dates.range", {
