@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 import { isDamage } from "../db/damage";
 import { NewerDatabaseError } from "../db/migrate";
@@ -18,11 +18,16 @@ type Props = { during: "open" | "crash"; error: unknown; onRetry: () => void };
 /** Stands in for the whole app when the diary will not open or a screen will not draw. */
 export function TroubleScreen({ during, error, onRetry }: Props) {
   const { t } = useLocale();
-  const { isDiaryDamaged } = useServices();
+  const { isDiaryDamaged, reportError } = useServices();
   const trouble = useMemo(() => {
     if (error instanceof NewerDatabaseError) return "newer";
     return isDamage(error) || isDiaryDamaged() ? "damage" : during;
   }, [during, error, isDiaryDamaged]);
+
+  // React reports a crash by itself, and the other screens name their cause.
+  useEffect(() => {
+    if (trouble === "open") reportError(error);
+  }, [trouble, error, reportError]);
 
   if (trouble === "damage") return <RepairScreen onContinue={onRetry} />;
   return (

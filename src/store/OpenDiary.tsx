@@ -47,7 +47,6 @@ function tryToOpen(services: Services): { store: DiaryStore } | { error: unknown
   try {
     return { store: openDiaryStore(services.openDiary()) };
   } catch (error) {
-    services.reportError(error);
     return { error };
   }
 }
