@@ -55,7 +55,10 @@ export function selectEntries(
   return joined(byKind).sort(byInstant);
 }
 
-/** A month has thousands of cells, which cross from SQLite far sooner as JSON, a list a column. */
+/**
+ * A month has thousands of cells, which cross from SQLite far sooner as JSON, a list a column.
+ * One statement repeats `clauses` for each kind, so their parameters must be numbered.
+ */
 export function selectFacts(db: SqlConnection, clauses: string, params: SqlValue[]): EntryFacts[] {
   const selects = ENTRY_KINDS.map((kind) => {
     const lists = Object.keys(COLUMNS[kind])

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
-import { DAY_MS } from "../../diary/localTime";
+import { dayOf } from "../../diary/localTime";
 import type { Locale } from "../../i18n/locale";
 import { LocaleProvider } from "../../i18n/LocaleProvider";
 import { usePresentMinute } from "../../services/Present";
@@ -19,7 +19,7 @@ export function useSummaryImage(locale: Locale, summary: Summary, fileName: stri
   const [lastOutcome, setLastOutcome] = useState<Outcome | null>(null);
   const content = useMemo(() => JSON.stringify(summary), [summary]);
   // Exports are removed when they are a day old, so an image serves for no longer.
-  const utcDay = Math.floor(usePresentMinute().occurredAt / DAY_MS);
+  const utcDay = dayOf(usePresentMinute().occurredAt);
   // Another key is another page, whose first layout says that it is ready.
   const key = `${attempt} ${utcDay} ${content}`;
   const outcome = lastOutcome?.key === key ? lastOutcome : null;
